@@ -1,0 +1,36 @@
+import {COPY_EDGE_PX} from '@/constants/limits';
+
+export type CopyKind = keyof typeof COPY_EDGE_PX;
+
+/** Largest first. */
+export const COPY_KINDS: CopyKind[] = ['screen', 'thumb'];
+
+export const PHOTOS_FOLDER = 'photos';
+
+/** Emptied at each launch. */
+export const TEMP_FOLDER = 'tmp';
+
+export function originalPath(projectId: string, photoId: string): string {
+  return `${PHOTOS_FOLDER}/${projectId}/${photoId}.jpg`;
+}
+
+/** Copies mirror the originals' tree, so this maps folders as well as files. */
+export function copyPath(path: string, kind: CopyKind): string {
+  return `copies/${COPY_EDGE_PX[kind]}/${path}`;
+}
+
+export function tempPath(jobId: string, name: string): string {
+  return `${TEMP_FOLDER}/${jobId}/${name}`;
+}
+
+export function folderOf(path: string): string {
+  return path.slice(0, Math.max(0, path.lastIndexOf('/')));
+}
+
+export function nameOf(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1);
+}
+
+export function timelapseKey(projectId: string): string {
+  return `timelapse:${projectId}`;
+}

@@ -1,0 +1,94 @@
+import {
+  EVERY_MAX_DAYS,
+  EVERY_MIN_DAYS,
+  NAME_MAX_CHARS,
+  NOTE_MAX_CHARS,
+} from '@/constants/limits';
+import type {
+  Dated,
+  Project,
+  ProjectDraft,
+  ProjectSummary,
+} from '@/types/records';
+import {charCount, counted, grouped} from '@/utils/text';
+
+import {dayNumber, wallTimeOf} from './days';
+
+export type DraftProblems = Partial<Record<keyof ProjectDraft, string>>;
+
+export function tidyDraft(draft: ProjectDraft): ProjectDraft {
+  return {
+    name: draft.name.trim(),
+    note: draft.note.trim(),
+    frequency: draft.frequency,
+    frequencyDays:
+      draft.frequency === 'everyNDays' ? draft.frequencyDays : null,
+    reminderOn: draft.reminderOn && draft.frequency !== 'none',
+    reminderTime: draft.reminderTime,
+  };
+}
+
+function lengthProblem(text: string, max: number): string | undefined {
+  const over = charCount(text) - max;
+  return over > 0
+    ? `${counted(over, 'character')} over the limit of ${grouped(max)}.`
+    : undefined;
+}
+
+export function draftProblems(draft: ProjectDraft): DraftProblems {
+  const {name, note, frequency, frequencyDays, reminderTime} = tidyDraft(draft);
+  const days = frequencyDays ?? 0;
+  const daysFit =
+    Number.isInteger(days) && days >= EVERY_MIN_DAYS && days <= EVERY_MAX_DAYS;
+  return {
+    name: name
+      ? lengthProblem(name, NAME_MAX_CHARS)
+      : 'Give the project a name.',
+    note: lengthProblem(note, NOTE_MAX_CHARS),
+    frequencyDays:
+      frequency !== 'everyNDays' || daysFit
+        ? undefined
+        : `Enter a whole number from ${EVERY_MIN_DAYS} to ${EVERY_MAX_DAYS}.`,
+    reminderTime: /^([01]\d|2[0-3]):[0-5]\d$/.test(reminderTime)
+      ? undefined
+      : 'Choose a time of day.',
+  };
+}
+
+export function firstProblem(draft: ProjectDraft): string | undefined {
+  return Object.values(draftProblems(draft)).find(Boolean);
+}
+
+type Ordered = Pick<Project, 'pinned' | 'createdAt'> & {latest: Dated | null};
+
+/** Pinned first, then by last photo. One with no photo goes by its creation. */
+export function byHomeOrder(a: Ordered, b: Ordered): number {
+  const recency = ({latest, createdAt}: Ordered): number =>
+    latest ? wallTimeOf(latest) : createdAt;
+  return Number(b.pinned) - Number(a.pinned) || recency(b) - recency(a);
+}
+
+/** Forgives what phone keyboards change: case, curly quotes and outer spaces. */
+export function namesProject(typed: string, name: string): boolean {
+  const plain = (text: string): string =>
+    text
+      .normalize('NFC')
+      .replace(/[‘’]/g, "'")
+      .replace(/[“”]/g, '"')
+      .replace(/\s+/g, ' ')
+      .trim()
+      .toLowerCase();
+  return plain(typed) === plain(name);
+}
+
+/** "12 photos over 40 days" */
+export function seriesSummary({
+  photoCount,
+  first,
+  latest,
+}: ProjectSummary): string {
+  if (!first || !latest) return 'No photos yet';
+  const days = dayNumber(latest, first);
+  const span = days > 1 ? ` over ${counted(days, 'day')}` : '';
+  return counted(photoCount, 'photo') + span;
+}

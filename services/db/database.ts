@@ -1,0 +1,74 @@
+import type {Connection, Database, Records, Sql} from '@/types/database';
+import {createQueue} from '@/utils/async';
+import {JournalError} from '@/utils/errors';
+
+import {comparisonRecords} from './comparisonRecords';
+import {pendingRecords} from './pendingRecords';
+import {photoRecords} from './photoRecords';
+import {projectRecords} from './projectRecords';
+import {migrate} from './schema';
+
+function recordsOn(sql: Sql): Records {
+  return {
+    projects: projectRecords(sql),
+    photos: photoRecords(sql),
+    comparisons: comparisonRecords(sql),
+    pending: pendingRecords(sql),
+  };
+}
+
+async function atomically<T>(sql: Sql, work: () => Promise<T>): Promise<T> {
+  await sql.script('BEGIN');
+  try {
+    const result = await work();
+    await sql.script('COMMIT');
+    return result;
+  } catch (error) {
+    // After a full disk SQLite has rolled back already, and refuses a second.
+    await sql.script('ROLLBACK').catch(() => {});
+    throw error;
+  }
+}
+
+/**
+ * Every statement waits its turn on one connection, so none can land inside
+ * someone else's transaction. Browsers have no exclusive transactions.
+ */
+export function createDatabase(connect: () => Promise<Connection>): Database {
+  const inTurn = createQueue();
+  let connection: Connection | null = null;
+
+  const withSql = <T>(work: (sql: Sql) => Promise<T>): Promise<T> =>
+    inTurn(async () => {
+      if (!connection) throw new JournalError('The journal is not open.');
+      return work(connection);
+    });
+
+  return {
+    ...recordsOn({
+      script: source => withSql(sql => sql.script(source)),
+      run: (source, values) => withSql(sql => sql.run(source, values)),
+      all: (source, values) => withSql(sql => sql.all(source, values)),
+    }),
+    transaction: work =>
+      withSql(sql => atomically(sql, () => work(recordsOn(sql)))),
+    open: () =>
+      inTurn(async () => {
+        if (connection) return;
+        const opened = await connect();
+        try {
+          await opened.script('PRAGMA foreign_keys = ON');
+          await atomically(opened, () => migrate(opened));
+        } catch (error) {
+          await opened.close();
+          throw error;
+        }
+        connection = opened;
+      }),
+    close: () =>
+      inTurn(async () => {
+        await connection?.close();
+        connection = null;
+      }),
+  };
+}

@@ -1,0 +1,83 @@
+import {wallTimeOf} from '@/rules/days';
+import type {PhotoRecords, Sql} from '@/types/database';
+import type {Photo} from '@/types/records';
+
+import {defineTable} from './table';
+
+export const photoTable = defineTable<Photo>('photos', {
+  id: 'plain',
+  projectId: 'plain',
+  fileUri: 'plain',
+  width: 'plain',
+  height: 'plain',
+  takenAt: 'plain',
+  utcOffsetMin: 'plain',
+  dateSource: 'plain',
+  lens: 'plain',
+  transform: 'json',
+  byteSize: 'plain',
+  sha256: 'plain',
+  crc32: 'plain',
+  sourceSha256: 'plain',
+  createdAt: 'plain',
+});
+
+// Spelled as in the seriesOrder index, or SQLite would sort the whole series.
+const WALL_TIME = 'takenAt + utcOffsetMin * 60000';
+const IN_SERIES = 'WHERE projectId = ? AND deletedAt IS NULL';
+
+export function seriesOrder(direction: 'ASC' | 'DESC'): string {
+  return `ORDER BY ${[WALL_TIME, 'createdAt', 'id'].map(key => `${key} ${direction}`).join()}`;
+}
+
+export function photoRecords(sql: Sql): PhotoRecords {
+  const page: PhotoRecords['page'] = (projectId, offset, limit) =>
+    photoTable.select(
+      sql,
+      `${IN_SERIES} ${seriesOrder('ASC')} LIMIT ? OFFSET ?`,
+      [projectId, limit, offset],
+    );
+  const count = async (
+    condition: string,
+    values: (string | number)[],
+  ): Promise<number> => {
+    const [row] = await sql.all<{n: number}>(
+      `SELECT count(*) AS n FROM photos ${IN_SERIES} AND ${condition}`,
+      values,
+    );
+    return row?.n ?? 0;
+  };
+  const countBefore: PhotoRecords['countBefore'] = (projectId, time) =>
+    count(`${WALL_TIME} < ?`, [projectId, time]);
+
+  return {
+    page,
+    countBefore,
+    series: projectId => page(projectId, 0, -1),
+    get: async id =>
+      (
+        await photoTable.select(sql, 'WHERE id = ? AND deletedAt IS NULL', [id])
+      )[0] ?? null,
+    position: async photo =>
+      (await countBefore(photo.projectId, wallTimeOf(photo))) +
+      (await count(`${WALL_TIME} = ? AND (createdAt, id) < (?, ?)`, [
+        photo.projectId,
+        wallTimeOf(photo),
+        photo.createdAt,
+        photo.id,
+      ])),
+    fileUris: async projectId =>
+      (
+        await sql.all<{fileUri: string}>(
+          'SELECT fileUri FROM photos WHERE projectId = ?',
+          [projectId],
+        )
+      ).map(row => row.fileUri),
+    add: photos => photoTable.insert(sql, photos),
+    update: (id, changes) => photoTable.update(sql, id, changes),
+    setDeleted: (id, at) =>
+      sql.run('UPDATE photos SET deletedAt = ? WHERE id = ?', [at, id]),
+    deleted: () => photoTable.select(sql, 'WHERE deletedAt IS NOT NULL'),
+    remove: id => sql.run('DELETE FROM photos WHERE id = ?', [id]),
+  };
+}

@@ -1,0 +1,61 @@
+import {byHomeOrder} from '@/rules/projects';
+import type {ProjectRecords, Sql} from '@/types/database';
+import type {Photo, Project} from '@/types/records';
+
+import {photoTable, seriesOrder} from './photoRecords';
+import {defineTable, type Row} from './table';
+
+const projectTable = defineTable<Project>('projects', {
+  id: 'plain',
+  name: 'plain',
+  note: 'plain',
+  coverPhotoId: 'plain',
+  status: 'plain',
+  pinned: 'flag',
+  frequency: 'plain',
+  frequencyDays: 'plain',
+  reminderOn: 'flag',
+  reminderTime: 'plain',
+  camera: 'json',
+  createdAt: 'plain',
+  updatedAt: 'plain',
+});
+
+const endOfSeries = (direction: 'ASC' | 'DESC'): string =>
+  `(SELECT id FROM photos WHERE projectId = projects.id AND deletedAt IS NULL
+    ${seriesOrder(direction)} LIMIT 1)`;
+
+export function projectRecords(sql: Sql): ProjectRecords {
+  return {
+    // Three index look-ups a project, however many photos it has.
+    async summaries() {
+      const rows = await sql.all<Row>(
+        `SELECT *, ${endOfSeries('ASC')} AS firstId, ${endOfSeries('DESC')} AS latestId
+         FROM projects ORDER BY createdAt DESC, id`,
+      );
+      const ids = rows.flatMap(r => [r.firstId, r.latestId, r.coverPhotoId]);
+      const photos = await photoTable.select(
+        sql,
+        'WHERE id IN (SELECT value FROM json_each(?)) AND deletedAt IS NULL',
+        [JSON.stringify(ids)],
+      );
+      const byId = new Map<unknown, Photo>(photos.map(p => [p.id, p]));
+      return rows
+        .map(row => ({
+          ...projectTable.decode(row),
+          photoCount: row.photoCount as number,
+          first: byId.get(row.firstId) ?? null,
+          latest: byId.get(row.latestId) ?? null,
+          cover: byId.get(row.coverPhotoId) ?? byId.get(row.latestId) ?? null,
+        }))
+        .sort(byHomeOrder);
+    },
+    get: async id =>
+      (await projectTable.select(sql, 'WHERE id = ?', [id]))[0] ?? null,
+    countActive: async () =>
+      (await sql.all(`SELECT 1 FROM projects WHERE status = 'active'`)).length,
+    add: projects => projectTable.insert(sql, projects),
+    update: (id, changes) => projectTable.update(sql, id, changes),
+    remove: id => sql.run('DELETE FROM projects WHERE id = ?', [id]),
+  };
+}

@@ -1,0 +1,85 @@
+import type {Sql} from '@/types/database';
+import {JournalError} from '@/utils/errors';
+
+/** Schema N is reached by the Nth script. A released script never changes. */
+const MIGRATIONS = [
+  `CREATE TABLE projects (
+     id TEXT PRIMARY KEY,
+     name TEXT NOT NULL,
+     note TEXT NOT NULL,
+     coverPhotoId TEXT,
+     status TEXT NOT NULL,
+     pinned INTEGER NOT NULL,
+     frequency TEXT NOT NULL,
+     frequencyDays INTEGER,
+     reminderOn INTEGER NOT NULL,
+     reminderTime TEXT NOT NULL,
+     camera TEXT NOT NULL,
+     createdAt INTEGER NOT NULL,
+     updatedAt INTEGER NOT NULL,
+     photoCount INTEGER NOT NULL DEFAULT 0
+   );
+   CREATE TABLE photos (
+     id TEXT PRIMARY KEY,
+     projectId TEXT NOT NULL REFERENCES projects ON DELETE CASCADE,
+     fileUri TEXT NOT NULL,
+     width INTEGER NOT NULL,
+     height INTEGER NOT NULL,
+     takenAt INTEGER NOT NULL,
+     utcOffsetMin INTEGER NOT NULL,
+     dateSource TEXT NOT NULL,
+     lens TEXT NOT NULL,
+     transform TEXT,
+     byteSize INTEGER NOT NULL,
+     sha256 TEXT NOT NULL,
+     crc32 INTEGER NOT NULL,
+     sourceSha256 TEXT NOT NULL,
+     createdAt INTEGER NOT NULL,
+     deletedAt INTEGER
+   );
+   CREATE INDEX seriesOrder ON photos
+     (projectId, deletedAt, takenAt + utcOffsetMin * 60000, createdAt, id);
+   CREATE INDEX deletedPhotos ON photos (deletedAt) WHERE deletedAt IS NOT NULL;
+   CREATE TABLE comparisons (
+     id TEXT NOT NULL,
+     projectId TEXT PRIMARY KEY REFERENCES projects ON DELETE CASCADE,
+     photoAId TEXT NOT NULL REFERENCES photos ON DELETE CASCADE,
+     photoBId TEXT NOT NULL REFERENCES photos ON DELETE CASCADE,
+     mode TEXT NOT NULL,
+     labelStyle TEXT NOT NULL,
+     createdAt INTEGER NOT NULL
+   );
+   CREATE TABLE pendingRemovals (path TEXT PRIMARY KEY);
+   CREATE TABLE pendingValues (key TEXT PRIMARY KEY, value TEXT);
+
+   CREATE TRIGGER photoAdded AFTER INSERT ON photos BEGIN
+     UPDATE projects SET photoCount = photoCount + 1 WHERE id = NEW.projectId;
+   END;
+   CREATE TRIGGER photoHidden AFTER UPDATE OF deletedAt ON photos BEGIN
+     UPDATE projects
+     SET photoCount = photoCount + (NEW.deletedAt IS NULL) - (OLD.deletedAt IS NULL)
+     WHERE id = NEW.projectId;
+   END;
+   CREATE TRIGGER photoRemoved AFTER DELETE ON photos BEGIN
+     UPDATE projects
+     SET photoCount = photoCount - (OLD.deletedAt IS NULL),
+         coverPhotoId = nullif(coverPhotoId, OLD.id)
+     WHERE id = OLD.projectId;
+   END;`,
+];
+
+/** Call inside a transaction, so that a failed upgrade changes nothing. */
+export async function migrate(sql: Sql): Promise<void> {
+  const [row] = await sql.all<{user_version: number}>('PRAGMA user_version');
+  const version = row?.user_version ?? 0;
+  if (version > MIGRATIONS.length) {
+    throw new JournalError(
+      'This journal was saved by a newer version of the app. Update the app to open it.',
+    );
+  }
+  if (version === MIGRATIONS.length) return;
+  await sql.script(
+    `${MIGRATIONS.slice(version).join('\n')}
+     PRAGMA user_version = ${MIGRATIONS.length};`,
+  );
+}

@@ -1,0 +1,2 @@
+/** Skia is part of the app on phones. */
+export async function skiaReady(): Promise<void> {}

@@ -1,0 +1,80 @@
+import type {
+  Comparison,
+  Instant,
+  Photo,
+  Project,
+  ProjectSummary,
+  WallTime,
+} from './records';
+
+export type SqlValue = string | number | null;
+
+/** One SQLite connection. */
+export type Sql = {
+  script(source: string): Promise<void>;
+  run(source: string, values?: SqlValue[]): Promise<void>;
+  all<Row>(source: string, values?: SqlValue[]): Promise<Row[]>;
+};
+
+export type Connection = Sql & {close(): Promise<void>};
+
+export type ProjectRecords = {
+  summaries(): Promise<ProjectSummary[]>;
+  get(id: string): Promise<Project | null>;
+  countActive(): Promise<number>;
+  add(projects: Project[]): Promise<void>;
+  update(id: string, changes: Partial<Project>): Promise<void>;
+  /** Takes its photos and comparison with it. */
+  remove(id: string): Promise<void>;
+};
+
+/** Lists are in series order, and leave out photos that await their Undo. */
+export type PhotoRecords = {
+  get(id: string): Promise<Photo | null>;
+  page(projectId: string, offset: number, limit: number): Promise<Photo[]>;
+  series(projectId: string): Promise<Photo[]>;
+  /** How many photos of its series come before this one. */
+  position(photo: Photo): Promise<number>;
+  countBefore(projectId: string, time: WallTime): Promise<number>;
+  /** Every original of the project, deleted or not. */
+  fileUris(projectId: string): Promise<string[]>;
+  add(photos: Photo[]): Promise<void>;
+  update(id: string, changes: Partial<Photo>): Promise<void>;
+  setDeleted(id: string, at: Instant | null): Promise<void>;
+  deleted(): Promise<Photo[]>;
+  remove(id: string): Promise<void>;
+};
+
+export type ComparisonRecords = {
+  /** Null also while one of its photos is deleted. */
+  get(projectId: string): Promise<Comparison | null>;
+  /** A project has one; this replaces it. */
+  put(comparison: Comparison): Promise<void>;
+};
+
+/** Work outside SQLite that the next launch finishes if this run does not. */
+export type PendingRecords = {
+  /** Files or folders under photos/ to remove, with their smaller copies. */
+  removals(): Promise<string[]>;
+  addRemovals(paths: string[]): Promise<void>;
+  dropRemovals(paths: string[]): Promise<void>;
+  /** Values for the key-value store; null removes the key. */
+  values(): Promise<{key: string; value: string | null}[]>;
+  addValue(key: string, value: string | null): Promise<void>;
+  dropValue(key: string): Promise<void>;
+};
+
+export type Records = {
+  projects: ProjectRecords;
+  photos: PhotoRecords;
+  comparisons: ComparisonRecords;
+  pending: PendingRecords;
+};
+
+export type Database = Records & {
+  /** Opens and migrates. Until this succeeds, every other call rejects. */
+  open(): Promise<void>;
+  close(): Promise<void>;
+  /** Runs alone. Use only `tx` inside: the outer records would wait for it. */
+  transaction<T>(work: (tx: Records) => Promise<T>): Promise<T>;
+};

@@ -1,0 +1,6 @@
+export type Size = {width: number; height: number};
+export type Point = {x: number; y: number};
+export type Rect = Point & Size;
+
+/** A rectangle, then turned clockwise about its centre by `rotation` degrees. */
+export type Placement = Rect & {rotation: number};

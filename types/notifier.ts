@@ -1,0 +1,3 @@
+export type Notifier = {
+  requestPermission(): Promise<'granted' | 'denied'>;
+};
