@@ -1,0 +1,44 @@
+import {CameraView} from 'expo-camera';
+import {memo, type ReactElement, useImperativeHandle, useRef} from 'react';
+
+import {ORIGINAL_QUALITY} from '@/constants/limits';
+import {useCaptureTurn} from '@/hooks/useCaptureTurn';
+import type {ViewfinderProps} from '@/types/camera';
+
+const FILL = {flex: 1};
+
+export default memo(function Viewfinder({
+  ref,
+  lens,
+  onReady,
+  onFault,
+}: ViewfinderProps): ReactElement {
+  const camera = useRef<CameraView>(null);
+  const {read, onOrientation} = useCaptureTurn();
+
+  useImperativeHandle(ref, () => ({
+    async capture() {
+      const [turn, {uri, width, height}] = await Promise.all([
+        read(),
+        camera.current!.takePictureAsync({quality: ORIGINAL_QUALITY}),
+      ]);
+      return {uri, width, height, turn};
+    },
+  }));
+
+  return (
+    <CameraView
+      ref={camera}
+      style={FILL}
+      facing={lens}
+      // Applies to the front lens only, whose preview is a mirror.
+      mirror
+      // Without it, Android crops the preview but not the photo.
+      ratio="4:3"
+      responsiveOrientationWhenOrientationLocked
+      onResponsiveOrientationChanged={onOrientation}
+      onCameraReady={onReady}
+      onMountError={() => onFault('busy')}
+    />
+  );
+});

@@ -1,0 +1,38 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {useScheme} from '@/hooks/usePalette';
+import type {DateTimeFieldProps} from '@/types/views';
+import {localWallTime} from '@/utils/localTime';
+
+import Txt from './Txt';
+
+const minutesOf = (time: number): string =>
+  Number.isNaN(time) ? '' : new Date(time).toISOString().slice(0, 16);
+
+export default function DateTimeField({
+  label,
+  mode,
+  value,
+  onChange,
+}: DateTimeFieldProps): ReactElement {
+  const timeOnly = mode === 'time';
+  const text = minutesOf(value);
+  const day = timeOnly ? text.slice(0, 11) || '2000-01-01T' : '';
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-2">
+      <Txt>{label}</Txt>
+      <input
+        aria-label={label}
+        type={timeOnly ? 'time' : 'datetime-local'}
+        max={timeOnly ? undefined : minutesOf(localWallTime(new Date()))}
+        value={timeOnly ? text.slice(11) : text}
+        onChange={({target}) =>
+          onChange(target.value ? Date.parse(`${day}${target.value}Z`) : NaN)
+        }
+        className="min-h-11 rounded-[14px] border border-rule bg-card px-4 font-inter text-[16px] text-ink"
+        style={{colorScheme: useScheme()}}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import {Portal} from '@gorhom/portal';
+import {type ReactElement, useEffect} from 'react';
+import {BackHandler, View} from 'react-native';
+
+import type {OverlayProps} from '@/types/views';
+
+/**
+ * Drawn inside the app's own window. A native modal would cover the lock
+ * gate, and iOS cannot open a picker or share sheet while one is closing.
+ */
+export default function Overlay({
+  label,
+  onClose,
+  children,
+}: OverlayProps): ReactElement {
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        onClose();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [onClose]);
+
+  return (
+    <Portal>
+      <View
+        aria-modal
+        aria-label={label}
+        onAccessibilityEscape={onClose}
+        className="absolute inset-0"
+      >
+        {children}
+      </View>
+    </Portal>
+  );
+}

@@ -1,0 +1,46 @@
+import type {ReactElement, ReactNode} from 'react';
+import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+
+import Ground from './Ground';
+import TopBar from './TopBar';
+import Txt from './Txt';
+
+type Props = {
+  title: string;
+  subtitle?: string;
+  onBack?(): void;
+  /** Stays in view under the scrolling content, and above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+};
+
+/** A sub-screen: back chevron, title, hairline, then groups 32 apart. */
+export default function Page({
+  title,
+  subtitle,
+  onBack,
+  footer,
+  children,
+}: Props): ReactElement {
+  return (
+    <KeyboardAvoidingView behavior="padding" className="flex-1">
+      <Ground>
+        {onBack ? <TopBar onBack={onBack} /> : <View className="h-[52px]" />}
+        <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
+          <View className="gap-1 border-b border-rule px-6 pb-4">
+            <Txt kind="title" role="heading">
+              {title}
+            </Txt>
+            {subtitle && (
+              <Txt kind="detail" tone="quiet">
+                {subtitle}
+              </Txt>
+            )}
+          </View>
+          <View className="gap-8 p-6">{children}</View>
+        </ScrollView>
+        {footer && <View className="gap-2 px-6 py-3">{footer}</View>}
+      </Ground>
+    </KeyboardAvoidingView>
+  );
+}

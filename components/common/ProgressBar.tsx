@@ -1,0 +1,29 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import Txt from './Txt';
+
+type Props = {label: string; /** 0 to 1. */ progress: number};
+
+export default function ProgressBar({label, progress}: Props): ReactElement {
+  const percent = Math.round(progress * 100);
+  return (
+    <View className="gap-3">
+      <Txt>{label}</Txt>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        className="h-2 overflow-hidden rounded-full bg-folder"
+      >
+        <View
+          className="h-2 rounded-full bg-pill"
+          style={{width: `${percent}%`}}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import Icon from '@/components/common/Icon';
+import type {Photo} from '@/types/records';
+
+import PhotoImage from './PhotoImage';
+
+type Props = {photo: Photo | null; className: string};
+
+export default function Thumb({photo, className}: Props): ReactElement {
+  return (
+    <View
+      className={`items-center justify-center overflow-hidden rounded-[10px] bg-tint ${className}`}
+    >
+      {photo ? (
+        <PhotoImage photo={photo} size="thumb" contentFit="cover" />
+      ) : (
+        <Icon name="camera-outline" size={26} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,12 @@
+import {Stack} from 'expo-router';
+import type {ReactElement} from 'react';
+
+import {usePalette} from '@/hooks/usePalette';
+import {useReminderSync} from '@/hooks/useReminderSync';
+
+/** The app's screens, once the journal is open. */
+export default function Journal(): ReactElement {
+  useReminderSync();
+  const contentStyle = {backgroundColor: usePalette().ground};
+  return <Stack screenOptions={{headerShown: false, contentStyle}} />;
+}

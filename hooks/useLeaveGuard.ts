@@ -1,0 +1,36 @@
+import {useNavigation} from 'expo-router';
+import {usePreventRemove} from 'expo-router/react-navigation';
+import {useRef, useState} from 'react';
+
+export type LeaveGuard = {
+  asking: boolean;
+  leave(): void;
+  stay(): void;
+  /** Call before navigating away on purpose, such as after a save. */
+  release(): void;
+};
+
+/** Holds back Back, in all its forms, while there is something to lose. */
+export function useLeaveGuard(active: boolean): LeaveGuard {
+  const navigation = useNavigation();
+  const released = useRef(false);
+  const [held, setHeld] = useState<{go(): void} | null>(null);
+
+  usePreventRemove(active, ({data}) => {
+    const go = (): void => navigation.dispatch(data.action);
+    if (released.current) go();
+    else setHeld({go});
+  });
+
+  return {
+    asking: held !== null,
+    leave() {
+      setHeld(null);
+      held?.go();
+    },
+    stay: () => setHeld(null),
+    release() {
+      released.current = true;
+    },
+  };
+}
