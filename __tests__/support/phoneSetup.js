@@ -1,0 +1,72 @@
+// Stand-ins for the native modules. Everything above them is the app's own code.
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('expo-sqlite', () => require('./libraries/sqlite'));
+jest.mock('expo-camera', () => require('./libraries/camera'));
+jest.mock('expo-iap', () => require('./libraries/iap'));
+jest.mock('expo-image-manipulator', () =>
+  require('./libraries/imageManipulator'),
+);
+jest.mock('expo-image', () => {
+  const {View} = require('react-native');
+  const Image = props =>
+    require('react').createElement(View, {testID: 'image', ...props});
+  Image.loadAsync = jest.fn(async uri => ({uri, release() {}}));
+  return {Image};
+});
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('expo-crypto', () => {
+  const {createHash, randomFillSync} = require('node:crypto');
+  return {
+    CryptoDigestAlgorithm: {SHA256: 'SHA-256'},
+    digest: async (_, bytes) =>
+      Uint8Array.from(createHash('sha256').update(bytes).digest()).buffer,
+    getRandomValues: randomFillSync,
+  };
+});
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: jest.fn(async () => ({isInternetReachable: true})),
+}));
+jest.mock('expo-audio', () => {
+  const player = {seekTo: async () => {}, play: jest.fn()};
+  return {createAudioPlayer: () => player, setAudioModeAsync: async () => {}};
+});
+jest.mock('expo-haptics', () => ({
+  ImpactFeedbackStyle: {Light: 'light', Medium: 'medium'},
+  impactAsync: jest.fn(async () => {}),
+}));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
+jest.mock('expo-sensors', () => ({
+  Accelerometer: {
+    setUpdateInterval() {},
+    addListener: jest.fn(() => ({remove() {}})),
+  },
+}));
+jest.mock('expo-screen-orientation', () => ({
+  ...jest.requireActual(
+    '../../node_modules/expo-screen-orientation/src/ScreenOrientation.types',
+  ),
+  lockAsync: jest.fn(async () => {}),
+  unlockAsync: jest.fn(async () => {}),
+  getOrientationAsync: jest.fn(async () => 1),
+}));
+jest.mock('expo-sharing', () => ({shareAsync: jest.fn(async () => {})}));
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  useFonts: () => [true, null],
+  isLoaded: () => true,
+}));
+jest.mock('react-native-blob-util', () => ({
+  __esModule: true,
+  default: {ios: {excludeFromBackupKey: jest.fn(async () => {})}},
+}));
+
+beforeEach(() => {
+  require('./libraries/camera').resetCamera();
+  require('./libraries/iap').resetStore();
+});

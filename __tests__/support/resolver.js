@@ -1,0 +1,12 @@
+const reactNative = require('@react-native/jest-preset/jest/resolver');
+const worklets = require('react-native-worklets/jest/resolver');
+
+module.exports = (request, options) =>
+  worklets(request, {
+    ...options,
+    defaultResolver: (name, narrowed) =>
+      reactNative(name, {
+        ...narrowed,
+        defaultResolver: options.defaultResolver,
+      }),
+  });

@@ -1,0 +1,21 @@
+import Sqlite from 'better-sqlite3';
+
+export const openSqlite = (source = ':memory:') => new Sqlite(source);
+
+// Errors from the native module belong to another realm than the test's.
+const call = async work => {
+  try {
+    return work();
+  } catch (error) {
+    throw new Error(error.message);
+  }
+};
+
+/** The app's own SQL, on better-sqlite3. */
+export const connectionTo = sqlite => ({
+  script: source => call(() => void sqlite.exec(source)),
+  run: (source, values = []) =>
+    call(() => void sqlite.prepare(source).run(values)),
+  all: (source, values = []) => call(() => sqlite.prepare(source).all(values)),
+  close: async () => {},
+});

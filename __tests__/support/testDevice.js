@@ -1,0 +1,137 @@
+import {createHash} from 'node:crypto';
+
+import {DEFAULT_DRAFT} from '@/constants/defaults';
+import {DAY_MS} from '@/constants/limits';
+import {crc32} from '@/services/checksum';
+import {createDatabase} from '@/services/db/database';
+import {createLocalBilling} from '@/services/memory/localBilling';
+import {checkEntitlement} from '@/tasks/entitlement';
+import {openJournal} from '@/tasks/openJournal';
+import {createProject} from '@/tasks/projects';
+import {storePhoto} from '@/tasks/storePhoto';
+
+import {createFaults, faultyConnection, faultyFiles} from './faults';
+import {memoryFiles} from './memoryFiles';
+import {connectionTo, openSqlite} from './sqlite';
+
+export const START = Date.parse('2026-06-01T12:00:00Z');
+export const sha256 = bytes => createHash('sha256').update(bytes).digest('hex');
+
+let lastId = 0;
+const newId = () =>
+  `00000000-0000-4000-8000-${String(++lastId).padStart(12, '0')}`;
+
+/**
+ * A device in memory, in UTC, with the real SQL. `services` is replaced at each
+ * `restart()`; `disk`, `values`, `sqlite` and `now` last. `overrides` replaces
+ * or adds services.
+ */
+export async function createTestDevice(overrides = {}, sqlite = openSqlite()) {
+  const device = {disk: new Map(), values: new Map(), sqlite, now: START};
+  const clock = {
+    now: () => device.now,
+    offsetAt: () => 0,
+    instantOf: time => time,
+  };
+
+  device.restart = async () => {
+    if (sqlite.inTransaction) sqlite.exec('ROLLBACK');
+    const faults = (device.faults = createFaults());
+    const files = faultyFiles(memoryFiles(device.disk), faults);
+    const keyValues = {
+      getItem: async key => device.values.get(key) ?? null,
+      setItem: faults.guard(
+        async (key, value) => void device.values.set(key, value),
+      ),
+      removeItem: faults.guard(async key => void device.values.delete(key)),
+    };
+    device.services = {
+      db: createDatabase(async () =>
+        faultyConnection(connectionTo(sqlite), faults),
+      ),
+      files,
+      imaging: {
+        async makeCopies(original, copies) {
+          const bytes = await files.read(original.path);
+          for (const {path} of copies) {
+            await faults.guard(async () => device.disk.set(path, bytes))();
+          }
+        },
+      },
+      digests: {sha256: async bytes => sha256(bytes), crc32},
+      keyValues,
+      billing: createLocalBilling(keyValues, clock),
+      clock,
+      newId,
+      ...overrides,
+    };
+    await openJournal(device.services);
+  };
+
+  device.setPremium = async on => {
+    await device.services.billing.setPremium(on);
+    await checkEntitlement(device.services);
+  };
+
+  device.addProject = (draft = {}) =>
+    createProject(device.services, {...DEFAULT_DRAFT, name: 'Beard', ...draft});
+
+  device.addPhoto = (projectId, {daysAgo = 0, jpeg, ...facts} = {}) =>
+    storePhoto(
+      device.services,
+      {
+        projectId,
+        width: 600,
+        height: 800,
+        takenAt: device.now - daysAgo * DAY_MS,
+        utcOffsetMin: 0,
+        dateSource: 'camera',
+        lens: 'back',
+        ...facts,
+      },
+      jpeg ?? Uint8Array.from(Buffer.from(`photo ${newId()}`)),
+    );
+
+  /** Every record has its file, and every file has its record. */
+  device.expectConsistent = () => {
+    const rows = sqlite.prepare('SELECT fileUri, sha256 FROM photos').all();
+    const files = [...device.disk];
+    expect(
+      files
+        .filter(([path]) => path.startsWith('photos/'))
+        .map(([path, bytes]) => `${path} ${sha256(bytes)}`)
+        .sort(),
+    ).toEqual(rows.map(row => `${row.fileUri} ${row.sha256}`).sort());
+    expect(
+      files
+        .map(([path]) => path.replace(/^copies\/\d+\//, ''))
+        .filter(path => !rows.some(row => row.fileUri === path)),
+    ).toEqual([]);
+  };
+
+  await device.restart();
+  return device;
+}
+
+/**
+ * Runs `act` on a fresh device once for each of its writes, with the fault at
+ * that write, then restarts and calls `check`. Returns how many were tried.
+ */
+export async function atEveryStep(kind, {prepare, act, check}) {
+  for (let step = 0; ; step++) {
+    const {device, ...context} = await prepare();
+    const {faults} = device;
+    faults.arm(kind, step);
+    const failure = await act(device, context).then(
+      () => null,
+      error => error,
+    );
+    if (!faults.struck) {
+      if (failure) throw failure;
+      return step;
+    }
+    await device.restart();
+    device.expectConsistent();
+    await check(device, context, failure);
+  }
+}

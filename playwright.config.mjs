@@ -1,0 +1,16 @@
+import {defineConfig} from '@playwright/test';
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: {timeout: 20_000},
+  reporter: 'list',
+  use: {
+    viewport: {width: 390, height: 844},
+    locale: 'en-GB',
+    timezoneId: 'UTC',
+  },
+});
