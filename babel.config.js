@@ -1,9 +1,7 @@
-module.exports = api => {
-  api.cache(true);
-  return {
-    presets: [
-      ['babel-preset-expo', {jsxImportSource: 'nativewind'}],
-      'nativewind/babel',
-    ],
-  };
-};
+module.exports = api => ({
+  presets: [
+    ['babel-preset-expo', {jsxImportSource: 'nativewind'}],
+    'nativewind/babel',
+  ],
+  plugins: [['./plugins/babelDynamicImports', {test: api.env('test')}]],
+});

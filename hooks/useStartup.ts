@@ -5,6 +5,7 @@ import {Platform} from 'react-native';
 
 import {FONTS} from '@/constants/fonts';
 import {onForeground} from '@/services/appState';
+import {keepOutOfCloud} from '@/services/cloudExclusion';
 import {services} from '@/services/device';
 import {startJournal, useJournalStore} from '@/store/journalStore';
 import {loadPreferences} from '@/store/preferencesStore';
@@ -33,6 +34,7 @@ export function useStartup(): Startup {
 
   const retry = useCallback(async () => {
     await startJournal();
+    keepOutOfCloud().catch(announceError);
     // After the journal, which may still owe these values a write.
     await Promise.all([loadPreferences(), loadPremium()]).then(
       () => setValues({error: null}),

@@ -13,8 +13,8 @@ export type EdgeMap = Size & {
 // Colour counts too, so that a leaf shows against soil that is just as bright.
 const CHANNELS = [
   [0.299, 0.587, 0.114],
-  [0.6, -0.6, 0],
-  [0.25, 0.25, -0.5],
+  [1, -1, 0],
+  [0.5, 0.5, -1],
 ] as const;
 
 type Slopes = {x: Float32Array; y: Float32Array; steep: Float32Array};

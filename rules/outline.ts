@@ -5,7 +5,7 @@ import {type EdgeMap, findEdges} from './edges';
 /** Slopes below this are the steps between 8-bit levels, not edges. */
 const MIN_SLOPE = 5;
 /** The total length of line to draw, in multiples of width plus height. */
-const INK_BUDGET = 6;
+const INK_BUDGET = 8;
 const MIN_LENGTH = 0.04;
 
 type Contour = {pixels: number[]; slope: number};
@@ -63,10 +63,10 @@ function smoothLine(edges: EdgeMap, pixels: number[]): Point[] {
 export function traceOutline(rgba: Uint8Array, size: Size): Point[][] {
   const edges = findEdges(rgba, size);
   const {crest} = edges;
-  const floor = Math.max(MIN_SLOPE, edges.noise * 1.8);
+  const floor = Math.max(MIN_SLOPE, edges.noise * 1.4);
 
   const seeds: number[] = [];
-  crest.forEach((slope, i) => slope > floor * 1.6 && seeds.push(i));
+  crest.forEach((slope, i) => slope > floor * 2.5 && seeds.push(i));
   seeds.sort((a, b) => crest[b]! - crest[a]!);
 
   const minLength = MIN_LENGTH * Math.max(size.width, size.height);

@@ -2,14 +2,7 @@ import {Directory, FileMode, Paths} from 'expo-file-system';
 
 import type {Files} from '@/types/services';
 
-import {excludeFromCloud} from './cloudExclusion';
-import {
-  JOURNAL_FOLDER,
-  journalFile,
-  journalFolder,
-  placeFor,
-  readerOf,
-} from './phoneFiles';
+import {journalFile, journalFolder, placeFor, readerOf} from './phoneFiles';
 
 function filesUnder(path: string): string[] {
   return journalFolder(path)
@@ -21,17 +14,20 @@ function filesUnder(path: string): string[] {
     );
 }
 
+/** Android writes once, and says nothing if the disk filled up part of the way. */
+function requireWhole(reached: number | null, expected: number): void {
+  if (reached !== expected) throw new Error('ENOSPC: the write was cut short');
+}
+
 export const files: Files = {
-  // Records without their photos would be worse than neither, so both stay out.
-  async prepare() {
-    for (const name of [JOURNAL_FOLDER, 'SQLite']) {
-      const folder = new Directory(Paths.document, name);
-      folder.create({intermediates: true, idempotent: true});
-      await excludeFromCloud(folder.uri);
-    }
-  },
+  prepare: async () =>
+    journalFolder('').create({intermediates: true, idempotent: true}),
   read: path => journalFile(path).bytes(),
-  write: async (path, bytes) => placeFor(path).write(bytes),
+  async write(path, bytes) {
+    const file = placeFor(path);
+    file.write(bytes);
+    requireWhole(file.size, bytes.length);
+  },
   openReader: async path => readerOf(journalFile(path)),
   async openWriter(path) {
     const file = placeFor(path);
@@ -42,6 +38,7 @@ export const files: Files = {
       async write(bytes, position = end) {
         handle.offset = position;
         handle.writeBytes(bytes);
+        requireWhole(handle.offset, position + bytes.length);
         end = Math.max(end, position + bytes.length);
       },
       close: async () => handle.close(),

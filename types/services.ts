@@ -28,7 +28,7 @@ export type FileWriter = {
 
 /** Paths are relative to the journal's folder. Writes create their folders. */
 export type Files = {
-  /** Creates the journal's folder, and keeps it out of cloud backups. */
+  /** Creates the journal's folder. */
   prepare(): Promise<void>;
   read(path: string): Promise<Bytes>;
   write(path: string, bytes: Bytes): Promise<void>;

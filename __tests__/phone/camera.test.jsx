@@ -54,6 +54,7 @@ test('check 3: the ghost shows at 60%, and changing that leaves the camera alone
   }
   expect(screen.getByText('60%', {hidden: true})).toBeOnTheScreen();
   expect((await services.db.projects.get(id)).camera.opacity).toBe(60);
+  expect(screen.getByTestId('ghost')).toHaveStyle({opacity: 0.6});
   expect(lens.renders).toBe(renders);
   expect(view().props).toMatchObject({mirror: true, ratio: '4:3'});
 });

@@ -27,7 +27,7 @@ export default function Overlay({
   return (
     <Portal>
       <View
-        aria-modal
+        accessibilityViewIsModal
         aria-label={label}
         onAccessibilityEscape={onClose}
         className="absolute inset-0"
