@@ -8,7 +8,7 @@ import {hexOf} from '@/utils/bytes';
 import {billing} from './billing';
 import {crc32} from './checksum';
 import {clock} from './clock';
-import {connect} from './db/connection';
+import {connector} from './db/connection';
 import {createDatabase} from './db/database';
 import {files} from './files';
 import {imaging} from './imaging';
@@ -16,7 +16,7 @@ import {notifier} from './notifier';
 
 /** The set that tasks are given. */
 export const services: Services = {
-  db: createDatabase(connect),
+  db: createDatabase(connector),
   files,
   imaging,
   digests: {

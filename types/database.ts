@@ -18,6 +18,11 @@ export type Sql = {
 
 export type Connection = Sql & {close(): Promise<void>};
 
+export type Connector = {
+  connect(spare: boolean): Promise<Connection>;
+  adoptSpare(): Promise<void>;
+};
+
 export type ProjectRecords = {
   summaries(): Promise<ProjectSummary[]>;
   get(id: string): Promise<Project | null>;
@@ -74,6 +79,12 @@ export type Records = {
 export type Database = Records & {
   /** Opens and migrates. Until this succeeds, every other call rejects. */
   open(): Promise<void>;
+  /**
+   * Opens another database in place of one that cannot be read. Launches go on
+   * opening the old one until `adoptSpare`, and its file is never touched.
+   */
+  openSpare(): Promise<void>;
+  adoptSpare(): Promise<void>;
   close(): Promise<void>;
   /** Runs alone. Use only `tx` inside: the outer records would wait for it. */
   transaction<T>(work: (tx: Records) => Promise<T>): Promise<T>;

@@ -54,6 +54,8 @@ test('Android keeps the journal out of cloud backup, and asks only for what it n
     'ACCESS_NETWORK_STATE',
     'BILLING',
     'CAMERA',
+    // expo-screen-capture crashes at launch on Android 14 without it.
+    'DETECT_SCREEN_CAPTURE',
     'INTERNET',
     'MODIFY_AUDIO_SETTINGS',
     'POST_NOTIFICATIONS',

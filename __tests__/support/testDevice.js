@@ -27,7 +27,13 @@ const newId = () =>
  * or adds services.
  */
 export async function createTestDevice(overrides = {}, sqlite = openSqlite()) {
-  const device = {disk: new Map(), values: new Map(), sqlite, now: START};
+  const device = {
+    disk: new Map(),
+    values: new Map(),
+    sqlite,
+    spare: openSqlite(),
+    now: START,
+  };
   const clock = {
     now: () => device.now,
     offsetAt: () => 0,
@@ -35,7 +41,9 @@ export async function createTestDevice(overrides = {}, sqlite = openSqlite()) {
   };
 
   device.restart = async () => {
-    if (sqlite.inTransaction) sqlite.exec('ROLLBACK');
+    for (const each of [device.sqlite, device.spare]) {
+      if (each.inTransaction) each.exec('ROLLBACK');
+    }
     const faults = (device.faults = createFaults());
     const files = faultyFiles(memoryFiles(device.disk), faults);
     const keyValues = {
@@ -46,9 +54,16 @@ export async function createTestDevice(overrides = {}, sqlite = openSqlite()) {
       removeItem: faults.guard(async key => void device.values.delete(key)),
     };
     device.services = {
-      db: createDatabase(async () =>
-        faultyConnection(connectionTo(sqlite), faults),
-      ),
+      db: createDatabase({
+        connect: async spare =>
+          faultyConnection(
+            connectionTo(spare ? device.spare : device.sqlite),
+            faults,
+          ),
+        adoptSpare: faults.guard(async () => {
+          [device.sqlite, device.spare] = [device.spare, openSqlite()];
+        }),
+      }),
       files,
       imaging: {
         async makeCopies(original, copies) {
@@ -94,7 +109,9 @@ export async function createTestDevice(overrides = {}, sqlite = openSqlite()) {
 
   /** Every record has its file, and every file has its record. */
   device.expectConsistent = () => {
-    const rows = sqlite.prepare('SELECT fileUri, sha256 FROM photos').all();
+    const rows = device.sqlite
+      .prepare('SELECT fileUri, sha256 FROM photos')
+      .all();
     const files = [...device.disk];
     expect(
       files

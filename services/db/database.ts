@@ -1,4 +1,10 @@
-import type {Connection, Database, Records, Sql} from '@/types/database';
+import type {
+  Connection,
+  Connector,
+  Database,
+  Records,
+  Sql,
+} from '@/types/database';
 import {createQueue} from '@/utils/async';
 import {JournalError} from '@/utils/errors';
 
@@ -34,7 +40,7 @@ async function atomically<T>(sql: Sql, work: () => Promise<T>): Promise<T> {
  * Every statement waits its turn on one connection, so none can land inside
  * someone else's transaction. Browsers have no exclusive transactions.
  */
-export function createDatabase(connect: () => Promise<Connection>): Database {
+export function createDatabase(connector: Connector): Database {
   const inTurn = createQueue();
   let connection: Connection | null = null;
 
@@ -44,6 +50,23 @@ export function createDatabase(connect: () => Promise<Connection>): Database {
       return work(connection);
     });
 
+  const open = async (spare: boolean): Promise<void> => {
+    const opened = await connector.connect(spare);
+    try {
+      await opened.script('PRAGMA foreign_keys = ON');
+      await atomically(opened, () => migrate(opened));
+    } catch (error) {
+      await opened.close();
+      throw error;
+    }
+    connection = opened;
+  };
+
+  const close = async (): Promise<void> => {
+    await connection?.close();
+    connection = null;
+  };
+
   return {
     ...recordsOn({
       script: source => withSql(sql => sql.script(source)),
@@ -52,23 +75,9 @@ export function createDatabase(connect: () => Promise<Connection>): Database {
     }),
     transaction: work =>
       withSql(sql => atomically(sql, () => work(recordsOn(sql)))),
-    open: () =>
-      inTurn(async () => {
-        if (connection) return;
-        const opened = await connect();
-        try {
-          await opened.script('PRAGMA foreign_keys = ON');
-          await atomically(opened, () => migrate(opened));
-        } catch (error) {
-          await opened.close();
-          throw error;
-        }
-        connection = opened;
-      }),
-    close: () =>
-      inTurn(async () => {
-        await connection?.close();
-        connection = null;
-      }),
+    open: () => inTurn(async () => void (connection ?? (await open(false)))),
+    openSpare: () => inTurn(() => close().then(() => open(true))),
+    adoptSpare: connector.adoptSpare,
+    close: () => inTurn(close),
   };
 }

@@ -1,0 +1,24 @@
+import {buildSync} from 'esbuild';
+
+import {openHome} from './support/seed.mjs';
+import {expect, test} from './support/test.mjs';
+
+test('the browser’s files meet the same contract as the phone’s', async ({
+  page,
+}) => {
+  const {outputFiles} = buildSync({
+    stdin: {
+      contents: `export {files} from './services/files.web';
+        export * from './__tests__/support/filesContract';`,
+      resolveDir: '.',
+    },
+    bundle: true,
+    write: false,
+    globalName: 'contract',
+  });
+  await openHome(page);
+  await page.addScriptTag({content: outputFiles[0].text});
+  expect(await page.evaluate('contract.observeFiles(contract.files)')).toEqual(
+    await page.evaluate('contract.EXPECTED_OF_FILES'),
+  );
+});
