@@ -1,0 +1,69 @@
+import SegmentedControl from '@react-native-segmented-control/segmented-control';
+import type {ReactElement} from 'react';
+import {Platform, useWindowDimensions, View} from 'react-native';
+
+import {usePalette, useScheme} from '@/hooks/usePalette';
+
+import Tap from './Tap';
+
+type Props<T> = {
+  label: string;
+  options: readonly (readonly [value: T, name: string])[];
+  value: T;
+  onChange(value: T): void;
+};
+
+const FONT = {fontFamily: 'Inter600', fontSize: 14, fontWeight: '400'} as const;
+const OUT_OF_TAB_ORDER = Platform.OS === 'web' && {inert: true};
+
+export default function Segments<T>({
+  label,
+  options,
+  value,
+  onChange,
+}: Props<T>): ReactElement {
+  const palette = usePalette();
+  const {fontScale} = useWindowDimensions();
+  const control = (
+    <SegmentedControl
+      values={options.map(([, name]) => name)}
+      selectedIndex={options.findIndex(([option]) => option === value)}
+      onChange={({nativeEvent}) =>
+        onChange(options[nativeEvent.selectedSegmentIndex]![0])
+      }
+      appearance={useScheme()}
+      backgroundColor={palette.folder}
+      tintColor={palette.pill}
+      fontStyle={{...FONT, color: palette.ink}}
+      activeFontStyle={{...FONT, color: palette['on-pill']}}
+      style={{height: Math.max(44, 38 * fontScale)}}
+    />
+  );
+  if (Platform.OS === 'ios') return control;
+
+  // Off iOS, the library's segments are named by their index on Android and have
+  // no state in a browser. So it draws them, and radio buttons lie on top.
+  return (
+    <View>
+      <View aria-hidden {...OUT_OF_TAB_ORDER}>
+        {control}
+      </View>
+      <View
+        role="radiogroup"
+        aria-label={label}
+        className="absolute inset-0 flex-row"
+      >
+        {options.map(([option, name]) => (
+          <Tap
+            key={name}
+            role="radio"
+            aria-label={name}
+            aria-checked={option === value}
+            onPress={() => onChange(option)}
+            className="flex-1 rounded-[9px] active:bg-black/20"
+          />
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,1 @@
+export const WATERMARK_TEXT = 'Progress Photo Journal';

@@ -1,0 +1,36 @@
+import type {View} from 'react-native';
+
+import type {Size} from '@/types/geometry';
+
+import {writeFile} from './browserFiles';
+
+const IGNORED = 'data-html2canvas-ignore';
+
+/** All of the page but this element and its ancestors. */
+function around(element: Element): Element[] {
+  const parent = element.parentElement;
+  if (!parent || element === document.body) return [];
+  const siblings = [...parent.children].filter(each => each !== element);
+  return [...siblings, ...around(parent)];
+}
+
+export async function captureView(
+  view: View,
+  {width, height}: Size,
+  path: string,
+): Promise<void> {
+  const {captureRef} = await import('react-native-view-shot');
+  // view-shot copies the page first, and would load every picture in it again.
+  const others = around(view as unknown as Element);
+  others.forEach(each => each.setAttribute(IGNORED, ''));
+  const uri = await captureRef(view, {
+    format: 'png',
+    result: 'data-uri',
+    width,
+    height,
+  }).finally(() => others.forEach(each => each.removeAttribute(IGNORED)));
+  const png = await (await fetch(uri)).blob();
+  // A canvas that is too large for the browser gives nothing, and no error.
+  if (png.size === 0) throw new Error('the image is too large to draw');
+  await writeFile(path, png);
+}
