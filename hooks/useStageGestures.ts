@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {Platform} from 'react-native';
 import {type ComposedGesture, Gesture} from 'react-native-gesture-handler';
 import {type SharedValue, useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
@@ -22,6 +23,8 @@ type StageGestures = {
 };
 
 const BUTTON_ZOOM: Zoom = {scale: 2.5, x: 0, y: 0};
+// A browser measures a pinch's centre from the page, and phones from the view.
+const FOCUS_IS_ABSOLUTE = Platform.OS === 'web';
 
 /**
  * One finger moves the divider, or the zoomed picture where there is none. Two
@@ -33,6 +36,7 @@ export function useStageGestures(
 ): StageGestures {
   const zoom = useSharedValue(NO_ZOOM);
   const pinched = useSharedValue(false);
+  const origin = useSharedValue({x: 0, y: 0});
   const [zoomed, setZoomed] = useState(false);
   const {width, height} = layout.pane;
   const live = divider?.live;
@@ -49,7 +53,10 @@ export function useStageGestures(
 
   const pan = Gesture.Pan()
     .averageTouches(true)
-    .onBegin(() => pinched.set(false))
+    .onBegin(({x, y, absoluteX, absoluteY}) => {
+      pinched.set(false);
+      if (FOCUS_IS_ABSOLUTE) origin.set({x: absoluteX - x, y: absoluteY - y});
+    })
     .onChange(({x, changeX, changeY, numberOfPointers}) => {
       // The last finger of a pinch must not drag the divider away.
       if (live && numberOfPointers === 1 && !pinched.get()) follow(x);
@@ -62,9 +69,10 @@ export function useStageGestures(
 
   const pinch = Gesture.Pinch()
     .onStart(() => pinched.set(true))
-    .onChange(({scaleChange, focalX: x, focalY: y}) =>
-      zoom.set(zoomedAt(zoom.get(), scaleChange, {x, y}, layout)),
-    )
+    .onChange(({scaleChange, focalX, focalY}) => {
+      const focus = {x: focalX - origin.get().x, y: focalY - origin.get().y};
+      zoom.set(zoomedAt(zoom.get(), scaleChange, focus, layout));
+    })
     .onEnd(() => scheduleOnRN(setZoomed, zoom.get().scale > 1));
 
   const tap = Gesture.Tap()

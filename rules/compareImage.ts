@@ -25,7 +25,7 @@ const MIN_SHORT_SIDE_PX = 540;
 export const MAX_PHOTO_EDGE_PX = 8000;
 
 const MARGIN = 48;
-const CAPTION = {width: 480, height: 168};
+const CAPTION = {width: 480, height: 156};
 const FOOTER_HEIGHT = 60;
 
 const shortSideOf = ({width, height}: Size): number => Math.min(width, height);
@@ -71,7 +71,7 @@ function arrange(
   };
   const first = cell(a, margin, margin);
   const second = stacked
-    ? cell(b, margin, first.caption.y + captionHeight)
+    ? cell(b, margin, first.caption.y + captionHeight + margin)
     : cell(b, first.caption.width + 2 * margin, margin);
   const footer = {
     x: margin,

@@ -6,6 +6,10 @@ import {writeFile} from './browserFiles';
 
 const IGNORED = 'data-html2canvas-ignore';
 
+// view-shot finds a font's baseline with an inline image. Tailwind makes images
+// blocks, which would push every label down by half a line.
+const BASELINE_FIX = 'body > div > img {display: inline}';
+
 /** All of the page but this element and its ancestors. */
 function around(element: Element): Element[] {
   const parent = element.parentElement;
@@ -23,12 +27,17 @@ export async function captureView(
   // view-shot copies the page first, and would load every picture in it again.
   const others = around(view as unknown as Element);
   others.forEach(each => each.setAttribute(IGNORED, ''));
+  const style = document.head.appendChild(document.createElement('style'));
+  style.textContent = BASELINE_FIX;
   const uri = await captureRef(view, {
     format: 'png',
     result: 'data-uri',
     width,
     height,
-  }).finally(() => others.forEach(each => each.removeAttribute(IGNORED)));
+  }).finally(() => {
+    style.remove();
+    others.forEach(each => each.removeAttribute(IGNORED));
+  });
   const png = await (await fetch(uri)).blob();
   // A canvas that is too large for the browser gives nothing, and no error.
   if (png.size === 0) throw new Error('the image is too large to draw');

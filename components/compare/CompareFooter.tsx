@@ -46,7 +46,13 @@ export default function CompareFooter({
       </FooterBar>
       {attempt > 0 && (
         <ImageExport
-          key={[attempt, watermark, labelStyle, photos.a.id, photos.b.id].join()}
+          key={[
+            attempt,
+            watermark,
+            labelStyle,
+            photos.a.id,
+            photos.b.id,
+          ].join()}
           projectName={project.name}
           content={{photos: earlierFirst(choice), first, labelStyle, watermark}}
           onRetry={start}

@@ -21,7 +21,11 @@ export type ImageContent = {
   watermark: boolean;
 };
 
-type Props = {layout: ImageLayout; content: ImageContent; target: CaptureTarget};
+type Props = {
+  layout: ImageLayout;
+  content: ImageContent;
+  target: CaptureTarget;
+};
 
 const {card, ink, quiet, link} = PALETTES.light;
 

@@ -21,6 +21,9 @@ type Props = {
   onClose(): void;
 };
 
+/** What the sheet needs around the preview. */
+const CONTROLS_PT = 400;
+
 /** Draws the image out of sight, then previews the very file that is saved. */
 export default function ImageExport({
   projectName,
@@ -37,7 +40,7 @@ export default function ImageExport({
   );
   const screen = useWindowDimensions();
   const height = Math.min(
-    screen.height * 0.45,
+    Math.max(160, screen.height - CONTROLS_PT),
     ((Math.min(screen.width, 560) - 48) * layout.height) / layout.width,
   );
   const labels = SIDES.map(side => photoLabel(photos[side], first, labelStyle));
