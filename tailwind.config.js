@@ -10,7 +10,7 @@ module.exports = {
         Object.keys(PALETTES.light).map(role => [role, `var(--${role})`]),
       ),
       boxShadow: {
-        card: '0 1px 4px rgba(0,0,0,0.06)',
+        soft: '0 1px 4px rgba(0,0,0,0.06)',
         tab: '0 -2px 5px rgba(0,0,0,0.08)',
       },
       // Each weight is its own family, since Android cannot pick one by number.

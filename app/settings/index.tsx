@@ -2,6 +2,7 @@ import {router} from 'expo-router';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
+import BackupRows from '@/components/backup/BackupRows';
 import Page from '@/components/common/Page';
 import About from '@/components/settings/About';
 import SettingsRow from '@/components/settings/SettingsRow';
@@ -12,12 +13,13 @@ export default function SettingsScreen(): ReactElement {
   const premium = usePremiumStore(state => state.premium);
   return (
     <Page title="Settings" onBack={goBack}>
-      <View className="-mx-6 w-[70%] gap-6 border-r border-ink pl-6 pr-4">
+      <View className="w-[70%] gap-4 border-r border-ink pr-4">
         <SettingsRow
           label="Premium"
           detail={premium ? 'Active' : 'Not active: you are on the free plan'}
           onPress={() => router.navigate('/paywall')}
         />
+        <BackupRows />
       </View>
       <About />
     </Page>

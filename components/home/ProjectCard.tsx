@@ -26,7 +26,7 @@ export default function ProjectCard({project}: Props): ReactElement {
         .filter(Boolean)
         .join(', ')}
       onPress={() => router.navigate(`/project/${project.id}`)}
-      className="mx-4 mb-[10px] flex-row gap-[10px] rounded-[14px] border border-rule bg-card px-4 py-[14px] shadow-card"
+      className="mx-4 mb-[10px] flex-row gap-[10px] rounded-[14px] border border-rule bg-card px-4 py-[14px] shadow-soft"
     >
       <View className="flex-1 justify-between gap-2">
         <View className="gap-[2px]">

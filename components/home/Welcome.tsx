@@ -2,6 +2,7 @@ import {router} from 'expo-router';
 import type {ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
 
+import RestoreLink from '@/components/backup/RestoreLink';
 import Button from '@/components/common/Button';
 import Txt from '@/components/common/Txt';
 
@@ -24,6 +25,7 @@ export default function Welcome(): ReactElement {
         label="Start your first project"
         onPress={() => router.navigate('/project/new')}
       />
+      <RestoreLink />
     </ScrollView>
   );
 }

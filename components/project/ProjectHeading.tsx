@@ -20,7 +20,7 @@ import DueLine from './DueLine';
 
 type Props = {project: ProjectSummary; error: string | null; onImport(): void};
 
-const TOOL = 'flex-1 rounded-[14px] bg-card py-3 shadow-card';
+const TOOL = 'flex-1 rounded-[14px] bg-card py-3 shadow-soft';
 const SHORT_NOTE_CHARS = 160;
 
 export default function ProjectHeading({

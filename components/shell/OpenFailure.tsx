@@ -1,5 +1,6 @@
 import {type ReactElement, useState} from 'react';
 
+import RescueActions from '@/components/backup/RescueActions';
 import Button from '@/components/common/Button';
 import Notice from '@/components/common/Notice';
 import Page from '@/components/common/Page';
@@ -18,6 +19,7 @@ export default function OpenFailure({error, onRetry}: Props): ReactElement {
       <Notice alert text={error} />
       <Txt>Your photos and records have not been changed.</Txt>
       <Button label="Retry" busy={busy} onPress={retry} />
+      <RescueActions onRestored={onRetry} />
     </Page>
   );
 }
