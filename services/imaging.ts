@@ -8,12 +8,13 @@ import {
 } from 'expo-image-manipulator';
 
 import {COPY_QUALITY, ORIGINAL_QUALITY} from '@/constants/limits';
+import type {Size} from '@/types/geometry';
 import type {Capture, Imaging} from '@/types/services';
 
 import {journalFile, placeFor} from './phoneFiles';
 
 /** Saves to the cache, and frees the bitmaps without waiting for the collector. */
-async function saveJpeg(
+export async function saveJpeg(
   context: ImageManipulatorContext,
   compress: number,
 ): Promise<Capture> {
@@ -27,26 +28,30 @@ async function saveJpeg(
   }
 }
 
-export const imaging: Imaging = {
-  async makeCopies(original, copies) {
-    const edge = Math.max(...copies.flatMap(c => [c.width, c.height]));
-    // The manipulator alone would decode the original at full size.
-    const source = await Image.loadAsync(journalFile(original.path).uri, {
-      maxWidth: edge,
-      maxHeight: edge,
-    });
-    try {
-      for (const {path, width, height} of copies) {
-        const {uri} = await saveJpeg(
-          ImageManipulator.manipulate(source).resize({width, height}),
-          COPY_QUALITY,
-        );
-        await new File(uri).move(placeFor(path), {overwrite: true});
-      }
-    } finally {
-      source.release();
+/** Writes upright copies of the picture at any file address. */
+export async function copyPicture(
+  from: string,
+  copies: (Size & {path: string})[],
+): Promise<void> {
+  const edge = Math.max(...copies.flatMap(c => [c.width, c.height]));
+  // The manipulator alone would decode the original at full size.
+  const source = await Image.loadAsync(from, {maxWidth: edge, maxHeight: edge});
+  try {
+    for (const {path, width, height} of copies) {
+      const {uri} = await saveJpeg(
+        ImageManipulator.manipulate(source).resize({width, height}),
+        COPY_QUALITY,
+      );
+      await new File(uri).move(placeFor(path), {overwrite: true});
     }
-  },
+  } finally {
+    source.release();
+  }
+}
+
+export const imaging: Imaging = {
+  makeCopies: async (original, copies) =>
+    copyPicture(journalFile(original.path).uri, copies),
   editCapture(capture, {turn, crop, flip}) {
     const context = ImageManipulator.manipulate(capture.uri);
     const {x: originX, y: originY, width, height} = crop;

@@ -1,0 +1,59 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import Choices from '@/components/common/Choices';
+import Txt from '@/components/common/Txt';
+import {wallTimeOf} from '@/rules/days';
+import {reviseHeld} from '@/store/importStore';
+import type {Held} from '@/types/import';
+import {dateTimeText} from '@/utils/dateText';
+
+import ReviewThumb from './ReviewThumb';
+
+type Props = {held: Held};
+
+const DECISIONS = [
+  [true, 'Keep'],
+  [false, 'Skip'],
+] as const;
+
+export default function DuplicateCard({held}: Props): ReactElement | null {
+  const {id, file, date, duplicate, keep} = held;
+  if (!duplicate) return null;
+  const {kind, twin} = duplicate;
+  const sides = [
+    [held, 'New'],
+    [twin, 'photo' in twin ? 'In the project' : 'Also picked'],
+  ] as const;
+  return (
+    <View className="gap-2.5 rounded-[14px] bg-card px-4 py-3.5">
+      <View>
+        <Txt kind="label" numberOfLines={2}>
+          {file.name}
+        </Txt>
+        <Txt kind="detail" tone="quiet">
+          {kind === 'sameFile'
+            ? 'The very same file.'
+            : `Same size and time: ${dateTimeText(wallTimeOf(date))}. It may be from a burst.`}
+        </Txt>
+      </View>
+      <View className="flex-row gap-2.5">
+        {sides.map(([of, caption]) => (
+          <View key={caption} className="flex-1 gap-1">
+            <ReviewThumb of={of} className="aspect-square w-full" />
+            <Txt kind="hint" tone="quiet">
+              {caption}
+            </Txt>
+          </View>
+        ))}
+      </View>
+      <Choices
+        spread
+        label={file.name}
+        options={DECISIONS}
+        value={keep}
+        onChange={value => reviseHeld([id], {keep: value})}
+      />
+    </View>
+  );
+}

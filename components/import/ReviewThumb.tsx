@@ -1,0 +1,26 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import Thumb from '@/components/photo/Thumb';
+import type {Held, Twin} from '@/types/import';
+
+import WaitingPicture from './WaitingPicture';
+
+type Props = {of: Held | Twin; className: string};
+
+/** A file that was not decoded again looks like the twin whose bytes it shares. */
+function pictured(of: Held | Twin): Twin {
+  if (!('duplicate' in of)) return of;
+  return !of.prepared && of.duplicate ? of.duplicate.twin : {candidate: of};
+}
+
+export default function ReviewThumb({of, className}: Props): ReactElement {
+  const shown = pictured(of);
+  return 'photo' in shown ? (
+    <Thumb photo={shown.photo} className={className} />
+  ) : (
+    <View className={`overflow-hidden rounded-[10px] bg-tint ${className}`}>
+      <WaitingPicture id={shown.candidate.id} />
+    </View>
+  );
+}

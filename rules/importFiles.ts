@@ -1,0 +1,51 @@
+import {
+  CONVERTED_MAX_MEGAPIXELS,
+  FILE_MAX_BYTES,
+  JPEG_MAX_MEGAPIXELS,
+} from '@/constants/importLimits';
+import type {PictureFormat} from '@/types/import';
+import {JournalError} from '@/utils/errors';
+import {sizeText} from '@/utils/text';
+
+import {asciiAt, isWholeJpeg, jpegHeader} from './jpegFacts';
+import {STORED_SIZE} from './pictureContainers';
+
+/** One file's fault, which never stops the rest. */
+export class UnreadableFile extends JournalError {}
+
+const CUT_OFF = 'It is cut off or damaged.';
+
+function formatOf(file: Uint8Array): PictureFormat | null {
+  if (file[0] === 0xff && file[1] === 0xd8) return 'jpeg';
+  if (asciiAt(file, 0) === '\x89PNG') return 'png';
+  if (asciiAt(file, 0) === 'RIFF' && asciiAt(file, 8) === 'WEBP') return 'webp';
+  const brands = asciiAt(file, 4) === 'ftyp' ? asciiAt(file, 8, 40) : '';
+  return /hei[cxms]|hev[cx]/.test(brands) ? 'heic' : null;
+}
+
+/** Asked before a file is read. */
+export function checkByteSize(size: number): void {
+  if (size > FILE_MAX_BYTES) {
+    throw new UnreadableFile(
+      `It is over the limit of ${sizeText(FILE_MAX_BYTES)}.`,
+    );
+  }
+}
+
+/** The format, by content, of a file that is whole and within the limits. */
+export function checkPicture(file: Uint8Array): PictureFormat {
+  if (file.length === 0) throw new UnreadableFile('It is empty.');
+  const format = formatOf(file);
+  if (!format) {
+    throw new UnreadableFile('It is not a JPEG, HEIC, PNG or WebP photo.');
+  }
+  const jpeg = format === 'jpeg';
+  const size = jpeg ? jpegHeader(file) : STORED_SIZE[format](file);
+  if (!size) throw new UnreadableFile(CUT_OFF);
+  const limit = jpeg ? JPEG_MAX_MEGAPIXELS : CONVERTED_MAX_MEGAPIXELS;
+  if (size.width * size.height > limit * 1e6) {
+    throw new UnreadableFile(`It is over the limit of ${limit} megapixels.`);
+  }
+  if (jpeg && !isWholeJpeg(file)) throw new UnreadableFile(CUT_OFF);
+  return format;
+}

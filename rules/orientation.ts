@@ -1,0 +1,21 @@
+import type {Size} from '@/types/geometry';
+
+/** In a canvas's order: x' = ax + cy + e, and y' = bx + dy + f. */
+export type Affine = [number, number, number, number, number, number];
+
+/** Maps stored pixels onto an upright picture of this size. */
+export function uprightMatrix(
+  orientation: number,
+  {width, height}: Size,
+): Affine {
+  const matrices: Record<number, Affine> = {
+    2: [-1, 0, 0, 1, width, 0],
+    3: [-1, 0, 0, -1, width, height],
+    4: [1, 0, 0, -1, 0, height],
+    5: [0, 1, 1, 0, 0, 0],
+    6: [0, 1, -1, 0, width, 0],
+    7: [0, -1, -1, 0, width, height],
+    8: [0, -1, 1, 0, 0, height],
+  };
+  return matrices[orientation] ?? [1, 0, 0, 1, 0, 0];
+}

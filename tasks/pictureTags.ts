@@ -1,0 +1,55 @@
+import {DOMParser} from '@xmldom/xmldom';
+import {load} from 'exifreader';
+
+import type {PictureTags} from '@/types/import';
+import type {Bytes} from '@/types/services';
+
+type Group = Record<string, {value?: unknown} | undefined>;
+type Groups = {exif?: Group; xmp?: Group};
+
+function textOf(group: Group | undefined, name: string): string | undefined {
+  const [value] = [group?.[name]?.value].flat();
+  return typeof value === 'string' ? value : undefined;
+}
+
+function groupsOf(bytes: Bytes): Groups {
+  const {buffer, byteOffset, length} = bytes;
+  try {
+    return load(
+      length === buffer.byteLength
+        ? buffer
+        : buffer.slice(byteOffset, byteOffset + length),
+      {
+        expanded: true,
+        includeTags: {exif: true, xmp: true},
+        domParser: new DOMParser({onError() {}}),
+      },
+    ) as Groups;
+  } catch {
+    // Missing or broken metadata costs a photo its date, not its place.
+    return {};
+  }
+}
+
+/** Its libraries are large: import this module on need. */
+export function readPictureTags(bytes: Bytes): PictureTags {
+  const {exif, xmp} = groupsOf(bytes);
+  const fromExif = (kind: string) => ({
+    text: textOf(exif, `DateTime${kind}`),
+    offset: textOf(exif, `OffsetTime${kind}`),
+  });
+  const fromXmp = (name: string) => ({text: textOf(xmp, name)});
+  return {
+    captured: [
+      ...['Original', 'Digitized'].map(fromExif),
+      ...[
+        'DateTimeOriginal',
+        'DateCreated',
+        'CreateDate',
+        'DateTimeDigitized',
+      ].map(fromXmp),
+    ],
+    modified: [fromExif(''), fromXmp('ModifyDate')],
+    orientation: Number(exif?.Orientation?.value ?? 1),
+  };
+}
