@@ -75,7 +75,9 @@ function readName(name: string): Reading[] {
       : hour;
     // Four bare digits after a date are more often a counter than a time.
     const timed = second || match[6];
-    const exact = timed ? wallTime([year, month, day, hours, minute, second]) : NaN;
+    const exact = timed
+      ? wallTime([year, month, day, hours, minute, second])
+      : NaN;
     return Number.isNaN(exact)
       ? {origin: 'nameDay', time: wallTime([year, month, day]), dayOnly: true}
       : {origin: 'name', time: exact};

@@ -90,7 +90,11 @@ export async function addCandidate(
 ): Promise<Photo> {
   const {id, file, date, prepared} = candidate;
   if (!prepared) {
-    const late = await preparePicked(services, candidate, await openPicked(file));
+    const late = await preparePicked(
+      services,
+      candidate,
+      await openPicked(file),
+    );
     const ready = {...candidate, prepared: late.prepared};
     return addCandidate(services, projectId, ready, late.bytes);
   }

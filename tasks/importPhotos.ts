@@ -113,23 +113,35 @@ export async function importPicked(
     return {candidate, bytes: ready?.bytes};
   };
 
-  const {unread, error} = await eachFile(services, items, control, async item => {
-    const examined = examine(item);
-    // Its failure is reported in its turn, below.
-    examined.catch(() => {});
-    // Of two alike, the one picked later is the duplicate, whichever decodes first.
-    const sure = await inOrder(async () => {
-      const {candidate} = await examined;
-      const duplicate = index.find(candidate);
-      index.add({candidate});
-      if (!duplicate && candidate.date.origin === 'capture') return true;
-      held.push({...candidate, duplicate, keep: duplicate?.kind !== 'sameFile'});
-      return false;
-    });
-    if (!sure) return;
-    const {candidate, bytes} = await examined;
-    stored.set(item.id, await addCandidate(services, projectId, candidate, bytes));
-  });
+  const {unread, error} = await eachFile(
+    services,
+    items,
+    control,
+    async item => {
+      const examined = examine(item);
+      // Its failure is reported in its turn, below.
+      examined.catch(() => {});
+      // Of two alike, the one picked later is the duplicate, whichever decodes first.
+      const sure = await inOrder(async () => {
+        const {candidate} = await examined;
+        const duplicate = index.find(candidate);
+        index.add({candidate});
+        if (!duplicate && candidate.date.origin === 'capture') return true;
+        held.push({
+          ...candidate,
+          duplicate,
+          keep: duplicate?.kind !== 'sameFile',
+        });
+        return false;
+      });
+      if (!sure) return;
+      const {candidate, bytes} = await examined;
+      stored.set(
+        item.id,
+        await addCandidate(services, projectId, candidate, bytes),
+      );
+    },
+  );
 
   const waiting = new Set(held.map(({id}) => id));
   for (const {id, file} of items) if (!waiting.has(id)) file.release();

@@ -46,13 +46,7 @@ export type PictureTags = {
 };
 
 export type DateOrigin =
-  | 'capture'
-  | 'name'
-  | 'nameDay'
-  | 'metadata'
-  | 'file'
-  | 'now'
-  | 'chosen';
+  'capture' | 'name' | 'nameDay' | 'metadata' | 'file' | 'now' | 'chosen';
 
 export type ImportDate = Dated & {origin: DateOrigin};
 

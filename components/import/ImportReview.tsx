@@ -36,7 +36,8 @@ export default function ImportReview({projectId, onBack}: Props): ReactElement {
   const tally = [
     added > 0 && `${counted(added, 'photo')} already in`,
     kept.length > 0 && `${grouped(kept.length)} to add`,
-    held.length > kept.length && `${grouped(held.length - kept.length)} to skip`,
+    held.length > kept.length &&
+      `${grouped(held.length - kept.length)} to skip`,
   ].filter(Boolean);
 
   return (
@@ -47,7 +48,10 @@ export default function ImportReview({projectId, onBack}: Props): ReactElement {
       footer={
         <>
           {tally.length > 0 ? (
-            <Button label="Add photos" onPress={() => confirmImport(projectId)} />
+            <Button
+              label="Add photos"
+              onPress={() => confirmImport(projectId)}
+            />
           ) : (
             <Button label="Done" onPress={stopImport} />
           )}
