@@ -1,5 +1,6 @@
 import {DOMParser} from '@xmldom/xmldom';
-import {load} from 'exifreader';
+// The one-file build: its source modules end up in the bundle that Home loads.
+import {load} from 'exifreader/dist/exif-reader.js';
 
 import type {PictureTags} from '@/types/import';
 import type {Bytes} from '@/types/services';
