@@ -29,17 +29,16 @@ export async function captureView(
   others.forEach(each => each.setAttribute(IGNORED, ''));
   const style = document.head.appendChild(document.createElement('style'));
   style.textContent = BASELINE_FIX;
-  const uri = await captureRef(view, {
+  const base64 = await captureRef(view, {
     format: 'png',
-    result: 'data-uri',
+    result: 'base64',
     width,
     height,
   }).finally(() => {
     style.remove();
     others.forEach(each => each.removeAttribute(IGNORED));
   });
-  const png = await (await fetch(uri)).blob();
-  // A canvas that is too large for the browser gives nothing, and no error.
-  if (png.size === 0) throw new Error('the image is too large to draw');
-  await writeFile(path, png);
+  // A canvas that is too large for the browser gives this, and no error.
+  if (base64 === 'data:,') throw new Error('the image is too large to draw');
+  await writeFile(path, Uint8Array.fromBase64(base64));
 }
