@@ -17,6 +17,7 @@ import type {Photo} from '@/types/records';
 import type {Bytes, Services} from '@/types/services';
 import {isDiskFull} from '@/utils/errors';
 
+import {readPictureTags} from './pictureTags';
 import {storePhoto} from './storePhoto';
 
 export type ImportServices = Services & {gallery: Gallery};
@@ -40,8 +41,7 @@ export async function openPicked(file: PickedFile): Promise<Opened> {
   checkByteSize(file.size);
   const bytes = await file.read().catch(notOpened);
   const format = checkPicture(bytes);
-  const {readPictureTags} = await import('./pictureTags');
-  return {bytes, format, tags: readPictureTags(bytes)};
+  return {bytes, format, tags: await readPictureTags(bytes)};
 }
 
 /** Making the copies first proves that the photo can be shown. */

@@ -1,7 +1,3 @@
-import {DOMParser} from '@xmldom/xmldom';
-// The one-file build: its source modules end up in the bundle that Home loads.
-import {load} from 'exifreader/dist/exif-reader.js';
-
 import type {PictureTags} from '@/types/import';
 import type {Bytes} from '@/types/services';
 
@@ -13,7 +9,12 @@ function textOf(group: Group | undefined, name: string): string | undefined {
   return typeof value === 'string' ? value : undefined;
 }
 
-function groupsOf(bytes: Bytes): Groups {
+async function groupsOf(bytes: Bytes): Promise<Groups> {
+  // Both are large, so Home does not wait for them.
+  const [{load}, {DOMParser}] = await Promise.all([
+    import('exifreader'),
+    import('@xmldom/xmldom'),
+  ]);
   const {buffer, byteOffset, length} = bytes;
   try {
     return load(
@@ -32,9 +33,8 @@ function groupsOf(bytes: Bytes): Groups {
   }
 }
 
-/** Its libraries are large: import this module on need. */
-export function readPictureTags(bytes: Bytes): PictureTags {
-  const {exif, xmp} = groupsOf(bytes);
+export async function readPictureTags(bytes: Bytes): Promise<PictureTags> {
+  const {exif, xmp} = await groupsOf(bytes);
   const fromExif = (kind: string) => ({
     text: textOf(exif, `DateTime${kind}`),
     offset: textOf(exif, `OffsetTime${kind}`),

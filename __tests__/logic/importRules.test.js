@@ -75,22 +75,27 @@ describe.each([0, -480, 765])('%i minutes from UTC', offset => {
     ).toEqual(['name', 'metadata', 'file', 'now']);
   });
 
-  (existsSync(SAMPLES) ? test : test.skip)('real files keep their time', () => {
-    for (const sample of JSON.parse(readFileSync(`${SAMPLES}/expected.json`))) {
-      const {file, width, height, captured} = sample;
-      const bytes = new Uint8Array(readFileSync(`${SAMPLES}/${file}`));
-      if (checkPicture(bytes) === 'jpeg') {
-        expect(jpegHeader(bytes)).toMatchObject({width, height});
+  (existsSync(SAMPLES) ? test : test.skip)(
+    'real files keep their time',
+    async () => {
+      for (const sample of JSON.parse(
+        readFileSync(`${SAMPLES}/expected.json`),
+      )) {
+        const {file, width, height, captured} = sample;
+        const bytes = new Uint8Array(readFileSync(`${SAMPLES}/${file}`));
+        if (checkPicture(bytes) === 'jpeg') {
+          expect(jpegHeader(bytes)).toMatchObject({width, height});
+        }
+        const date = dateOf(await readPictureTags(bytes));
+        expect([file, date.origin === 'capture' ? wall(date) : null]).toEqual([
+          file,
+          captured,
+        ]);
+        if (sample.offset)
+          expect(date.takenAt).toBe(Date.parse(captured + sample.offset));
       }
-      const date = dateOf(readPictureTags(bytes));
-      expect([file, date.origin === 'capture' ? wall(date) : null]).toEqual([
-        file,
-        captured,
-      ]);
-      if (sample.offset)
-        expect(date.takenAt).toBe(Date.parse(captured + sample.offset));
-    }
-  });
+    },
+  );
 });
 
 describe.each(['jpeg', 'png', 'webp'])('a %s', format => {
@@ -109,16 +114,20 @@ describe.each(['jpeg', 'png', 'webp'])('a %s', format => {
       {DateTimeOriginal: '2024:03:01 09:00:00'},
       format,
     );
-    fc.assert(
-      fc.property(fc.nat(file.length - 1), fc.nat(255), (at, value) => {
-        const changed = file.with(at, value);
-        try {
-          checkPicture(changed);
-          readPictureTags(changed);
-        } catch (error) {
-          expect(error).toBeInstanceOf(UnreadableFile);
-        }
-      }),
+    await fc.assert(
+      fc.asyncProperty(
+        fc.nat(file.length - 1),
+        fc.nat(255),
+        async (at, value) => {
+          const changed = file.with(at, value);
+          try {
+            checkPicture(changed);
+            await readPictureTags(changed);
+          } catch (error) {
+            expect(error).toBeInstanceOf(UnreadableFile);
+          }
+        },
+      ),
       {numRuns: 500},
     );
   });
