@@ -4,6 +4,9 @@ import 'react-native-gesture-handler/jestSetup';
 jest.mock('expo-sqlite', () => require('./libraries/sqlite'));
 jest.mock('expo-camera', () => require('./libraries/camera'));
 jest.mock('expo-iap', () => require('./libraries/iap'));
+jest.mock('expo-notifications', () =>
+  require('./libraries/notifications').loadLibrary(),
+);
 jest.mock('expo-image-manipulator', () =>
   require('./libraries/imageManipulator'),
 );
@@ -69,4 +72,5 @@ jest.mock('react-native-blob-util', () => ({
 beforeEach(() => {
   require('./libraries/camera').resetCamera();
   require('./libraries/iap').resetStore();
+  require('./libraries/notifications').resetNotifications();
 });
