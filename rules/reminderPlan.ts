@@ -125,8 +125,9 @@ export function planReminders(inputs: PlanInputs): Reminder[] {
     ...firsts.slice(MAX_PENDING),
     ...chosen.flatMap(entry => take(entry.series)),
   ].sort(soonestFirst);
-  while (chosen.length < MAX_PENDING && waiting.length > 0) {
-    const [entry] = waiting.splice(0, 1);
+  while (chosen.length < MAX_PENDING) {
+    const entry = waiting.shift();
+    if (!entry) break;
     chosen.push(entry);
     waiting.push(...take(entry.series));
     waiting.sort(soonestFirst);
@@ -135,7 +136,8 @@ export function planReminders(inputs: PlanInputs): Reminder[] {
 
   // A monthly project's next reminder can lie weeks after the daily ones have
   // run out, so the last one before any is left out must ask too.
-  const beforeGap = chosen.filter(entry => soonestFirst(entry, waiting[0]) < 0);
+  const [gap] = waiting;
+  const beforeGap = chosen.filter(entry => gap && soonestFirst(entry, gap) < 0);
   const closing = [beforeGap.at(-1), chosen.at(-1)];
   return chosen.map(entry => {
     const {series, day, when} = entry;

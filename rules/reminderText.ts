@@ -18,11 +18,10 @@ export function nextReminderText(
   if (project?.status === 'memory') {
     return 'Paused while this project is in Memories.';
   }
-  const {frequencyDays, reminderTime} = draftProblems(draft);
-  if (frequencyDays) return 'Enter the days between photos to get reminders.';
-  if (reminderTime) return 'Choose a time to get reminders.';
+  if (draftProblems(draft).frequencyDays)
+    return 'Enter the days between photos to get reminders.';
 
-  const [{when}] = photoSlots(
+  const [next] = photoSlots(
     {
       status: 'active',
       createdAt: moment.now,
@@ -32,6 +31,8 @@ export function nextReminderText(
     },
     moment,
   );
+  if (!next) return 'Choose a time to get reminders.';
+  const {when} = next;
   const dated = {takenAt: when, utcOffsetMin: moment.offsetAt(when)};
   const daysAway = calendarDayOf(dated) - localDay(moment.now, moment);
   const time = wallTimeOf(dated);
