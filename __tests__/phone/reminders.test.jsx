@@ -1,3 +1,4 @@
+import {isRunningInExpoGo} from 'expo';
 import {AndroidImportance} from 'expo-notifications';
 import {router} from 'expo-router';
 import {act, fireEvent, screen} from 'expo-router/testing-library';
@@ -12,7 +13,12 @@ import {deleteProject} from '@/tasks/projects';
 import {syncReminders} from '@/tasks/syncReminders';
 
 import {store} from '../support/libraries/iap';
-import {present, respond, system} from '../support/libraries/notifications';
+import {
+  importWarnings,
+  present,
+  respond,
+  system,
+} from '../support/libraries/notifications';
 import {
   launch,
   ownPremium,
@@ -197,18 +203,8 @@ test('the lock, the summary and the backup reminder follow Settings and Premium'
 });
 
 test('Expo Go can import the notifier, and no push token is asked for', async () => {
-  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
-  await jest.isolateModulesAsync(async () => {
-    jest.doMock('expo', () => ({
-      ...jest.requireActual('expo'),
-      isRunningInExpoGo: () => true,
-    }));
-    const stand = require('../support/libraries/notifications');
-    jest.doMock('expo-notifications', stand.loadLibrary);
-    const {notifier} = require('@/services/notifier');
-    expect(await notifier.requestPermission()).toBe('granted');
-    expect(stand.system.calls).not.toContain('push token');
-  });
-  expect(String(warn.mock.calls)).toContain('Expo Go');
-  warn.mockRestore();
+  expect(isRunningInExpoGo()).toBe(true);
+  expect(importWarnings).toEqual([expect.stringContaining('Expo Go')]);
+  expect(await services.notifier.requestPermission()).toBe('granted');
+  expect(system.calls).not.toContain('push token');
 });

@@ -115,6 +115,9 @@ const MODULES = {
   ServerRegistrationModule: {getRegistrationInfoAsync: async () => null},
 };
 
+/** jest-expo passes for Expo Go, where the library warns that it has no push. */
+export const importWarnings = [];
+
 export function loadLibrary() {
   for (const [name, module] of Object.entries(MODULES)) {
     jest.doMock(`${BUILD}/${name}`, () => ({
@@ -122,5 +125,11 @@ export function loadLibrary() {
       default: module,
     }));
   }
-  return jest.requireActual('expo-notifications');
+  const {warn} = console;
+  console.warn = text => importWarnings.push(text);
+  try {
+    return jest.requireActual('expo-notifications');
+  } finally {
+    console.warn = warn;
+  }
 }
