@@ -85,6 +85,11 @@ module.exports = typescript.config(
     },
   },
   {
+    // The video encoder's page is the one service that must be mounted.
+    files: ['components/video/EncoderHost.tsx'],
+    rules: {'import/no-restricted-paths': 'off'},
+  },
+  {
     files: ['rules/**', 'tasks/**'],
     rules: {
       'no-restricted-imports': [

@@ -1,7 +1,10 @@
 import {defineConfig} from '@playwright/test';
 
 export default defineConfig({
-  testDir: 'e2e',
+  projects: [
+    {name: 'app', testDir: 'e2e', testIgnore: 'bundles/**'},
+    {name: 'bundles', testDir: 'e2e/bundles'},
+  ],
   fullyParallel: true,
   forbidOnly: true,
   workers: 2,

@@ -7,6 +7,7 @@ import {useColorScheme, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 
 import PaletteScope from '@/components/common/PaletteScope';
+import LockGate from '@/components/lock/LockGate';
 import Journal from '@/components/shell/Journal';
 import OpenFailure from '@/components/shell/OpenFailure';
 import Toasts from '@/components/shell/Toasts';
@@ -22,13 +23,18 @@ export default function RootLayout(): ReactElement {
       <PaletteScope scheme={useColorScheme() === 'dark' ? 'dark' : 'light'}>
         <StatusBar style="auto" />
         <View className="flex-1 bg-ground">
-          <PortalProvider>
-            {status === 'ready' && <Journal />}
-            {status === 'failed' && (
-              <OpenFailure error={error} onRetry={retry} />
-            )}
-            <Toasts />
-          </PortalProvider>
+          {status !== 'opening' && (
+            <LockGate>
+              <PortalProvider>
+                {status === 'ready' ? (
+                  <Journal />
+                ) : (
+                  <OpenFailure error={error} onRetry={retry} />
+                )}
+                <Toasts />
+              </PortalProvider>
+            </LockGate>
+          )}
         </View>
       </PaletteScope>
     </GestureHandlerRootView>

@@ -18,3 +18,18 @@ export const LOW_STORAGE_BYTES = 200 * MB;
 export const COPY_EDGE_PX = {screen: 1920, thumb: 400} as const;
 export const COPY_QUALITY = 0.85;
 export const ORIGINAL_QUALITY = 0.95;
+
+/** Video time is counted in ticks: one frame of movement each. */
+export const TICKS_PER_SECOND = 30;
+/** Some players and sites mishandle a frame that lasts over 0.1 s. */
+export const LONGEST_FRAME_TICKS = 3;
+export const SECONDS_PER_PHOTO = {min: 0.1, max: 2, step: 0.1};
+
+export const ALIGN_RANGES = {
+  scale: {min: 0.5, max: 3, step: 0.01},
+  rotation: {min: -45, max: 45, step: 0.1},
+  dx: {min: -1, max: 1, step: 0.002},
+  dy: {min: -1, max: 1, step: 0.002},
+};
+
+export const LOCK_AFTER_MS = 30_000;

@@ -38,3 +38,13 @@ export const PALETTES: Record<Scheme, Palette> = {light, dark};
 
 /** Lines and labels drawn over photos, which have no theme. */
 export const OVER_PHOTO = {line: '#FFFFFF', edge: 'rgba(0,0,0,0.65)'};
+
+export const VIDEO_BACKGROUNDS = {
+  Black: '#000000',
+  White: '#FFFFFF',
+  Grey: '#808080',
+  Red: '#FF0000',
+  Yellow: '#F5D547',
+  Green: '#2E8B57',
+  Blue: '#2A6BD0',
+};

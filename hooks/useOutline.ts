@@ -1,7 +1,7 @@
 import {useCallback} from 'react';
 
 import {services} from '@/services/device';
-import {skiaReady} from '@/services/skiaReady';
+import {loadSkiaTools} from '@/services/loadSkiaTools';
 import {ensureCopy} from '@/tasks/copies';
 import type {Photo} from '@/types/records';
 
@@ -14,11 +14,10 @@ export function useOutline({fileUri, width, height}: Photo): Loaded<string> {
   return useLoaded(
     useCallback(async () => {
       if (latest?.fileUri === fileUri) return latest.drawing;
-      const [path] = await Promise.all([
+      const [path, {drawOutline}] = await Promise.all([
         ensureCopy(services, {fileUri, width, height}, 'screen'),
-        skiaReady(),
+        loadSkiaTools(),
       ]);
-      const {drawOutline} = await import('@/services/outlineDrawing');
       const drawing = drawOutline(await services.files.read(path), {
         width,
         height,

@@ -13,6 +13,7 @@ import {createDatabase} from './db/database';
 import {files} from './files';
 import {imaging} from './imaging';
 import {notifier} from './notifier';
+import {video} from './video/tools';
 
 /** The set that tasks are given. */
 export const services: Services = {
@@ -27,6 +28,7 @@ export const services: Services = {
   keyValues: AsyncStorage,
   billing,
   notifier,
+  video,
   clock,
   // Hermes has no crypto.getRandomValues for uuid to call.
   newId: () => uuid({random: getRandomValues(new Uint8Array(16))}),

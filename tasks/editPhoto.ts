@@ -1,7 +1,11 @@
-import {MINUTE_MS} from '@/constants/limits';
-import type {Dated, WallTime} from '@/types/records';
+import {ALIGN_RANGES, MINUTE_MS} from '@/constants/limits';
+import {NO_TRANSFORM} from '@/rules/geometry';
+import type {Dated, Transform, WallTime} from '@/types/records';
 import type {Clock, Services} from '@/types/services';
 import {JournalError} from '@/utils/errors';
+import {clamp} from '@/utils/numbers';
+
+import {requireExtras} from './entitlement';
 
 /** A time that the user chose, in the device's zone at that date. */
 export function chosenDate(clock: Clock, time: WallTime): Dated {
@@ -23,5 +27,28 @@ export async function redatePhoto(
   await db.photos.update(id, {
     ...chosenDate(clock, time),
     dateSource: 'manual',
+  });
+}
+
+/** Stores how a photo is lined up. Clearing that is free, so a lapse traps nothing. */
+export async function alignPhoto(
+  services: Services,
+  id: string,
+  transform: Transform,
+): Promise<void> {
+  const keys = Object.keys(ALIGN_RANGES) as (keyof Transform)[];
+  if (keys.every(key => transform[key] === NO_TRANSFORM[key])) {
+    return services.db.photos.update(id, {transform: null});
+  }
+  await requireExtras(services, 'alignment');
+  const within = (key: keyof Transform): number =>
+    clamp(transform[key], ALIGN_RANGES[key].min, ALIGN_RANGES[key].max);
+  await services.db.photos.update(id, {
+    transform: {
+      scale: within('scale'),
+      dx: within('dx'),
+      dy: within('dy'),
+      rotation: within('rotation'),
+    },
   });
 }

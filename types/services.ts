@@ -3,6 +3,7 @@ import type {Database} from './database';
 import type {Rect, Size} from './geometry';
 import type {Notifier} from './notifier';
 import type {Instant, WallTime} from './records';
+import type {VideoTools} from './video';
 
 export type Bytes = Uint8Array<ArrayBuffer>;
 
@@ -86,6 +87,7 @@ export type Services = {
   keyValues: KeyValues;
   billing: Billing;
   notifier: Notifier;
+  video: VideoTools;
   clock: Clock;
   newId(): string;
 };

@@ -8,7 +8,6 @@ import {services} from '@/services/device';
 import {pictureWith, takenOn} from '../support/importFixtures';
 import {launch, press, storeProject} from '../support/phoneApp';
 
-jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
   launchImageLibraryAsync: jest.fn(),

@@ -14,11 +14,6 @@ jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
   isRunningInExpoGo: () => false,
 }));
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: require('react-native').View,
-  DateTimePickerAndroid: {open() {}},
-}));
 
 async function openFirstPhoto() {
   const id = await storeProject({photos: 2});

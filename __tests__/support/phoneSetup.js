@@ -69,6 +69,35 @@ jest.mock('react-native-blob-util', () => ({
   default: {ios: {excludeFromBackupKey: jest.fn(async () => {})}},
 }));
 
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: require('react-native').View,
+  DateTimePickerAndroid: {open() {}},
+}));
+jest.mock('expo-video', () => ({
+  useVideoPlayer: uri => ({uri, play() {}}),
+  VideoView: require('react-native').View,
+}));
+jest.mock('expo-local-authentication', () => ({
+  SecurityLevel: {NONE: 0, SECRET: 1},
+  getEnrolledLevelAsync: jest.fn(async () => 1),
+  authenticateAsync: jest.fn(async () => ({success: true})),
+}));
+jest.mock('expo-screen-capture', () => ({
+  preventScreenCaptureAsync: jest.fn(async () => {}),
+  allowScreenCaptureAsync: jest.fn(async () => {}),
+  enableAppSwitcherProtectionAsync: jest.fn(async () => {}),
+  disableAppSwitcherProtectionAsync: jest.fn(async () => {}),
+}));
+jest.mock(
+  '@/services/video/EncoderPage',
+  () => props =>
+    require('react').createElement('EncoderPage', {
+      testID: 'encoder-page',
+      ...props,
+    }),
+);
+
 beforeEach(() => {
   require('./libraries/camera').resetCamera();
   require('./libraries/iap').resetStore();

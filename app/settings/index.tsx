@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import BackupRows from '@/components/backup/BackupRows';
 import Page from '@/components/common/Page';
 import About from '@/components/settings/About';
+import PremiumSwitches from '@/components/settings/PremiumSwitches';
 import SettingsRow from '@/components/settings/SettingsRow';
 import {goBack} from '@/hooks/navigation';
 import {usePremiumStore} from '@/store/premiumStore';
@@ -21,6 +22,7 @@ export default function SettingsScreen(): ReactElement {
         />
         <BackupRows />
       </View>
+      <PremiumSwitches />
       <About />
     </Page>
   );

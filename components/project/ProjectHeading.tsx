@@ -23,6 +23,12 @@ type Props = {project: ProjectSummary; error: string | null; onImport(): void};
 const TOOL = 'flex-1 rounded-[14px] bg-card py-3 shadow-soft';
 const SHORT_NOTE_CHARS = 160;
 
+/** The longer the name, the smaller its type, so that the photos stay in view. */
+function titleKind({length}: string): 'title' | 'section' | 'figure' {
+  if (length <= 10) return 'title';
+  return length <= 26 ? 'section' : 'figure';
+}
+
 export default function ProjectHeading({
   project,
   error,
@@ -39,7 +45,7 @@ export default function ProjectHeading({
     <View className="gap-4 px-6 pb-1">
       <View className="flex-row items-center gap-4">
         <View className="flex-1 gap-2">
-          <Txt kind={name.length > 10 ? 'section' : 'title'} role="heading">
+          <Txt kind={titleKind(name)} role="heading">
             {name}
           </Txt>
           <DueLine due={dueState(project, today)} />

@@ -1,0 +1,35 @@
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
+
+import Button from '@/components/common/Button';
+import Page from '@/components/common/Page';
+import Txt from '@/components/common/Txt';
+import {useLockGate} from '@/hooks/useLockGate';
+
+type Props = {children: ReactNode};
+
+/** Lies over the app instead of replacing it, so that work in hand survives. */
+export default function LockGate({children}: Props): ReactElement {
+  const {opened, locked, covered, retry} = useLockGate();
+  return (
+    <>
+      <View aria-hidden={covered} collapsable={false} className="flex-1">
+        {opened && children}
+      </View>
+      {covered && (
+        <View className="absolute inset-0 bg-ground">
+          {locked && (
+            <Page
+              title="Locked"
+              footer={<Button label="Retry" onPress={retry} />}
+            >
+              <Txt>
+                Use your fingerprint, face or screen lock to open your journal.
+              </Txt>
+            </Page>
+          )}
+        </View>
+      )}
+    </>
+  );
+}

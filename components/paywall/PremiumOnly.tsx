@@ -1,0 +1,32 @@
+import {router} from 'expo-router';
+import type {ReactElement} from 'react';
+
+import Button from '@/components/common/Button';
+import Notice from '@/components/common/Notice';
+import Page from '@/components/common/Page';
+import {PAYWALL_REASONS} from '@/constants/premiumWording';
+import {goBack} from '@/hooks/navigation';
+import {useTierAllows} from '@/hooks/useAllowance';
+import type {PremiumFeature} from '@/types/billing';
+
+type Props = {feature: PremiumFeature; title: string; children: ReactElement};
+
+/** For a Premium screen that a link or an old notification can reach. */
+export default function PremiumOnly({
+  feature,
+  title,
+  children,
+}: Props): ReactElement {
+  if (useTierAllows(feature)) return children;
+  return (
+    <Page title={title} onBack={goBack}>
+      <Notice text={PAYWALL_REASONS[feature]} />
+      <Button
+        label="See Premium"
+        onPress={() =>
+          router.navigate({pathname: '/paywall', params: {feature}})
+        }
+      />
+    </Page>
+  );
+}

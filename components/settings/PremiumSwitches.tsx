@@ -1,0 +1,89 @@
+import {router} from 'expo-router';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import Button from '@/components/common/Button';
+import Choices from '@/components/common/Choices';
+import Group from '@/components/common/Group';
+import Notice from '@/components/common/Notice';
+import SwitchRow from '@/components/common/SwitchRow';
+import SystemSettingsLink from '@/components/shell/SystemSettingsLink';
+import {useAllowance} from '@/hooks/useAllowance';
+import {usePremiumGate} from '@/hooks/usePremiumGate';
+import {usePremiumSettings} from '@/hooks/usePremiumSettings';
+import {usePreferencesStore} from '@/store/preferencesStore';
+
+const INTERVALS = [7, 14, 30].map(days => [days, `${days} days`] as const);
+
+export default function PremiumSwitches(): ReactElement {
+  const appLock = usePreferencesStore(state => state.appLock);
+  const summaryOn = usePreferencesStore(state => state.summaryOn);
+  const days = usePreferencesStore(state => state.backupReminderDays);
+  const {extras} = useAllowance();
+  const {error, notify, setLock, setSummary, setBackupReminder} =
+    usePremiumSettings();
+  const gate = usePremiumGate();
+  const notifying = summaryOn || days !== null;
+  const blocked =
+    notify.refused || (notifying && notify.permission !== 'granted');
+  const whileOn = (text: string): string =>
+    extras ? text : 'Paused until Premium is active again.';
+
+  return (
+    <Group title="With Premium">
+      <SwitchRow
+        label="App lock"
+        explanation={
+          appLock
+            ? 'Asks for your fingerprint or screen lock at launch, and after 30 seconds away.'
+            : 'The journal opens without asking.'
+        }
+        value={appLock}
+        onChange={setLock}
+      />
+      <Notice alert text={error} />
+      <SwitchRow
+        label="Backup reminder"
+        explanation={
+          days
+            ? whileOn(`Comes when your last backup is ${days} days old.`)
+            : 'Nothing reminds you to back up.'
+        }
+        value={days !== null}
+        onChange={on => setBackupReminder(on ? 14 : null)}
+      />
+      {days !== null && (
+        <Choices
+          label="Remind after"
+          options={INTERVALS}
+          value={days}
+          onChange={setBackupReminder}
+        />
+      )}
+      <SwitchRow
+        label="Monthly summary"
+        explanation={
+          summaryOn
+            ? whileOn('Comes on the 1st of each month.')
+            : 'No summary is sent.'
+        }
+        value={summaryOn}
+        onChange={setSummary}
+      />
+      <Notice
+        alert
+        text={blocked ? 'Notifications are not allowed for this app.' : null}
+      >
+        <SystemSettingsLink />
+      </Notice>
+      <Notice text={notifying ? notify.caveat : null} />
+      <View className="items-start">
+        <Button
+          kind="link"
+          label="See last month"
+          onPress={() => gate('summary', () => router.navigate('/summary'))}
+        />
+      </View>
+    </Group>
+  );
+}

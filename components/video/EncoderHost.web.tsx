@@ -1,0 +1,4 @@
+/** A browser runs the encoder itself. */
+export default function EncoderHost(): null {
+  return null;
+}

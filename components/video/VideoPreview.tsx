@@ -1,0 +1,32 @@
+import {useVideoPlayer, VideoView} from 'expo-video';
+import {type ReactElement, useEffect} from 'react';
+import {useWindowDimensions, View} from 'react-native';
+
+type Props = {uri: string};
+
+const FILL = {width: '100%', height: '100%'} as const;
+
+export default function VideoPreview({uri}: Props): ReactElement {
+  const player = useVideoPlayer(uri, created => {
+    created.loop = true;
+    created.muted = true;
+  });
+  // In a browser there is nothing to play until the view is mounted.
+  useEffect(() => player.play(), [player]);
+  return (
+    <View
+      className="overflow-hidden rounded-[14px] bg-black"
+      style={{height: useWindowDimensions().height * 0.55}}
+    >
+      <VideoView
+        player={player}
+        style={FILL}
+        contentFit="contain"
+        playsInline
+        // Full screen is another window, which the app lock could not cover.
+        fullscreenOptions={{enable: false}}
+        surfaceType="textureView"
+      />
+    </View>
+  );
+}

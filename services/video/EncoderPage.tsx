@@ -1,0 +1,33 @@
+'use dom';
+
+import {fromByteArray} from 'base64-js';
+import type {DOMProps} from 'expo/dom';
+import {useEffect, useRef} from 'react';
+
+import type {EncoderBridge} from '@/types/video';
+import {describeError} from '@/utils/errors';
+
+import {encodeVideo} from './encodeVideo';
+
+type Props = EncoderBridge & {dom?: DOMProps};
+
+/** Hermes has no WebCodecs, so on phones the encoder runs in this unseen page. */
+export default function EncoderPage({
+  spec,
+  nextFrame,
+  write,
+  finish,
+  fail,
+}: Props): null {
+  const started = useRef(false);
+  useEffect(() => {
+    if (started.current) return;
+    started.current = true;
+    encodeVideo({
+      spec,
+      nextFrame: () => nextFrame(),
+      write: (bytes, position) => write(fromByteArray(bytes), position),
+    }).then(finish, error => fail(describeError(error)));
+  }, [spec, nextFrame, write, finish, fail]);
+  return null;
+}

@@ -1,0 +1,10 @@
+import type {VideoTools} from '@/types/video';
+
+import {loadSkiaTools} from '../loadSkiaTools';
+import {encode} from './encoder';
+
+export const video: VideoTools = {
+  openPainter: async (plan, read) =>
+    (await loadSkiaTools()).openPainter(plan, read),
+  encode,
+};
