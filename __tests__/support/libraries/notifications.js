@@ -87,6 +87,7 @@ const MODULES = {
       return system.channels.get(id);
     },
   },
+  NotificationChannelGroupManager: {},
   NotificationScheduler: {
     async scheduleNotificationAsync(id, content, trigger) {
       system.calls.push('schedule');
