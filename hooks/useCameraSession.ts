@@ -4,6 +4,7 @@ import {AppState} from 'react-native';
 
 import {cameraAllowed, holdOrientation} from '@/services/cameraAccess';
 import {stayAwake} from '@/services/cues';
+import {useLockStore} from '@/store/lockStore';
 import type {CameraFault} from '@/types/camera';
 import type {Lens} from '@/types/records';
 
@@ -31,7 +32,8 @@ export function useCameraSession(
   }>();
   const asked = useRef(false);
   const retry = useCallback(() => setAttempt(count => count + 1), []);
-  const running = focused && !away;
+  const locked = useLockStore(state => state.locked);
+  const running = focused && !away && !locked;
   const key = `${lens}:${attempt}`;
 
   useEffect(() => {

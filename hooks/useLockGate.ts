@@ -4,6 +4,7 @@ import {AppState, Keyboard} from 'react-native';
 import {LOCK_AFTER_MS} from '@/constants/limits';
 import {clock} from '@/services/clock';
 import {askOwner, hideFromSwitcher} from '@/services/deviceLock';
+import {useLockStore} from '@/store/lockStore';
 import {changePreferences, usePreferencesStore} from '@/store/preferencesStore';
 import {announceError, showToast} from '@/store/toastStore';
 
@@ -47,6 +48,7 @@ export function useLockGate(): LockState {
   }, []);
 
   useEffect(() => {
+    useLockStore.setState({locked});
     if (!locked) return;
     Keyboard.dismiss();
     void retry();

@@ -1,13 +1,18 @@
 import {folderOf, nameOf} from '@/rules/paths';
 import type {FileReader} from '@/types/services';
 
+let journal: FileSystemDirectoryHandle | undefined;
+
 /** A folder of the origin's private file system. */
 export async function folderHandle(
   path: string,
   create = false,
 ): Promise<FileSystemDirectoryHandle> {
-  let folder = await navigator.storage.getDirectory();
-  for (const name of ['journal', ...path.split('/').filter(Boolean)]) {
+  journal ??= await (
+    await navigator.storage.getDirectory()
+  ).getDirectoryHandle('journal', {create: true});
+  let folder = journal;
+  for (const name of path.split('/').filter(Boolean)) {
     folder = await folder.getDirectoryHandle(name, {create});
   }
   return folder;

@@ -1,4 +1,4 @@
-import {File} from 'expo-file-system';
+import {File, Paths} from 'expo-file-system';
 import {Image} from 'expo-image';
 import {
   FlipType,
@@ -49,7 +49,17 @@ export async function copyPicture(
   }
 }
 
+// The iOS picker writes to the cache itself, beside the app's own assets.
+const LEFTOVER =
+  /^(Camera|ImageManipulator|ImagePicker|(?!ExponentAsset).+\.(jpe?g|png|hei[cf]|webp))$/i;
+
 export const imaging: Imaging = {
+  async clearLeftovers() {
+    for (const entry of Paths.cache.list()) {
+      if (LEFTOVER.test(entry.name)) entry.delete();
+    }
+    await Image.clearDiskCache();
+  },
   makeCopies: async (original, copies) =>
     copyPicture(journalFile(original.path).uri, copies),
   editCapture(capture, {turn, crop, flip}) {

@@ -6,6 +6,8 @@ import {fileAt} from './browserFiles';
 import {inPictureWorker} from './pictureWorkers';
 
 export const imaging: Imaging = {
+  // Captures and picked files never touch the disk here.
+  async clearLeftovers() {},
   async makeCopies(original, copies) {
     await inPictureWorker({jpeg: await fileAt(original.path), copies});
   },

@@ -28,7 +28,11 @@ function looseJpeg(file: File): LooseJpeg {
 }
 
 function inCache(bytes: Uint8Array, extension: string): File {
-  const file = new File(Paths.cache, `import-${++cached}.${extension}`);
+  // Image loaders cache by address, so a name must never come round again.
+  const file = new File(
+    Paths.cache,
+    `import-${Date.now()}-${++cached}.${extension}`,
+  );
   file.write(bytes);
   return file;
 }

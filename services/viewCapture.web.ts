@@ -1,6 +1,8 @@
+import {toByteArray} from 'base64-js';
 import type {View} from 'react-native';
 
 import type {Size} from '@/types/geometry';
+import type {Bytes} from '@/types/services';
 
 import {writeFile} from './browserFiles';
 
@@ -40,5 +42,5 @@ export async function captureView(
   });
   // A canvas that is too large for the browser gives this, and no error.
   if (base64 === 'data:,') throw new Error('the image is too large to draw');
-  await writeFile(path, Uint8Array.fromBase64(base64));
+  await writeFile(path, toByteArray(base64) as Bytes);
 }

@@ -96,7 +96,7 @@ export async function addCandidate(
       await openPicked(file),
     );
     const ready = {...candidate, prepared: late.prepared};
-    return addCandidate(services, projectId, ready, late.bytes);
+    return addCandidate(services, projectId, ready);
   }
   const photo = await storePhoto(
     services,
@@ -108,6 +108,8 @@ export async function addCandidate(
       utcOffsetMin: date.utcOffsetMin,
       dateSource: DATE_SOURCES[date.origin],
       lens: 'import',
+      // Unconverted and still in hand, these are the bytes that were hashed.
+      sha256: bytes && prepared.jpeg === file ? candidate.sha256 : undefined,
       sourceSha256: candidate.sha256,
       createdAt: candidate.createdAt,
     },

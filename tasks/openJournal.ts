@@ -19,6 +19,7 @@ export async function openJournal(services: Services): Promise<void> {
   // A full disk can fail these writes, and must not lock anyone out of reading.
   await Promise.allSettled([
     files.remove(TEMP_FOLDER),
+    services.imaging.clearLeftovers(),
     finishRemovals(services, removals),
     finishValues(services),
     ...deleted.map(photo => purgePhoto(services, photo.id)),

@@ -15,7 +15,7 @@ export type NewPhoto = Pick<
   | 'dateSource'
   | 'lens'
 > &
-  Partial<Pick<Photo, 'sourceSha256' | 'createdAt'>>;
+  Partial<Pick<Photo, 'sha256' | 'sourceSha256' | 'createdAt'>>;
 
 /**
  * Adds a JPEG to an active project, whole or not at all. The file is recorded
@@ -31,7 +31,7 @@ export async function storePhoto(
   const id = services.newId();
   const fileUri = originalPath(facts.projectId, id);
   const [sha256, crc32] = await Promise.all([
-    digests.sha256(jpeg),
+    facts.sha256 ?? digests.sha256(jpeg),
     digests.crc32(jpeg),
     db.pending.addRemovals([fileUri]),
   ]);

@@ -64,6 +64,8 @@ export type Imaging = {
   editCapture(capture: Capture, edit: CaptureEdit): Promise<Capture>;
   readCapture(capture: Capture): Promise<Bytes>;
   discardCapture(capture: Capture): Promise<void>;
+  /** Removes pictures that the camera, picker and decoders left outside the journal. */
+  clearLeftovers(): Promise<void>;
 };
 
 export type Digests = {

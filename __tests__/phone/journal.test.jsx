@@ -1,4 +1,5 @@
 import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
+import {Directory, File, Paths} from 'expo-file-system';
 import {act, fireEvent, screen} from 'expo-router/testing-library';
 import {Platform} from 'react-native';
 import blobUtil from 'react-native-blob-util';
@@ -28,6 +29,16 @@ test('iOS keeps the photos and the database out of iCloud', async () => {
     ([path]) => path.match(/^\/.*\/(\w+)\/?$/)[1],
   );
   expect(folders).toEqual(Platform.OS === 'ios' ? ['journal', 'SQLite'] : []);
+});
+
+test('pictures that a kill left in the cache go at launch, and assets stay', async () => {
+  new Directory(Paths.cache, 'Camera').create();
+  for (const name of ['Camera/a.jpg', 'B.heic', 'ExponentAsset-1.png'])
+    new File(Paths.cache, name).write('x');
+  await launch();
+  expect(Paths.cache.list().map(entry => entry.name)).toEqual([
+    'ExponentAsset-1.png',
+  ]);
 });
 
 test('check 2: the Paywall opens at the limit, and a purchase carries on', async () => {

@@ -70,6 +70,10 @@ test('a link mounts nothing before the lock opens, also after Premium has lapsed
   await press('Retry');
   await settle();
   expect(screen.getByTestId('camera-view')).toBeOnTheScreen();
+
+  cancelNext();
+  await leaveFor(60_000);
+  expect(screen.queryByTestId('camera-view', {hidden: true})).toBeNull();
 });
 
 test('typed text survives the lock, which can be switched off without Premium', async () => {

@@ -15,6 +15,7 @@ jest.mock('expo-image', () => {
   const Image = props =>
     require('react').createElement(View, {testID: 'image', ...props});
   Image.loadAsync = jest.fn(async uri => ({uri, release() {}}));
+  Image.clearDiskCache = jest.fn(async () => true);
   return {Image};
 });
 jest.mock('@react-native-async-storage/async-storage', () =>

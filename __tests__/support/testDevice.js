@@ -66,6 +66,7 @@ export async function createTestDevice(overrides = {}, sqlite = openSqlite()) {
       }),
       files,
       imaging: {
+        clearLeftovers: async () => {},
         async makeCopies(original, copies) {
           const bytes = await files.read(original.path);
           for (const {path} of copies) {

@@ -7,7 +7,7 @@ import Choices from '@/components/common/Choices';
 import Group from '@/components/common/Group';
 import Notice from '@/components/common/Notice';
 import SwitchRow from '@/components/common/SwitchRow';
-import SystemSettingsLink from '@/components/shell/SystemSettingsLink';
+import PermissionNotice from '@/components/reminders/PermissionNotice';
 import {useAllowance} from '@/hooks/useAllowance';
 import {usePremiumGate} from '@/hooks/usePremiumGate';
 import {usePremiumSettings} from '@/hooks/usePremiumSettings';
@@ -23,9 +23,6 @@ export default function PremiumSwitches(): ReactElement {
   const {error, notify, setLock, setSummary, setBackupReminder} =
     usePremiumSettings();
   const gate = usePremiumGate();
-  const notifying = summaryOn || days !== null;
-  const blocked =
-    notify.refused || (notifying && notify.permission !== 'granted');
   const whileOn = (text: string): string =>
     extras ? text : 'Paused until Premium is active again.';
 
@@ -70,13 +67,8 @@ export default function PremiumSwitches(): ReactElement {
         value={summaryOn}
         onChange={setSummary}
       />
-      <Notice
-        alert
-        text={blocked ? 'Notifications are not allowed for this app.' : null}
-      >
-        <SystemSettingsLink />
-      </Notice>
-      <Notice text={notifying ? notify.caveat : null} />
+      <PermissionNotice access={notify} on={summaryOn || days !== null} />
+      <Notice text={summaryOn || days !== null ? notify.caveat : null} />
       <View className="items-start">
         <Button
           kind="link"
