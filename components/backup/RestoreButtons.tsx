@@ -1,0 +1,40 @@
+import {type ReactElement, useState} from 'react';
+
+import Button from '@/components/common/Button';
+import Sheet from '@/components/common/Sheet';
+import SheetRow from '@/components/common/SheetRow';
+import {replaceText} from '@/rules/backupText';
+import type {RestoreMode, RestorePreview} from '@/types/backup';
+
+type Props = {preview: RestorePreview; onChoose(mode: RestoreMode): void};
+
+export default function RestoreButtons({
+  preview,
+  onChoose,
+}: Props): ReactElement {
+  const [confirming, setConfirming] = useState(false);
+  const replace = (): void => onChoose('replace');
+  return (
+    <>
+      <Button label="Merge" onPress={() => onChoose('merge')} />
+      <Button
+        label="Replace"
+        kind={preview.emptyHere ? 'second' : 'danger'}
+        onPress={preview.emptyHere ? replace : () => setConfirming(true)}
+      />
+      {confirming && (
+        <Sheet
+          title="Replace this journal?"
+          message={`${replaceText(preview)} This cannot be undone.`}
+          onClose={() => setConfirming(false)}
+        >
+          <SheetRow
+            label="Replace everything"
+            tone="danger"
+            onPress={replace}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import type {ReactElement} from 'react';
+
+import Group from '@/components/common/Group';
+import Txt from '@/components/common/Txt';
+import {mergeText, replaceText} from '@/rules/backupText';
+import type {RestorePreview} from '@/types/backup';
+
+import MemoriesNotice from './MemoriesNotice';
+
+type Props = {preview: RestorePreview};
+
+export default function RestoreChoices({preview}: Props): ReactElement {
+  const loses = preview.lostPhotos + preview.lostProjects.length > 0;
+  return (
+    <>
+      <MemoriesNotice moving={preview.toMemories} />
+      {preview.emptyHere ? (
+        <Txt tone="quiet">
+          This device has no projects yet, so both choices bring back everything
+          and remove nothing.
+        </Txt>
+      ) : (
+        <>
+          <Group title="If you merge">
+            <Txt tone="quiet">{mergeText(preview)}</Txt>
+          </Group>
+          <Group title="If you replace">
+            <Txt tone={loses ? 'danger' : 'quiet'}>{replaceText(preview)}</Txt>
+          </Group>
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import type {ReactElement} from 'react';
+
+import Notice from '@/components/common/Notice';
+import ProgressBar from '@/components/common/ProgressBar';
+import type {ZipExport} from '@/hooks/useZipExport';
+import {nameList} from '@/rules/backupText';
+import {nameOf} from '@/rules/paths';
+import {counted, sizeText} from '@/utils/text';
+
+import FactsCard from './FactsCard';
+
+type Props = {job: ZipExport};
+
+export default function ZipStatus({job}: Props): ReactElement {
+  const {zip} = job;
+  return (
+    <>
+      {job.running && (
+        <ProgressBar
+          label="Packing your photos. Keep the app open."
+          progress={job.progress}
+        />
+      )}
+      {zip && (
+        <FactsCard
+          figure={`${counted(zip.photos, 'photo')}, ${sizeText(zip.byteSize)}`}
+          detail={nameOf(zip.path)}
+        />
+      )}
+      {zip && zip.damaged.length > 0 && (
+        <Notice
+          alert
+          text={`Left out ${counted(zip.damaged.length, 'photo')} damaged on this device: ${nameList(zip.damaged)}. You can save the rest. Keep your older backups, which may hold a good copy.`}
+        />
+      )}
+      <Notice alert text={job.error} />
+    </>
+  );
+}

@@ -1,0 +1,194 @@
+import {execFileSync} from 'node:child_process';
+import {readFileSync} from 'node:fs';
+
+import JSZip from 'jszip';
+
+import {targetJpeg} from './support/pictures.mjs';
+import {
+  listFiles,
+  openHome,
+  runSql,
+  seed,
+  configureStore,
+} from './support/seed.mjs';
+import {
+  button,
+  card,
+  download,
+  expect,
+  expectAccessible,
+  hasShared,
+  press,
+  SHARED,
+  test,
+} from './support/test.mjs';
+
+const FIXTURE = '__tests__/fixtures/backup-v1.zip';
+
+async function pick(page, name, file) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    press(page, name),
+  ]);
+  await chooser.setFiles(
+    typeof file === 'string'
+      ? file
+      : {name: 'backup.zip', mimeType: 'application/zip', buffer: file},
+  );
+}
+
+const hashes = async (page, under) =>
+  (await listFiles(page, under)).map(file => file.sha256).sort();
+const status = (page, text) => page.getByRole('status').filter({hasText: text});
+
+async function backUp(page) {
+  await press(page, 'Settings', 'Back up');
+  return download(page, 'Save');
+}
+
+async function recordsIn({bytes}) {
+  const zip = await JSZip.loadAsync(bytes);
+  return {
+    ...JSON.parse(await zip.file('manifest.json').async('string')),
+    exportedAt: null,
+  };
+}
+
+test('check 10: two projects come back whole on an empty device', async ({
+  page,
+  browser,
+  baseURL,
+}) => {
+  await seed(page, [
+    {
+      name: 'Beard',
+      note: 'Left side',
+      pinned: true,
+      photos: [
+        {jpeg: await targetJpeg(600, 800), utcOffsetMin: 540},
+        {transform: {scale: 1.1, dx: 0.1, dy: 0, rotation: 2}},
+      ],
+    },
+    {
+      name: 'Kitchen',
+      frequency: 'weekly',
+      camera: {opacity: 60},
+      photos: [{jpeg: await targetJpeg(800, 600)}],
+    },
+  ]);
+  await press(page, 'Settings', 'Back up');
+  await button(page, 'Share').waitFor();
+  await expect(page.getByText('Last backup: never').last()).toBeVisible();
+  await expect(page.getByText(/not encrypted/)).toBeVisible();
+  await expectAccessible(page);
+  const saved = await download(page, 'Save');
+  await expect(page.getByText(/Last backup: \d/).last()).toBeVisible();
+  expect(String(execFileSync('unzip', ['-t', saved.path]))).toMatch(
+    'No errors',
+  );
+
+  const fresh = await browser.newPage({baseURL});
+  await openHome(fresh);
+  await pick(fresh, 'Restore a backup', saved.bytes);
+  await expect(fresh.getByText('2 projects, 3 photos')).toBeVisible();
+  await press(fresh, 'Replace');
+  await expect(status(fresh, 'Restored 2 projects')).toBeVisible();
+  await expect(card(fresh, 'Kitchen').locator('img')).toBeVisible();
+  expect(await hashes(fresh, 'photos/')).toEqual(await hashes(page, 'photos/'));
+  expect(await hashes(fresh, 'tmp/')).toEqual([]);
+  expect(await recordsIn(await backUp(fresh))).toEqual(await recordsIn(saved));
+  await fresh.close();
+});
+
+test('check 11: a corrupt ZIP is refused and changes nothing', async ({
+  page,
+}) => {
+  await seed(page, [{photos: 2}], {copies: true});
+  const before = await hashes(page);
+  const whole = readFileSync(FIXTURE);
+  const flipped = Buffer.from(whole);
+  flipped[300] ^= 1;
+  await press(page, 'Settings');
+  await pick(page, 'Restore', whole.subarray(0, 900));
+  await expect(page.getByRole('alert')).toContainText('incomplete');
+  await pick(page, 'Choose a file', flipped);
+  await expect(page.getByRole('alert')).toContainText(
+    /Fern, 23 May 2026\) is damaged/,
+  );
+  expect(await hashes(page)).toEqual(before);
+  await openHome(page);
+  await expect(card(page, 'Beard')).toContainText('2 photos');
+});
+
+test('Merge adds, and Replace names what it removes and asks', async ({
+  page,
+}) => {
+  await seed(page, [{photos: 2}], {copies: true});
+  await press(page, 'Settings');
+  await pick(page, 'Restore', FIXTURE);
+  await expect(
+    page.getByText(/2 photos and 1 project \(Beard\)/),
+  ).toBeVisible();
+  await expectAccessible(page);
+  await press(page, 'Merge');
+  await expect(status(page, /^Restored 1 project$/)).toBeVisible();
+  await expect(card(page, 'Beard')).toBeVisible();
+  await press(page, 'Settings');
+  await pick(page, 'Restore', FIXTURE);
+  await press(page, 'Replace', 'Replace everything');
+  await expect(card(page, 'Fern')).toBeVisible();
+  await expect(card(page, 'Beard')).toBeHidden();
+  expect(await hashes(page, 'photos/')).toHaveLength(2);
+  expect(await hashes(page, 'copies/400/photos/')).not.toHaveLength(3);
+});
+
+test('a shared backup counts only once the user says that it arrived', async ({
+  page,
+}) => {
+  await seed(page, [{photos: 1}]);
+  await press(page, 'Settings', 'Back up', 'Share', 'Not yet');
+  await expect(page.getByText('Last backup: never').last()).toBeVisible();
+  await press(page, 'Share', 'Yes, it is saved');
+  await expect(page.getByText(/Last backup: \d/).last()).toBeVisible();
+});
+
+test('the preview names what goes to Memories, until purchases are restored', async ({
+  page,
+}) => {
+  test.skip(!hasShared);
+  await openHome(page);
+  await pick(page, 'Restore a backup', `${SHARED}/backups/five-active.zip`);
+  await expect(page.getByText(/Going to Memories: .+; .+; /)).toBeVisible();
+  await configureStore(page, {productId: 'premium_monthly'});
+  await press(page, 'Restore purchases');
+  await expect(status(page, 'Premium is restored')).toBeVisible();
+  await expect(page.getByText(/Going to Memories/)).toBeHidden();
+  await press(page, 'Merge');
+  await expect(status(page, /^Restored 5 projects$/)).toBeVisible();
+});
+
+test('a journal that does not open gives up its photos, and is set aside by Restore', async ({
+  page,
+}) => {
+  await seed(page, [{photos: 2}]);
+  const originals = await hashes(page, 'photos/');
+  await runSql(page, 'PRAGMA user_version = 99');
+  await page.goto('/');
+  await press(page, 'Save my photos');
+  const saved = await JSZip.loadAsync((await download(page, 'Save')).bytes);
+  expect(Object.keys(saved.files)).toHaveLength(2);
+  await pick(page, 'Restore', FIXTURE);
+  await press(page, 'Replace');
+  await expect(card(page, 'Fern')).toBeVisible();
+  expect(await hashes(page, 'aside/')).toEqual(originals);
+  await openHome(page);
+  await expect(card(page, 'Fern')).toBeVisible();
+});
+
+test('a second tab is offered no rescue', async ({page, context}) => {
+  await openHome(page);
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(second.getByRole('alert')).toContainText('another tab');
+  await expect(second.getByRole('button')).toHaveText(['Retry']);
+});

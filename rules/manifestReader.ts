@@ -1,0 +1,193 @@
+// Import this lazily: it brings zod with it.
+import * as z from 'zod';
+
+import {
+  BACKUP_MAX_PHOTOS,
+  MANIFEST_NAME,
+  MANIFEST_VERSION,
+  REFUSALS,
+} from '@/constants/backup';
+import {DEFAULT_CAMERA, DEFAULT_DRAFT} from '@/constants/defaults';
+import {ALIGN_RANGES, SECONDS_PER_PHOTO} from '@/constants/limits';
+import type {BackupContents, ListedPhoto} from '@/types/backup';
+import type {Clock} from '@/types/services';
+import {JournalError} from '@/utils/errors';
+import {clamp} from '@/utils/numbers';
+import {grouped} from '@/utils/text';
+
+import {withoutLooseEnds} from './manifest';
+import {PHOTOS_FOLDER} from './paths';
+import {firstProblem} from './projects';
+
+/** Ids become file names, so they hold no dot and no slash. */
+const id = z.string().regex(/^[\w-]{1,64}$/, 'not a valid id');
+const instant = z.iso.datetime({offset: true}).transform(Date.parse);
+const sha256 = z.hash('sha256').toLowerCase();
+const lens = z.enum(['front', 'back']);
+const within = ({min, max}: {min: number; max: number}) =>
+  z.number().transform(value => clamp(value, min, max));
+const orNull = <T extends z.ZodType>(type: T) => type.nullable().default(null);
+const optional = <T extends z.ZodType>(type: T) =>
+  type.nullish().transform(value => value ?? undefined);
+
+const pathInZip = z
+  .string()
+  .transform(path => path.replaceAll('\\', '/').replace(/^\.\//, ''))
+  .refine(
+    path =>
+      path.startsWith(`${PHOTOS_FOLDER}/`) && !path.split('/').includes('..'),
+    'the path leaves the photos folder',
+  );
+
+// Preferences that cannot be read fall back, and never hold up the photos.
+const camera = z
+  .object({
+    lens,
+    ghost: z.enum(['first', 'latest']),
+    opacity: within({min: 0, max: 100}),
+    guide: z.enum(['none', 'outline', 'grid', 'cross']),
+    timerSeconds: z.literal([0, 3, 10]),
+    flipGhost: z.record(lens, z.boolean()),
+  })
+  .catch(DEFAULT_CAMERA);
+
+const timelapse = z
+  .object({
+    secondsPerPhoto: within(SECONDS_PER_PHOTO),
+    transition: z.enum(['cut', 'crossfade']),
+    aspect: z.enum(['portrait', 'square', 'wide']),
+    labels: z.boolean(),
+    fit: z.enum(['fill', 'fit']),
+    bgColor: z.string().regex(/^#[\da-f]{6}$/i),
+  })
+  .optional()
+  .catch(undefined);
+
+const comparison = z.object({
+  id,
+  projectId: id,
+  photoAId: id,
+  photoBId: id,
+  mode: z.enum(['slider', 'sideBySide', 'fade']),
+  labelStyle: z.enum(['days', 'weeks']),
+  createdAt: instant,
+});
+
+const project = z
+  .object({
+    id,
+    name: z.string(),
+    note: z
+      .string()
+      .nullish()
+      .transform(note => note ?? ''),
+    coverPhotoId: orNull(z.string()),
+    status: z.enum(['active', 'memory']),
+    pinned: z.boolean(),
+    frequency: z.enum(['none', 'daily', 'everyNDays', 'weekly', 'monthly']),
+    frequencyDays: orNull(z.int()),
+    reminderOn: z.boolean(),
+    reminderTime: z
+      .string()
+      .nullish()
+      .transform(time => time ?? DEFAULT_DRAFT.reminderTime),
+    camera,
+    timelapse,
+    createdAt: instant,
+    updatedAt: instant,
+  })
+  .superRefine((draft, context) => {
+    const problem = firstProblem(draft);
+    if (problem) context.addIssue(problem.replace(/\.$/, ''));
+  });
+
+const photo = z.object({
+  id,
+  projectId: id,
+  fileUri: pathInZip,
+  width: z.int().positive(),
+  height: z.int().positive(),
+  takenAt: instant,
+  utcOffsetMin: optional(z.int().min(-1440).max(1440)),
+  dateSource: z.enum(['camera', 'exif', 'file', 'manual']),
+  lens: z.enum(['front', 'back', 'import']),
+  transform: orNull(
+    z.object({
+      scale: within(ALIGN_RANGES.scale),
+      dx: within(ALIGN_RANGES.dx),
+      dy: within(ALIGN_RANGES.dy),
+      rotation: within(ALIGN_RANGES.rotation),
+    }),
+  ),
+  byteSize: optional(z.int()),
+  sha256: optional(sha256),
+  crc32: optional(z.uint32()),
+  sourceSha256: optional(sha256),
+  createdAt: instant,
+});
+
+const manifest = z.object({
+  version: z.literal(MANIFEST_VERSION),
+  exportedAt: instant,
+  projects: z.array(project),
+  photos: z.array(photo),
+  comparisons: z.array(comparison.nullable().catch(null)).catch([]),
+});
+
+function refuse(cause: string): never {
+  throw new JournalError(
+    `This backup’s ${MANIFEST_NAME} is damaged: ${cause}.`,
+  );
+}
+
+function decode(bytes: Uint8Array): Record<string, unknown> {
+  try {
+    return Object(
+      JSON.parse(new TextDecoder('utf-8', {fatal: true}).decode(bytes)),
+    );
+  } catch {
+    return refuse('it is not JSON in UTF-8');
+  }
+}
+
+function uniqueIds(records: {id: string}[], noun: string): Set<string> {
+  const ids = new Set(records.map(record => record.id));
+  return ids.size === records.length ? ids : refuse(`two ${noun} share an id`);
+}
+
+export function readManifest(
+  bytes: Uint8Array,
+  offsetAt: Clock['offsetAt'],
+): BackupContents<ListedPhoto> {
+  const json = decode(bytes);
+  if (!('exportedAt' in json || 'projects' in json)) {
+    throw new JournalError(REFUSALS.foreign);
+  }
+  if (Number(json.version) > MANIFEST_VERSION) {
+    throw new JournalError(REFUSALS.newer);
+  }
+  if (Array.isArray(json.photos) && json.photos.length > BACKUP_MAX_PHOTOS) {
+    throw new JournalError(
+      `This backup is over the limit of ${grouped(BACKUP_MAX_PHOTOS)} photos.`,
+    );
+  }
+  const {data, error} = manifest.safeParse(json, {jitless: true});
+  if (!data) {
+    const {path, message} = error.issues[0]!;
+    return refuse(`${message} (at ${z.core.toDotPath(path)})`);
+  }
+  const projectIds = uniqueIds(data.projects, 'projects');
+  uniqueIds(data.photos, 'photos');
+  if (data.photos.some(({projectId}) => !projectIds.has(projectId))) {
+    refuse('a photo belongs to a project that is not listed');
+  }
+  return withoutLooseEnds({
+    exportedAt: data.exportedAt,
+    projects: data.projects,
+    photos: data.photos.map(listed => ({
+      ...listed,
+      utcOffsetMin: listed.utcOffsetMin ?? offsetAt(listed.takenAt),
+    })),
+    comparisons: data.comparisons.filter(each => each !== null),
+  });
+}
