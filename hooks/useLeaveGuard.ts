@@ -1,6 +1,10 @@
-import {useNavigation} from 'expo-router';
+import {useFocusEffect, useNavigation} from 'expo-router';
 import {usePreventRemove} from 'expo-router/react-navigation';
-import {useRef, useState} from 'react';
+import {useCallback, useRef, useState} from 'react';
+
+import {holdBrowserBack} from '@/services/browserBack';
+
+import {goBack} from './navigation';
 
 export type LeaveGuard = {
   asking: boolean;
@@ -21,6 +25,10 @@ export function useLeaveGuard(active: boolean): LeaveGuard {
     if (released.current) go();
     else setHeld({go});
   });
+
+  useFocusEffect(
+    useCallback(() => (active ? holdBrowserBack(goBack) : undefined), [active]),
+  );
 
   return {
     asking: held !== null,
