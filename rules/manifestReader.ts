@@ -21,7 +21,14 @@ import {firstProblem} from './projects';
 
 /** Ids become file names, so they hold no dot and no slash. */
 const id = z.string().regex(/^[\w-]{1,64}$/, 'not a valid id');
-const instant = z.iso.datetime({offset: true}).transform(Date.parse);
+/** Scripts also write a space for the T, and an offset without its colon. */
+const instant = z
+  .string()
+  .overwrite(text =>
+    text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'),
+  )
+  .pipe(z.iso.datetime({offset: true}))
+  .transform(Date.parse);
 const sha256 = z.hash('sha256').toLowerCase();
 const lens = z.enum(['front', 'back']);
 const within = ({min, max}: {min: number; max: number}) =>

@@ -171,6 +171,12 @@ describe.each(LIBRARIES)('with %s', (_, library) => {
     await expectRefused(bytes, cause);
   });
 
+  test('a time with a space and a short offset is the same time', async () => {
+    const change = m => (m.photos[0].takenAt = '2026-05-23 14:00:00+0200');
+    await restoreZip(device, await withManifest(await zipOf(device), change));
+    expect(await journalOf(device)).toEqual(before);
+  });
+
   test('a file that is no ZIP is refused', () =>
     expectRefused(Buffer.from('Dear diary, '.repeat(9)), /not a ZIP/));
 
