@@ -8,7 +8,7 @@ import {useLockStore} from '@/store/lockStore';
 import {changePreferences, usePreferencesStore} from '@/store/preferencesStore';
 import {announceError, showToast} from '@/store/toastStore';
 
-export type LockState = {
+type LockState = {
   /** False until the first unlock, so that no link or tap opens a screen before it. */
   opened: boolean;
   locked: boolean;

@@ -3,7 +3,7 @@ import type {CaptureEdit} from '@/types/services';
 
 import {centredCrop, isLandscape, placePhoto} from './geometry';
 
-export function frameShape(landscape: boolean): Size {
+function frameShape(landscape: boolean): Size {
   return landscape ? {width: 4, height: 3} : {width: 3, height: 4};
 }
 

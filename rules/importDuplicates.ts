@@ -4,7 +4,7 @@ import type {Dated, Photo} from '@/types/records';
 
 import {wallTimeOf} from './days';
 
-export type DuplicateIndex = {
+type DuplicateIndex = {
   hasFile(sha256: string): boolean;
   find(candidate: Candidate): Duplicate | null;
   add(twin: Twin): void;

@@ -3,7 +3,7 @@ import type {Size} from '@/types/geometry';
 import {END_OF_IMAGE, jpegSegments, START_OF_SCAN} from './jpegSegments';
 
 /** The size is as shown upright; the orientation is EXIF's, 1 to 8. */
-export type JpegHeader = Size & {orientation: number};
+type JpegHeader = Size & {orientation: number};
 
 export const EXIF_MARKER = 0xe1;
 const ORIENTATION_TAG = 0x0112;

@@ -1,7 +1,7 @@
 import type {Size} from '@/types/geometry';
 
 /** In a canvas's order: x' = ax + cy + e, and y' = bx + dy + f. */
-export type Affine = [number, number, number, number, number, number];
+type Affine = [number, number, number, number, number, number];
 
 /** Maps stored pixels onto an upright picture of this size. */
 export function uprightMatrix(

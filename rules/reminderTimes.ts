@@ -15,7 +15,7 @@ export type Moment = Omit<Clock, 'now'> & {now: Instant};
 
 export type Slot = {day: CalendarDay; when: Instant};
 
-export type Remindable = Rhythm &
+type Remindable = Rhythm &
   Pick<
     ProjectSummary,
     'status' | 'reminderOn' | 'reminderTime' | 'createdAt' | 'latest'

@@ -2,7 +2,7 @@ import {create} from 'zustand';
 
 import {describeError} from '@/utils/errors';
 
-export type Toast = {
+type Toast = {
   text: string;
   role: 'status' | 'alert';
   action?: {label: string; run(): void};

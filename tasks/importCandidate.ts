@@ -125,7 +125,7 @@ export async function addCandidate(
   return photo;
 }
 
-export function releaseCandidate({file, prepared}: Candidate): void {
+function releaseCandidate({file, prepared}: Candidate): void {
   file.release();
   prepared?.jpeg.release();
 }

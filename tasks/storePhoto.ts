@@ -5,7 +5,7 @@ import {JournalError} from '@/utils/errors';
 
 import {finishRemovals} from './pendingWork';
 
-export type NewPhoto = Pick<
+type NewPhoto = Pick<
   Photo,
   | 'projectId'
   | 'width'

@@ -1,4 +1,4 @@
-export type Queue = <T>(work: () => Promise<T>) => Promise<T>;
+type Queue = <T>(work: () => Promise<T>) => Promise<T>;
 
 /** Runs at most `width` jobs at a time, in the order given. */
 export function createQueue(width = 1): Queue {

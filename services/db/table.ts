@@ -3,7 +3,7 @@ import type {Sql, SqlValue} from '@/types/database';
 type Encoding = 'plain' | 'flag' | 'json';
 export type Row = Record<string, SqlValue>;
 
-export type Table<T> = {
+type Table<T> = {
   decode(row: Row): T;
   select(sql: Sql, clauses: string, values?: SqlValue[]): Promise<T[]>;
   insert(sql: Sql, records: T[], verb?: string): Promise<void>;

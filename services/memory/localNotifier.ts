@@ -6,7 +6,7 @@ import type {
 } from '@/types/notifier';
 import type {Instant} from '@/types/records';
 
-export type LocalNotifier = Notifier & {
+type LocalNotifier = Notifier & {
   state: {permission: NotifyPermission; answer: 'granted' | 'denied'};
   /** Moves what is due by then from pending to delivered, and returns it. */
   deliver(now: Instant): Reminder[];
