@@ -13,6 +13,8 @@ const ES_MODULE_PACKAGES = [
 const common = {
   moduleNameMapper: {
     '\\.css$': '<rootDir>/__tests__/support/empty.js',
+    // Its exports offer this entry to ES modules only.
+    '^@zip.js/zip.js/(lib/.*)$': '<rootDir>/node_modules/@zip.js/zip.js/$1',
     '^@/(.*)$': '<rootDir>/$1',
   },
   modulePathIgnorePatterns: ['<rootDir>/dist'],

@@ -13,6 +13,8 @@ const NAME = 'The long north wall of the kitchen, from the door (part two)';
 const routesOf = ({id, photos}) => [
   '/project/new',
   '/settings',
+  '/settings/backup',
+  '/settings/restore',
   '/paywall',
   '/summary',
   '/nowhere',

@@ -36,6 +36,8 @@ test('check 5: three dated photos go straight in, sorted by their dates', async 
   await expect(cells(page)).toHaveCount(4);
   expect(await listFiles(page, 'tmp')).toEqual([]);
   expect(await listFiles(page, 'copies')).toHaveLength(8);
+  await press(page, 'Back');
+  await expect(page.getByText('Add more')).toHaveCount(0, {timeout: 2000});
   const photos = await storedPhotos(page);
   expect(photos.map(photo => photo.dateSource)).toEqual(Array(4).fill('exif'));
 });

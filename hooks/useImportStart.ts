@@ -28,6 +28,7 @@ async function pickInto(projectId: string): Promise<void> {
     showToast(
       {
         role: 'status',
+        onlyAt: `/project/${projectId}`,
         text: `Added ${counted(added, 'photo')}`,
         action: {label: ADD_MORE, run: () => openPicker(projectId)},
       },

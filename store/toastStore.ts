@@ -5,6 +5,8 @@ import {describeError} from '@/utils/errors';
 type Toast = {
   text: string;
   role: 'status' | 'alert';
+  /** The one screen that shows it, where it would cover other screens' controls. */
+  onlyAt?: string;
   action?: {label: string; run(): void};
 };
 

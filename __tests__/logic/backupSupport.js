@@ -12,13 +12,6 @@ import {unpackBackup} from '@/tasks/unpackBackup';
 
 import {createTestDevice, sha256} from '../support/testDevice';
 
-// The package exports this entry to `import` only, which Jest does not use.
-jest.mock(
-  '@zip.js/zip.js/lib/zip-core-native.js',
-  () => require('../../node_modules/@zip.js/zip.js/lib/zip-core-native.js'),
-  {virtual: true},
-);
-
 export const LIBRARIES = [
   ['jszip', inMemoryZip],
   ['zip.js', streamedZip],

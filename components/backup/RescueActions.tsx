@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import Button from '@/components/common/Button';
+import {OPEN_ELSEWHERE} from '@/constants/wording';
 import {useOriginalsExport} from '@/hooks/useBackup';
 import {useJournalStore} from '@/store/journalStore';
 import {chooseBackup} from '@/store/restoreStore';
@@ -18,7 +19,7 @@ export default function RescueActions({
   const job = useOriginalsExport();
   const error = useJournalStore(state => state.error);
   // That journal is sound, and the other tab is working on its files.
-  if (error?.includes('another tab')) return null;
+  if (error === OPEN_ELSEWHERE) return null;
   return (
     <View className="gap-3">
       <ZipStatus job={job} />

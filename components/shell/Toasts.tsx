@@ -1,3 +1,4 @@
+import {usePathname} from 'expo-router';
 import {type ReactElement, useEffect} from 'react';
 import {AccessibilityInfo, Platform, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -10,7 +11,10 @@ import {dismissToast, useToastStore} from '@/store/toastStore';
 const LIFT_PT = 88;
 
 export default function Toasts(): ReactElement {
-  const toasts = useToastStore(state => state.toasts);
+  const pathname = usePathname();
+  const toasts = useToastStore(state => state.toasts).filter(
+    ({onlyAt = pathname}) => onlyAt === pathname,
+  );
   const newest = toasts.at(-1);
 
   // iOS has no live regions.

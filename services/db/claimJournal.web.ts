@@ -1,3 +1,4 @@
+import {OPEN_ELSEWHERE} from '@/constants/wording';
 import {JournalError} from '@/utils/errors';
 
 /** Long enough for the page before a reload to let go. */
@@ -17,8 +18,6 @@ export async function claimJournal(): Promise<void> {
       .catch(() => resolve(false));
   });
   if (!claimed) {
-    throw new JournalError(
-      'The journal is open in another tab. Close that tab, then retry.',
-    );
+    throw new JournalError(OPEN_ELSEWHERE);
   }
 }
