@@ -2,6 +2,7 @@ import {seed} from './support/seed.mjs';
 import {
   button,
   card,
+  cells,
   choice,
   expect,
   expectAccessible,
@@ -47,7 +48,10 @@ test.describe('allowed', () => {
     await expect(page.getByText('Next reminder today at 20:00.')).toBeVisible();
     await expect(page.getByText(/only while this tab is open/)).toBeVisible();
     await expectAccessible(page);
-    await press(page, 'Save', 'Back');
+    await press(page, 'Save');
+    await expect(button(page, 'Project menu')).toBeVisible();
+    await press(page, 'Back');
+    await page.waitForTimeout(1500);
 
     await page.clock.fastForward('07:50:00');
     expect(await shown(page)).toEqual([]);
@@ -74,6 +78,9 @@ test.describe('allowed', () => {
     await expect(
       page.getByText('Next photo due tomorrow').last(),
     ).toBeVisible();
+    // Hours must not pass in the instant between the save and the new plan.
+    await expect(cells(page).locator('img')).toHaveCount(2);
+    await page.waitForTimeout(1500);
     await page.clock.fastForward('09:00:00');
     expect(await shown(page)).toEqual([]);
     await page.clock.fastForward(23.1 * 3_600_000);

@@ -2,7 +2,7 @@ import {useFocusEffect, useNavigation} from 'expo-router';
 import {usePreventRemove} from 'expo-router/react-navigation';
 import {useCallback, useRef, useState} from 'react';
 
-import {holdBrowserBack} from '@/services/browserBack';
+import {holdHistoryBack} from '@/services/historyBack';
 
 import {goBack} from './navigation';
 
@@ -27,7 +27,7 @@ export function useLeaveGuard(active: boolean): LeaveGuard {
   });
 
   useFocusEffect(
-    useCallback(() => (active ? holdBrowserBack(goBack) : undefined), [active]),
+    useCallback(() => (active ? holdHistoryBack(goBack) : undefined), [active]),
   );
 
   return {

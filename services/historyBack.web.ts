@@ -1,5 +1,5 @@
 /** The browser's own Back resets the navigator without asking its screens. */
-export function holdBrowserBack(onAttempt: () => void): () => void {
+export function holdHistoryBack(onAttempt: () => void): () => void {
   const hold = (event: NavigateEvent): void => {
     if (
       event.navigationType !== 'traverse' ||

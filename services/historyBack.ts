@@ -1,3 +1,3 @@
 /** On phones, every kind of Back goes through the navigator already. */
-export const holdBrowserBack: (onAttempt: () => void) => () => void =
+export const holdHistoryBack: (onAttempt: () => void) => () => void =
   () => () => {};
