@@ -31,7 +31,11 @@ const zones = [
   })),
   {target: 'components/common', from: ['store', 'rules']},
   {target: 'components/common', from: 'components', except: ['./common']},
-  {target: 'components/common', from: 'hooks', except: ['./usePalette.ts']},
+  {
+    target: 'components/common',
+    from: 'hooks',
+    except: ['./common/usePalette.ts'],
+  },
 ];
 
 module.exports = typescript.config(

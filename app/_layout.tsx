@@ -1,17 +1,20 @@
 import '@/global.css';
 
-import {PortalProvider} from '@gorhom/portal';
 import {StatusBar} from 'expo-status-bar';
 import type {ReactElement} from 'react';
 import {useColorScheme, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 
+import OverlayHost from '@/components/common/OverlayHost';
 import PaletteScope from '@/components/common/PaletteScope';
+import {ToastContext} from '@/components/common/ToastSlot';
 import LockGate from '@/components/lock/LockGate';
 import Journal from '@/components/shell/Journal';
 import OpenFailure from '@/components/shell/OpenFailure';
-import Toasts from '@/components/shell/Toasts';
-import {useStartup} from '@/hooks/useStartup';
+import Toast from '@/components/shell/Toast';
+import {useStartup} from '@/hooks/shell/useStartup';
+
+export {default as ErrorBoundary} from '@/components/shell/Crash';
 
 /** A screen opened by a link has Home behind it. */
 export const unstable_settings = {anchor: 'index'};
@@ -25,14 +28,15 @@ export default function RootLayout(): ReactElement {
         <View className="flex-1 bg-ground">
           {status !== 'opening' && (
             <LockGate>
-              <PortalProvider>
-                {status === 'ready' ? (
-                  <Journal />
-                ) : (
-                  <OpenFailure error={error} onRetry={retry} />
-                )}
-                <Toasts />
-              </PortalProvider>
+              <ToastContext value={<Toast />}>
+                <OverlayHost>
+                  {status === 'ready' ? (
+                    <Journal />
+                  ) : (
+                    <OpenFailure error={error} onRetry={retry} />
+                  )}
+                </OverlayHost>
+              </ToastContext>
             </LockGate>
           )}
         </View>

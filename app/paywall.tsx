@@ -1,9 +1,9 @@
-import {useLocalSearchParams} from 'expo-router';
+import {useIsFocused, useLocalSearchParams} from 'expo-router';
 import {type ReactElement, useEffect} from 'react';
 
 import Offer from '@/components/paywall/Offer';
-import {goBack} from '@/hooks/navigation';
-import {useTierAllows} from '@/hooks/useAllowance';
+import {goBack} from '@/hooks/common/navigation';
+import {useTierAllows} from '@/hooks/paywall/useAllowance';
 import type {PremiumFeature} from '@/types/billing';
 
 export default function PaywallScreen(): ReactElement {
@@ -11,10 +11,12 @@ export default function PaywallScreen(): ReactElement {
   const unblocked =
     useTierAllows(feature ?? 'fullExport') && feature !== undefined;
 
+  const inFront = useIsFocused();
+
   // The screen behind then carries on with what was blocked.
   useEffect(() => {
-    if (unblocked) goBack();
-  }, [unblocked]);
+    if (unblocked && inFront) goBack();
+  }, [unblocked, inFront]);
 
   return <Offer feature={feature} />;
 }

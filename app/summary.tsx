@@ -3,24 +3,25 @@ import type {ReactElement} from 'react';
 
 import Notice from '@/components/common/Notice';
 import Page from '@/components/common/Page';
+import ReadFailure from '@/components/common/ReadFailure';
 import PremiumOnly from '@/components/paywall/PremiumOnly';
 import ProjectMonthCard from '@/components/summary/ProjectMonthCard';
-import {DAY_MS} from '@/constants/limits';
-import {goBack} from '@/hooks/navigation';
-import {useMonthlySummary} from '@/hooks/useMonthlySummary';
+import {goBack} from '@/hooks/common/navigation';
+import {useMonthlySummary} from '@/hooks/summary/useMonthlySummary';
 import {monthText} from '@/utils/dateText';
+import {midnightOf} from '@/utils/wallTime';
 
 export default function SummaryScreen(): ReactElement {
   const {month} = useLocalSearchParams<{month?: string}>();
-  const {value: months, error, firstDay} = useMonthlySummary(month);
+  const {value: months, firstDay, ...read} = useMonthlySummary(month);
   return (
     <PremiumOnly feature="summary" title="Summary">
       <Page
         title="Summary"
-        subtitle={monthText(firstDay * DAY_MS)}
+        subtitle={monthText(midnightOf(firstDay))}
         onBack={goBack}
       >
-        <Notice alert text={error} />
+        <ReadFailure read={read} />
         {months?.length === 0 && (
           <Notice text="No active project had a photo by the end of this month." />
         )}

@@ -15,14 +15,3 @@ export const OVERHEAD_PER_PHOTO_BYTES = 1500;
 export const ASIDE_FOLDER = 'aside';
 
 export const ZIP_MIME_TYPE = 'application/zip';
-
-export const REFUSALS = {
-  notZip: 'This file is not a ZIP, so it is not a backup of this app.',
-  incomplete:
-    'This backup is incomplete or damaged. Copy or download it again.',
-  foreign: `This ZIP is not a backup of this app: it has no ${MANIFEST_NAME} that lists projects and photos.`,
-  several: 'This ZIP holds several backups. Zip each one by itself.',
-  locked: 'This ZIP has a password. Unpack it, and zip it again without one.',
-  newer:
-    'This backup was made by a newer version of the app. Update the app to restore it.',
-};

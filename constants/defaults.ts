@@ -1,10 +1,5 @@
-import type {
-  CameraSettings,
-  Entitlement,
-  ProjectDraft,
-  Settings,
-  TimelapseSettings,
-} from '@/types/records';
+import type {Entitlement} from '@/types/billing';
+import type {ProjectDraft, Settings} from '@/types/records';
 
 export const DEFAULT_DRAFT: ProjectDraft = {
   name: '',
@@ -13,24 +8,6 @@ export const DEFAULT_DRAFT: ProjectDraft = {
   frequencyDays: null,
   reminderOn: false,
   reminderTime: '09:00',
-};
-
-export const DEFAULT_CAMERA: CameraSettings = {
-  lens: 'back',
-  ghost: 'first',
-  opacity: 40,
-  guide: 'none',
-  timerSeconds: 0,
-  flipGhost: {front: false, back: false},
-};
-
-export const DEFAULT_TIMELAPSE: TimelapseSettings = {
-  secondsPerPhoto: 0.5,
-  transition: 'cut',
-  aspect: 'portrait',
-  labels: true,
-  fit: 'fill',
-  bgColor: '#000000',
 };
 
 export const DEFAULT_SETTINGS: Settings = {

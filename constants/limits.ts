@@ -33,3 +33,5 @@ export const ALIGN_RANGES = {
 };
 
 export const LOCK_AFTER_MS = 30_000;
+
+export const EARLIEST_DATE_MS = Date.UTC(1900, 0, 1);

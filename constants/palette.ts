@@ -12,6 +12,8 @@ const light = {
   pill: '#191F28',
   'on-pill': '#FFFFFF',
   danger: '#B3362E',
+  toast: '#2A6B80',
+  'on-toast': '#FFFFFF',
 };
 
 export type Palette = typeof light;
@@ -32,6 +34,8 @@ const dark: Palette = {
   pill: '#7BBFD4',
   'on-pill': '#191F28',
   danger: '#F58F87',
+  toast: '#FFFFFF',
+  'on-toast': '#191F28',
 };
 
 export const PALETTES: Record<Scheme, Palette> = {light, dark};

@@ -9,9 +9,3 @@ export const FREQUENCY_NAMES: Record<Frequency, string> = {
   weekly: 'Weekly',
   monthly: 'Monthly',
 };
-
-export const DISK_FULL =
-  'There is not enough free space on this device. Free some up and try again.';
-
-export const OPEN_ELSEWHERE =
-  'The journal is open in another tab. Close that tab, then retry.';

@@ -139,7 +139,11 @@ test('Merge adds, and Replace names what it removes and asks', async ({
   await expect(card(page, 'Fern')).toBeVisible();
   await expect(card(page, 'Beard')).toBeHidden();
   expect(await hashes(page, 'photos/')).toHaveLength(2);
-  expect(await hashes(page, 'copies/400/photos/')).not.toHaveLength(3);
+  const originals = (await listFiles(page, 'photos/')).map(({path}) => path);
+  const strays = (await listFiles(page, 'copies/')).filter(
+    ({path}) => !originals.includes(path.replace(/^copies\/\d+\//, '')),
+  );
+  expect(strays).toEqual([]);
 });
 
 test('a shared backup counts only once the user says that it arrived', async ({

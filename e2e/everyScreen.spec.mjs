@@ -87,6 +87,11 @@ for (const [width, height, colorScheme] of [
         expect(await clippedControls(page)).toEqual([]);
         const here = page.url();
         await pressByKeyboard(page, button(page, 'Back'));
+        if (route === '/settings/backup')
+          await pressByKeyboard(
+            page,
+            page.getByRole('button', {name: /^(Discard|Stop)$/}),
+          );
         await expect(page).not.toHaveURL(here);
       });
     }

@@ -8,7 +8,7 @@ test('the browser’s files meet the same contract as the phone’s', async ({
 }) => {
   const {outputFiles} = buildSync({
     stdin: {
-      contents: `export {files} from './services/files.web';
+      contents: `export {files} from './services/files/files.web';
         export * from './__tests__/support/filesContract';`,
       resolveDir: '.',
     },

@@ -145,7 +145,7 @@ test('a failure keeps the settings and offers Retry; Cancel leaves no file', asy
     });
   });
   await press(page, 'Render');
-  await expect(page.getByRole('alert')).toContainText('No encoder');
+  await expect(page.getByRole('alert')).toContainText('Something went wrong');
   await expect(choice(page, '16:9')).toBeChecked();
   await page.evaluate(() => (window.mended = true));
   await press(page, 'Retry');

@@ -2,17 +2,20 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {CryptoDigestAlgorithm, digest, getRandomValues} from 'expo-crypto';
 import {v4 as uuid} from 'uuid';
 
+import {zipFor} from '@/services/backup/zipFor';
+import {crc32} from '@/services/files/checksum';
+import {files} from '@/services/files/files';
+import {picker} from '@/services/import/photoPicker';
+import {billing} from '@/services/paywall/billing';
+import {imaging} from '@/services/photo/imaging';
+import {notifier} from '@/services/reminders/notifier';
+import {clock} from '@/services/shell/clock';
+import {log} from '@/services/shell/log';
 import type {Services} from '@/types/services';
 import {hexOf} from '@/utils/bytes';
 
-import {billing} from './billing';
-import {crc32} from './checksum';
-import {clock} from './clock';
 import {connector} from './db/connection';
 import {createDatabase} from './db/database';
-import {files} from './files';
-import {imaging} from './imaging';
-import {notifier} from './notifier';
 import {video} from './video/tools';
 
 /** The set that tasks are given. */
@@ -29,6 +32,9 @@ export const services: Services = {
   billing,
   notifier,
   video,
+  picker,
+  zipFor,
+  log,
   clock,
   // Hermes has no crypto.getRandomValues for uuid to call.
   newId: () => uuid({random: getRandomValues(new Uint8Array(16))}),

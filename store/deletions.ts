@@ -1,26 +1,21 @@
-import {UNDO_MS} from '@/constants/limits';
-import {deletePhoto, purgePhoto, undoDelete} from '@/tasks/deletePhoto';
+import {deletePhoto, purgePhoto, undoDelete} from '@/tasks/photo/deletePhoto';
+import type {Photo} from '@/types/records';
+import {counted} from '@/utils/text';
 
-import {changeJournal} from './journalStore';
-import {announceError, showToast} from './toastStore';
+import {changeSeries} from './journalStore';
+import {offerUndo} from './toastStore';
 
-/** The timer lives here, not in a screen, so Undo survives leaving the viewer. */
+/** The Undo lives in its toast, not in a screen, so it survives leaving the viewer. */
 export async function deleteWithUndo(
-  photoId: string,
+  {id, projectId}: Photo,
   label: string,
 ): Promise<void> {
-  await changeJournal(services => deletePhoto(services, photoId));
-  const finish = (task: typeof purgePhoto): void => {
-    clearTimeout(timer);
-    changeJournal(services => task(services, photoId)).catch(announceError);
-  };
-  showToast(
-    {
-      text: `${label} deleted`,
-      role: 'status',
-      action: {label: 'Undo', run: () => finish(undoDelete)},
-    },
-    UNDO_MS,
-  );
-  const timer = setTimeout(() => finish(purgePhoto), UNDO_MS);
+  await changeSeries([projectId], s => deletePhoto(s, id));
+  offerUndo({
+    kind: 'deletion',
+    count: 1,
+    text: count => `${count === 1 ? label : counted(count, 'photo')} deleted`,
+    undo: () => changeSeries([projectId], s => undoDelete(s, id)),
+    commit: () => changeSeries([projectId], s => purgePhoto(s, id)),
+  });
 }

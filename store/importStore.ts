@@ -1,112 +1,115 @@
-import {create} from 'zustand';
+import {createStore, type StoreApi} from 'zustand';
 
-import {stayAwake} from '@/services/cues';
 import {services} from '@/services/device';
-import {gallery} from '@/services/photoPicker';
-import {discardCandidates} from '@/tasks/importCandidate';
+import {discardCandidates} from '@/tasks/import/importCandidate';
 import {
   importPicked,
   importReviewed,
   NOTHING_IMPORTED,
-} from '@/tasks/importPhotos';
-import type {Held, ImportOutcome, PickedFile} from '@/types/import';
+} from '@/tasks/import/importPhotos';
+import type {ImportOutcome, PickedFile, ReviewItem} from '@/types/import';
 import type {JobControl} from '@/types/services';
 import {describeError} from '@/utils/errors';
 
-import {changeJournal} from './journalStore';
+import {createJob, isRunning, type Job} from './jobs';
+import {changeSeries} from './journalStore';
 
-type ImportState = {
-  phase: 'idle' | 'working' | 'stopping' | 'review';
-  done: number;
-  total: number;
-  outcome: ImportOutcome;
+/** One project's import. Each project has its own, so photos never cross over. */
+export type ImportSession = {
+  job: Job<void>;
+  /** What awaits the user. Null when no review is open. */
+  review: StoreApi<{outcome: ImportOutcome | null}>;
+  /** During a review, the files join that import. */
+  add(files: PickedFile[], whenOver: (added: number) => void): void;
+  confirm(): void;
+  /** Keeps what is in, and drops what still waits. */
+  stop(): void;
+  revise(
+    ids: string[],
+    change: Partial<Pick<ReviewItem, 'keep' | 'date'>>,
+  ): void;
 };
 
-/** Told how many photos went in, once the import is over. */
-type OnEnd = (added: number) => void;
-
-const IDLE: ImportState = {
-  phase: 'idle',
-  done: 0,
-  total: 0,
-  outcome: NOTHING_IMPORTED,
-};
-
-export const useImportStore = create<ImportState>(() => IDLE);
-
-const {getState, setState} = useImportStore;
-const importServices = {...services, gallery};
-let controller = new AbortController();
-let onEnd: OnEnd = () => {};
-
-function end({added, held}: ImportOutcome): void {
-  void discardCandidates(services, held);
-  setState(IDLE);
-  onEnd(added);
-}
-
-async function run(
-  total: number,
-  job: (earlier: ImportOutcome, control: JobControl) => Promise<ImportOutcome>,
-): Promise<void> {
-  const {outcome: earlier} = getState();
-  const {signal} = (controller = new AbortController());
-  setState({phase: 'working', done: 0, total});
-  const letSleep = stayAwake('import');
-  const outcome = await changeJournal(() =>
-    job(earlier, {signal, onProgress: done => setState({done})}),
-  ).catch(error => ({...earlier, error: describeError(error)}));
-  letSleep();
-  const {held, unread, error} = outcome;
-  if (signal.aborted || !(held.length || unread.length || error)) end(outcome);
-  else setState({phase: 'review', outcome});
-}
-
-/** During a review, the files join that import. */
-export function startImport(
-  projectId: string,
-  files: PickedFile[],
-  whenOver: OnEnd,
-): void {
-  onEnd = whenOver;
-  void run(files.length, (earlier, control) =>
-    importPicked(importServices, projectId, files, control, earlier).catch(
-      error => {
-        files.forEach(file => file.release());
-        throw error;
-      },
-    ),
-  );
-}
-
-export function confirmImport(projectId: string): void {
-  const {phase, outcome} = getState();
-  if (phase !== 'review') return;
-  void run(outcome.held.filter(({keep}) => keep).length, (earlier, control) =>
-    importReviewed(importServices, projectId, earlier, control),
-  );
-}
-
-/** Keeps what is in, and drops what still waits. */
-export function stopImport(): void {
-  const {phase, outcome} = getState();
-  if (phase === 'review') end(outcome);
-  if (phase !== 'working') return;
-  controller.abort();
-  setState({phase: 'stopping'});
-}
-
-export function reviseHeld(
-  ids: string[],
-  change: Partial<Pick<Held, 'keep' | 'date'>>,
-): void {
-  const chosen = new Set(ids);
-  setState(({outcome}) => ({
-    outcome: {
-      ...outcome,
-      held: outcome.held.map(each =>
-        chosen.has(each.id) ? {...each, ...change} : each,
-      ),
-    },
+function createImport(projectId: string): ImportSession {
+  const job = createJob<void>({name: 'import', long: true, partial: true});
+  const review = createStore<{outcome: ImportOutcome | null}>(() => ({
+    outcome: null,
   }));
+  let onEnd: (added: number) => void;
+
+  const end = ({added, held}: ImportOutcome): void => {
+    void discardCandidates(services, held);
+    review.setState({outcome: null});
+    onEnd(added);
+  };
+
+  const run = (
+    total: number,
+    work: (
+      earlier: ImportOutcome,
+      control: JobControl,
+    ) => Promise<ImportOutcome>,
+  ): void =>
+    void job.run(async control => {
+      const earlier = review.getState().outcome ?? NOTHING_IMPORTED;
+      control.onProgress(0, total);
+      const outcome = await changeSeries([projectId], () =>
+        work(earlier, control),
+      ).catch(error => {
+        services.log.note('import', error);
+        return {...earlier, error: describeError(error)};
+      });
+      const {held, unread, error} = outcome;
+      if (control.signal.aborted || !(held.length || unread.length || error))
+        end(outcome);
+      else review.setState({outcome});
+    });
+
+  return {
+    job,
+    review,
+    add(files, whenOver) {
+      const release = (): void => files.forEach(file => file.release());
+      if (isRunning(job.state.getState())) return release();
+      onEnd = whenOver;
+      run(files.length, (earlier, control) =>
+        importPicked(services, projectId, files, control, earlier).catch(
+          error => {
+            release();
+            throw error;
+          },
+        ),
+      );
+    },
+    confirm() {
+      const {outcome} = review.getState();
+      if (!outcome) return;
+      run(outcome.held.filter(({keep}) => keep).length, (earlier, control) =>
+        importReviewed(services, projectId, earlier, control),
+      );
+    },
+    stop() {
+      const {outcome} = review.getState();
+      if (isRunning(job.state.getState())) job.cancel();
+      else if (outcome) end(outcome);
+    },
+    revise(ids, change) {
+      const chosen = new Set(ids);
+      review.setState(({outcome}) => ({
+        outcome: outcome && {
+          ...outcome,
+          held: outcome.held.map(each =>
+            chosen.has(each.id) ? {...each, ...change} : each,
+          ),
+        },
+      }));
+    },
+  };
+}
+
+const imports = new Map<string, ImportSession>();
+
+export function importInto(projectId: string): ImportSession {
+  if (!imports.has(projectId)) imports.set(projectId, createImport(projectId));
+  return imports.get(projectId)!;
 }

@@ -1,58 +1,89 @@
+import {replaceEqualDeep} from '@tanstack/react-query';
 import {create} from 'zustand';
 
+import {byHomeOrder} from '@/rules/project/projects';
 import {services} from '@/services/device';
-import {openJournal} from '@/tasks/openJournal';
+import {openJournal} from '@/tasks/shell/openJournal';
 import type {ProjectSummary} from '@/types/records';
 import type {Services} from '@/types/services';
-import {describeError} from '@/utils/errors';
+import {codeOf, describeError, type ErrorCode} from '@/utils/errors';
+
+import {outdate, reads} from './reads';
 
 type JournalState = {
   status: 'opening' | 'ready' | 'failed';
-  error: string | null;
-  /** In Home's order. */
+  failure: {code: ErrorCode; text: string} | null;
+  /** In Home's order. A project that has not changed keeps its identity. */
   projects: ProjectSummary[];
-  /** Goes up after every change, for views that read the database themselves. */
-  revision: number;
 };
+
+type Task<T> = (services: Services) => Promise<T>;
 
 export const useJournalStore = create<JournalState>(() => ({
   status: 'opening',
-  error: null,
+  failure: null,
   projects: [],
-  revision: 0,
 }));
 
-function fail(error: unknown): void {
-  useJournalStore.setState({status: 'failed', error: describeError(error)});
+/** Closes the app's screens. A failed read never becomes an empty journal. */
+export function failJournal(error: unknown): void {
+  services.log.note('journal', error);
+  useJournalStore.setState({
+    status: 'failed',
+    failure: {code: codeOf(error), text: describeError(error)},
+  });
 }
 
-/** A failed read closes the app's screens; it never becomes an empty journal. */
-export function reloadJournal(): Promise<void> {
-  return services.db.projects.summaries().then(
-    projects =>
-      useJournalStore.setState(({revision}) => ({
-        status: 'ready',
-        error: null,
-        projects,
-        revision: revision + 1,
-      })),
-    fail,
-  );
+/** Reads these projects again, or all of them. */
+async function loadProjects(ids?: string[]): Promise<void> {
+  const fresh = await services.db.projects.summaries(ids);
+  useJournalStore.setState(({projects}) => {
+    const known = new Map(projects.map(project => [project.id, project]));
+    return {
+      status: 'ready',
+      failure: null,
+      projects: [
+        ...fresh.map(each => replaceEqualDeep(known.get(each.id), each)),
+        ...projects.filter(({id}) => ids && !ids.includes(id)),
+      ].sort(byHomeOrder),
+    };
+  });
 }
 
 export function startJournal(): Promise<void> {
-  return openJournal(services).then(reloadJournal, fail);
+  reads.clear();
+  return openJournal(services)
+    .then(() => loadProjects())
+    .catch(failJournal);
 }
 
 /** Runs a task that writes, then shows what is stored, even if it failed midway. */
-export async function changeJournal<T>(
-  task: (services: Services) => Promise<T>,
+async function change<T>(
+  task: Task<T>,
+  ids: string[] | undefined,
+  outdated: unknown[][],
 ): Promise<T> {
   try {
     return await task(services);
   } finally {
-    await reloadJournal();
+    await loadProjects(ids).catch(failJournal);
+    for (const key of outdated) void outdate(key);
   }
+}
+
+/** For a task that may touch anything, such as a restore. */
+export function changeJournal<T>(task: Task<T>): Promise<T> {
+  return change(task, undefined, [['project'], ['journal'], ['file']]);
+}
+
+/** For a task that touches only these projects and their photos. */
+export function changeSeries<T>(ids: string[], task: Task<T>): Promise<T> {
+  return change(task, ids, [...ids.map(id => ['project', id]), ['journal']]);
+}
+
+/** For a setting that only the project's own record holds, such as its camera's. */
+export function changeDetails<T>(id: string, task: Task<T>): Promise<T> {
+  return change(task, [id], []);
 }
 
 export function selectActiveCount({projects}: JournalState): number {

@@ -1,14 +1,14 @@
 import {create} from 'zustand';
 
 import {NO_ENTITLEMENT} from '@/constants/defaults';
-import {grantsPremium} from '@/rules/tiers';
+import {grantsPremium} from '@/rules/paywall/tiers';
 import {services} from '@/services/device';
 import {
   cachedEntitlement,
   cacheEntitlement,
   checkEntitlement,
-} from '@/tasks/entitlement';
-import type {Entitlement} from '@/types/records';
+} from '@/tasks/paywall/entitlement';
+import type {Entitlement} from '@/types/billing';
 
 type PremiumState = {entitlement: Entitlement; premium: boolean};
 

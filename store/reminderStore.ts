@@ -2,7 +2,7 @@ import {create} from 'zustand';
 
 import {SCHEDULING_FAILED} from '@/constants/reminders';
 import {services} from '@/services/device';
-import {syncReminders} from '@/tasks/syncReminders';
+import {syncReminders} from '@/tasks/reminders/syncReminders';
 import type {NotifyPermission} from '@/types/notifier';
 import {createQueue} from '@/utils/async';
 import {describeError} from '@/utils/errors';
@@ -37,6 +37,7 @@ async function replan(): Promise<void> {
       renewed: permission === 'granted',
     });
   } catch (error) {
+    services.log.note('reminders', error);
     if (!failure) showToast({text: SCHEDULING_FAILED, role: 'alert'});
     useReminderStore.setState({failure: describeError(error)});
   }

@@ -1,39 +1,116 @@
 import {create} from 'zustand';
 
+import {UNDO_MS} from '@/constants/limits';
+import {log} from '@/services/shell/log';
 import {describeError} from '@/utils/errors';
+
+export type ToastAction = {label: string; run(): void};
 
 type Toast = {
   text: string;
   role: 'status' | 'alert';
-  /** The one screen that shows it, where it would cover other screens' controls. */
-  onlyAt?: string;
-  action?: {label: string; run(): void};
+  /** Names a family of toasts, to merge or dismiss. */
+  kind?: string;
+  actions?: ToastAction[];
 };
+
+type Undoable = {
+  /** Undos of one kind that overlap become one. */
+  kind: string;
+  count: number;
+  text(count: number): string;
+  undo(): Promise<unknown>;
+  /** Runs once the chance to undo is over. */
+  commit?(): Promise<unknown>;
+  /** Offered beside Undo. */
+  actions?: ToastAction[];
+};
+
+type Queued = Toast & {id: number; changes: Undoable[]};
 
 const SHOWN_MS = {status: 5000, alert: 10_000};
 
-export const useToastStore = create<{toasts: (Toast & {id: number})[]}>(() => ({
-  toasts: [],
-}));
+/** The first is on show. The time of the others has not begun. */
+export const useToastStore = create<{toasts: Queued[]}>(() => ({toasts: []}));
 
+const queued = (): Queued[] => useToastStore.getState().toasts;
 let lastId = 0;
+let timer: ReturnType<typeof setTimeout> | undefined;
 
-export function dismissToast(id: number): void {
-  useToastStore.setState(({toasts}) => ({
-    toasts: toasts.filter(toast => toast.id !== id),
+function setQueue(toasts: Queued[]): void {
+  const [shown] = toasts;
+  const same = shown === queued()[0];
+  useToastStore.setState({toasts});
+  if (same) return;
+  clearTimeout(timer);
+  if (shown)
+    timer = setTimeout(
+      () => close(shown.id),
+      shown.changes.length ? UNDO_MS : SHOWN_MS[shown.role],
+    );
+}
+
+async function settle(
+  changes: Undoable[],
+  how: 'undo' | 'commit',
+): Promise<void> {
+  for (const change of changes) await change[how]?.().catch(announceError);
+}
+
+function close(id: number, how: 'undo' | 'commit' = 'commit'): void {
+  const changes = queued().find(toast => toast.id === id)?.changes ?? [];
+  setQueue(queued().filter(toast => toast.id !== id));
+  void settle(changes, how);
+}
+
+export function dismissToasts(kind?: string): void {
+  for (const toast of queued())
+    if (!kind || toast.kind === kind) close(toast.id);
+}
+
+/** Every action closes its toast. */
+function closing(id: number, actions: ToastAction[] = []): ToastAction[] {
+  return actions.map(({label, run}) => ({
+    label,
+    run() {
+      close(id);
+      run();
+    },
   }));
 }
 
-/** Outlives the screen that shows it. Toasts with an action are never displaced. */
-export function showToast(toast: Toast, ms = SHOWN_MS[toast.role]): void {
+/** Outlives the screen that shows it. It replaces a plain toast, and waits behind an Undo. */
+export function showToast(toast: Toast): void {
   const id = ++lastId;
-  useToastStore.setState(({toasts}) => ({
-    toasts: [
-      ...toasts.filter(each => each.action || each.role !== toast.role),
-      {...toast, id},
-    ],
-  }));
-  setTimeout(() => dismissToast(id), ms);
+  setQueue([
+    ...queued().filter(each => each.changes.length > 0),
+    {...toast, id, changes: [], actions: closing(id, toast.actions)},
+  ]);
+}
+
+/** Shows at once. An Undo of another kind steps back, and gets its five seconds afterwards. */
+export function offerUndo(change: Undoable): void {
+  const id = ++lastId;
+  const {kind} = change;
+  const undos = queued().filter(each => each.changes.length > 0);
+  const changes = [
+    change,
+    ...(undos.find(each => each.kind === kind)?.changes ?? []),
+  ];
+  setQueue([
+    {
+      id,
+      kind,
+      changes,
+      role: 'status',
+      text: change.text(changes.reduce((sum, {count}) => sum + count, 0)),
+      actions: [
+        ...closing(id, change.actions),
+        {label: 'Undo', run: () => close(id, 'undo')},
+      ],
+    },
+    ...undos.filter(each => each.kind !== kind),
+  ]);
 }
 
 export function announce(text: string): void {
@@ -41,5 +118,6 @@ export function announce(text: string): void {
 }
 
 export function announceError(error: unknown): void {
+  log.note('toast', error);
   showToast({text: describeError(error), role: 'alert'});
 }

@@ -1,17 +1,17 @@
 import {create} from 'zustand';
 
-import {DAY_MS} from '@/constants/limits';
-import {calendarDayOf} from '@/rules/days';
-import {onForeground} from '@/services/appState';
-import {clock} from '@/services/clock';
-import type {CalendarDay} from '@/types/records';
+import {epochDayOf} from '@/rules/photo/days';
+import {onForeground} from '@/services/shell/appState';
+import {clock} from '@/services/shell/clock';
+import type {EpochDay} from '@/types/time';
+import {midnightOf} from '@/utils/wallTime';
 
-function currentDay(): CalendarDay {
+function currentDay(): EpochDay {
   const takenAt = clock.now();
-  return calendarDayOf({takenAt, utcOffsetMin: clock.offsetAt(takenAt)});
+  return epochDayOf({takenAt, utcOffsetMin: clock.offsetAt(takenAt)});
 }
 
-export const useTodayStore = create<{today: CalendarDay}>(() => ({
+export const useTodayStore = create<{today: EpochDay}>(() => ({
   today: currentDay(),
 }));
 
@@ -24,7 +24,7 @@ export function followToday(): () => void {
     clearTimeout(timer);
     timer = setTimeout(
       update,
-      clock.instantOf((today + 1) * DAY_MS) - clock.now(),
+      clock.instantOf(midnightOf(today + 1)) - clock.now(),
     );
   };
   update();

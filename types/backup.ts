@@ -1,11 +1,9 @@
-import type {
-  Comparison,
-  Instant,
-  Photo,
-  Project,
-  TimelapseSettings,
-} from './records';
-import type {Bytes, FileReader, Services} from './services';
+import type {Comparison} from './compare';
+import type {FileReader} from './files';
+import type {Photo, Project} from './records';
+import type {Bytes} from './services';
+import type {Instant} from './time';
+import type {TimelapseSettings} from './video';
 
 export type ZipEntry = {
   name: string;
@@ -26,10 +24,6 @@ export type ZipLibrary = {
   /** Files only, not folders. */
   list(file: FileReader): Promise<ZipEntry[]>;
   build(write: (bytes: Bytes) => Promise<void>): ZipBuilder;
-};
-
-export type BackupServices = Services & {
-  zipFor(byteSize: number): Promise<ZipLibrary>;
 };
 
 export type BackupProject = Project & {timelapse?: TimelapseSettings};

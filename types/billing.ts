@@ -1,4 +1,4 @@
-import type {Entitlement} from './records';
+import type {Instant} from './time';
 
 export type PlanPeriod = 'week' | 'month' | 'year';
 
@@ -35,3 +35,10 @@ export type PremiumFeature =
   | 'lock'
   | 'summary'
   | 'backupReminder';
+
+export type Entitlement = {
+  premium: boolean;
+  productId: string | null;
+  expiresAt: Instant | null;
+  lastCheckedAt: Instant;
+};

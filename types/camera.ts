@@ -1,7 +1,6 @@
 import type {Ref} from 'react';
 
-import type {Lens} from './records';
-import type {Capture} from './services';
+import type {Capture} from './imaging';
 
 export type CameraFault = 'denied' | 'missing' | 'busy';
 
@@ -17,3 +16,19 @@ export type ViewfinderProps = {
   onReady(): void;
   onFault(fault: CameraFault): void;
 };
+
+export type Lens = 'front' | 'back';
+export type Guide = 'none' | 'outline' | 'grid' | 'cross';
+
+export type CameraSettings = {
+  lens: Lens;
+  ghost: 'first' | 'latest';
+  /** 0 to 100. */
+  opacity: number;
+  guide: Guide;
+  timerSeconds: 0 | 3 | 10;
+  flipGhost: Record<Lens, boolean>;
+};
+
+/** How the phone was held for a shot. Angles are degrees, and null without a sensor. */
+export type Pose = {pitch: number | null; roll: number | null; zoom: number};

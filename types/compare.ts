@@ -1,4 +1,5 @@
-import type {Comparison, Photo} from './records';
+import type {Photo} from './records';
+import type {Instant} from './time';
 
 export type CompareMode = Comparison['mode'];
 export type LabelStyle = Comparison['labelStyle'];
@@ -17,3 +18,14 @@ export type CompareChoice = {
 
 /** Offsets are fractions of the pane's size, so they survive a change of mode. */
 export type Zoom = {scale: number; x: number; y: number};
+
+export type Comparison = {
+  id: string;
+  projectId: string;
+  /** Null follows the first photo, and for B the latest. */
+  photoAId: string | null;
+  photoBId: string | null;
+  mode: 'slider' | 'sideBySide' | 'fade';
+  labelStyle: 'days' | 'weeks';
+  createdAt: Instant;
+};

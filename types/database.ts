@@ -1,11 +1,6 @@
-import type {
-  Comparison,
-  Instant,
-  Photo,
-  Project,
-  ProjectSummary,
-  WallTime,
-} from './records';
+import type {Comparison} from './compare';
+import type {Photo, Project, ProjectSummary} from './records';
+import type {Instant, WallTime} from './time';
 
 export type SqlValue = string | number | null;
 
@@ -24,7 +19,8 @@ export type Connector = {
 };
 
 export type ProjectRecords = {
-  summaries(): Promise<ProjectSummary[]>;
+  /** In Home's order: these projects, or all. */
+  summaries(ids?: string[]): Promise<ProjectSummary[]>;
   get(id: string): Promise<Project | null>;
   countActive(): Promise<number>;
   add(projects: Project[]): Promise<void>;
@@ -51,7 +47,7 @@ export type PhotoRecords = {
 };
 
 export type ComparisonRecords = {
-  /** Null also while one of its photos is deleted. */
+  /** A side is null also while its photo awaits its Undo. */
   get(projectId: string): Promise<Comparison | null>;
   /** A project has one; this replaces it. */
   put(comparison: Comparison): Promise<void>;

@@ -1,11 +1,12 @@
 import type {Size} from './geometry';
-import type {Dated, Instant, Photo} from './records';
+import type {Dated, Photo} from './records';
 import type {Bytes} from './services';
+import type {Instant} from './time';
 
 export type PictureFormat = 'jpeg' | 'heic' | 'png' | 'webp';
 
 /** A JPEG outside the journal. */
-export type LooseJpeg = {
+export type OutsideJpeg = {
   read(): Promise<Bytes>;
   /** Rejects when the picture cannot be decoded. */
   makeCopies(copies: (Size & {path: string})[]): Promise<void>;
@@ -20,20 +21,20 @@ export type Conversion = {
   orientation: number;
 };
 
-export type PickedFile = LooseJpeg & {
+export type PickedFile = OutsideJpeg & {
   name: string;
   size: number;
   /** Null where the platform gives only the time of its own copy. */
   modifiedAt: Instant | null;
 };
 
-export type Gallery = {
+export type PhotoPicker = {
   /** How many photos may be in memory at once. */
   lanes: number;
   /** Empty when the user cancels. Call it straight from a tap. */
   pick(): Promise<PickedFile[]>;
   /** Upright, with transparency on white. */
-  toJpeg(picture: Conversion): Promise<LooseJpeg>;
+  toJpeg(picture: Conversion): Promise<OutsideJpeg>;
 };
 
 export type DateTag = {text?: string; offset?: string};
@@ -51,7 +52,7 @@ export type DateOrigin =
 export type ImportDate = Dated & {origin: DateOrigin};
 
 /** A decoded photo, whose smaller copies wait in the temporary folder. */
-export type Prepared = Size & {jpeg: LooseJpeg};
+export type Prepared = Size & {jpeg: OutsideJpeg};
 
 export type Candidate = {
   id: string;
@@ -65,17 +66,20 @@ export type Candidate = {
 };
 
 /** A stored photo, or one that awaits the same review. */
-export type Twin = {photo: Photo} | {candidate: Candidate};
+export type Match = {photo: Photo} | {candidate: Candidate};
 
-export type Duplicate = {kind: 'sameFile' | 'sameMoment'; twin: Twin};
+export type Duplicate = {kind: 'sameFile' | 'sameMoment'; match: Match};
 
-export type Held = Candidate & {duplicate: Duplicate | null; keep: boolean};
+export type ReviewItem = Candidate & {
+  duplicate: Duplicate | null;
+  keep: boolean;
+};
 
 export type Unread = {name: string; cause: string};
 
 export type ImportOutcome = {
   added: number;
-  held: Held[];
+  held: ReviewItem[];
   unread: Unread[];
   /** What stopped the whole job, such as a full disk. */
   error: string | null;

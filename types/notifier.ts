@@ -1,4 +1,4 @@
-import type {Instant} from './records';
+import type {Instant} from './time';
 
 /** `askable`: not granted, but the system would still show its question. */
 export type NotifyPermission = 'granted' | 'askable' | 'denied';

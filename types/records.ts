@@ -1,11 +1,5 @@
-/** Milliseconds since 1970 UTC. */
-export type Instant = number;
-
-/** What a clock on the wall showed, encoded as if that wall were in UTC. */
-export type WallTime = number;
-
-/** A calendar date, as days since 1 January 1970. */
-export type CalendarDay = number;
+import type {CameraSettings, Lens, Pose} from './camera';
+import type {Instant} from './time';
 
 export type Frequency = 'none' | 'daily' | 'everyNDays' | 'weekly' | 'monthly';
 
@@ -51,6 +45,10 @@ export type Photo = Dated & {
   dateSource: 'camera' | 'exif' | 'file' | 'manual';
   lens: Lens | 'import';
   transform: Transform | null;
+  /** Clockwise turns that the user gave it, 0 to 3. `width` and `height` are after them. */
+  quarterTurns: number;
+  /** Null for an import, and for a shot from before poses were kept. */
+  pose: Pose | null;
   byteSize: number;
   sha256: string;
   crc32: number;
@@ -67,59 +65,10 @@ export type ProjectSummary = Project & {
   cover: Photo | null;
 };
 
-export type Comparison = {
-  id: string;
-  projectId: string;
-  photoAId: string;
-  photoBId: string;
-  mode: 'slider' | 'sideBySide' | 'fade';
-  labelStyle: 'days' | 'weeks';
-  createdAt: Instant;
-};
-
-export type Lens = 'front' | 'back';
-export type Guide = 'none' | 'outline' | 'grid' | 'cross';
-
-export type CameraSettings = {
-  lens: Lens;
-  ghost: 'first' | 'latest';
-  /** 0 to 100. */
-  opacity: number;
-  guide: Guide;
-  timerSeconds: 0 | 3 | 10;
-  flipGhost: Record<Lens, boolean>;
-};
-
-export type TimelapseSettings = {
-  secondsPerPhoto: number;
-  transition: 'cut' | 'crossfade';
-  aspect: 'portrait' | 'square' | 'wide';
-  labels: boolean;
-  fit: 'fill' | 'fit';
-  bgColor: string;
-};
-
-export type ExportJob = {
-  id: string;
-  kind: 'timelapse' | 'sliderVideo' | 'comparisonImage' | 'backup';
-  state: 'queued' | 'rendering' | 'done' | 'failed' | 'cancelled';
-  /** 0 to 1. */
-  progress: number;
-  outputUri: string | null;
-  error: string | null;
-};
-
 export type Settings = {
   appLock: boolean;
   backupReminderDays: number | null;
   lastBackupAt: Instant | null;
   summaryOn: boolean;
   newestFirst: boolean;
-};
-
-export type Entitlement = {
-  premium: boolean;
-  productId: string | null;
-  expiresAt: Instant | null;
-  lastCheckedAt: Instant;
 };

@@ -1,8 +1,11 @@
+import type {ZipLibrary} from './backup';
 import type {Billing} from './billing';
 import type {Database} from './database';
-import type {Rect, Size} from './geometry';
+import type {Files} from './files';
+import type {Imaging} from './imaging';
+import type {PhotoPicker} from './import';
 import type {Notifier} from './notifier';
-import type {Instant, WallTime} from './records';
+import type {Instant, WallTime} from './time';
 import type {VideoTools} from './video';
 
 export type Bytes = Uint8Array<ArrayBuffer>;
@@ -13,59 +16,6 @@ export type Clock = {
   offsetAt(instant: Instant): number;
   /** When the device's clock shows this time; inside a gap, just after it. */
   instantOf(time: WallTime): Instant;
-};
-
-export type FileReader = {
-  size: number;
-  read(offset: number, length: number): Promise<Bytes>;
-  close(): Promise<void>;
-};
-
-export type FileWriter = {
-  /** Appends, unless given a position. */
-  write(bytes: Bytes, position?: number): Promise<void>;
-  close(): Promise<void>;
-};
-
-/** Paths are relative to the journal's folder. Writes create their folders. */
-export type Files = {
-  /** Creates the journal's folder. */
-  prepare(): Promise<void>;
-  read(path: string): Promise<Bytes>;
-  write(path: string, bytes: Bytes): Promise<void>;
-  openReader(path: string): Promise<FileReader>;
-  openWriter(path: string): Promise<FileWriter>;
-  /** Zero when there is no such file. */
-  size(path: string): Promise<number>;
-  /** Every file under a folder, at any depth. */
-  list(folder: string): Promise<string[]>;
-  /** Moves a file to a path that is free. */
-  move(from: string, to: string): Promise<void>;
-  /** A file or a whole folder; one that is absent is no error. */
-  remove(path: string): Promise<void>;
-  /** For image and video views. Give it back with `releaseUri`. */
-  uri(path: string): Promise<string>;
-  releaseUri(uri: string): void;
-  freeBytes(): Promise<number | null>;
-};
-
-/** A picture that the camera left outside the journal. */
-export type Capture = Size & {uri: string};
-
-/** Applied in this order: turn clockwise, crop, flip left to right. */
-export type CaptureEdit = {turn: number; crop: Rect; flip: boolean};
-
-export type Imaging = {
-  /** Writes upright JPEG copies, largest first; each appears whole or not at all. */
-  makeCopies(
-    original: Size & {path: string},
-    copies: (Size & {path: string})[],
-  ): Promise<void>;
-  editCapture(capture: Capture, edit: CaptureEdit): Promise<Capture>;
-  readCapture(capture: Capture): Promise<Bytes>;
-  discardCapture(capture: Capture): Promise<void>;
-  /** Removes pictures that the camera, picker and decoders left outside the journal. */
-  clearLeftovers(): Promise<void>;
 };
 
 export type Digests = {
@@ -81,6 +31,15 @@ export type KeyValues = {
   removeItem(key: string): Promise<void>;
 };
 
+/** Failures, kept on the device without anything that the user wrote or named. */
+export type Log = {
+  /** `where` is a fixed word or two of our own. Never throws. */
+  note(where: string, error: unknown): void;
+  /** For `.catch`, where a failure need not stop anything. */
+  catcher(where: string): (error: unknown) => null;
+  text(): Promise<string>;
+};
+
 export type Services = {
   db: Database;
   files: Files;
@@ -90,6 +49,9 @@ export type Services = {
   billing: Billing;
   notifier: Notifier;
   video: VideoTools;
+  picker: PhotoPicker;
+  zipFor(byteSize: number): Promise<ZipLibrary>;
+  log: Log;
   clock: Clock;
   newId(): string;
 };

@@ -2,11 +2,11 @@ import type {Size} from './geometry';
 import type {Photo} from './records';
 
 /** A whole frame made from one photo: background, photo, label and watermark. */
-export type Plate = {photo: Photo; label: string | null};
+export type Still = {photo: Photo; label: string | null};
 
-/** One distinct picture. Its plate may have the next one mixed over it. */
+/** One distinct picture. Its still may have the next one mixed over it. */
 export type VideoPicture = {
-  plate: number;
+  still: number;
   next?: {effect: 'fade' | 'wipe'; amount: number};
   ticks: number;
 };
@@ -18,7 +18,7 @@ export type VideoPlan = {
   framing: 'fit' | 'fill';
   background: string;
   watermark: boolean;
-  plates: Plate[];
+  stills: Still[];
   pictures: VideoPicture[];
 };
 
@@ -52,5 +52,17 @@ export type VideoTools = {
 export type EncoderBridge = Pick<EncodeJob, 'spec' | 'nextFrame'> & {
   write(base64: string, position: number): Promise<void>;
   finish(format: VideoFormat): Promise<void>;
-  fail(message: string): Promise<void>;
+  fail(code: EncoderFault, detail?: string): Promise<void>;
 };
+
+export type TimelapseSettings = {
+  secondsPerPhoto: number;
+  transition: 'cut' | 'crossfade';
+  aspect: 'portrait' | 'square' | 'wide';
+  labels: boolean;
+  fit: 'fill' | 'fit';
+  bgColor: string;
+};
+
+export type EncoderFault =
+  'insecurePage' | 'noCodec' | 'encoderStopped' | 'unknown';

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 
-import type {WallTime} from './records';
+import type {WallTime} from './time';
 
 export type OverlayProps = {
   label: string;

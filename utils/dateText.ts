@@ -1,4 +1,6 @@
-import type {WallTime} from '@/types/records';
+import type {WallTime} from '@/types/time';
+
+import {wallMs} from './wallTime';
 
 // Wall times are encoded as UTC, so UTC prints them unchanged.
 function formatter(
@@ -10,7 +12,7 @@ function formatter(
       ...options,
       timeZone: 'UTC',
     });
-    return format.format(time);
+    return format.format(wallMs(time));
   };
 }
 

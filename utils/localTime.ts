@@ -1,9 +1,11 @@
 import {MINUTE_MS} from '@/constants/limits';
-import type {WallTime} from '@/types/records';
+import type {WallTime} from '@/types/time';
+
+import {asWallTime, wallMs} from './wallTime';
 
 /** The moment at which the device's clock shows this time. */
 export function localDateOf(time: WallTime): Date {
-  const wall = new Date(time);
+  const wall = new Date(wallMs(time));
   return new Date(
     wall.getUTCFullYear(),
     wall.getUTCMonth(),
@@ -20,5 +22,5 @@ export function localOffsetMin(date: Date): number {
 }
 
 export function localWallTime(date: Date): WallTime {
-  return date.getTime() + localOffsetMin(date) * MINUTE_MS;
+  return asWallTime(date.getTime() + localOffsetMin(date) * MINUTE_MS);
 }

@@ -1,14 +1,14 @@
 import JSZip from 'jszip';
 import sharp from 'sharp';
 
-import {DEFAULT_TIMELAPSE} from '@/constants/defaults';
-import {timelapseKey} from '@/rules/paths';
-import {inMemoryZip} from '@/services/zip/inMemoryZip';
-import {streamedZip} from '@/services/zip/streamedZip';
-import {backUp, snapshot} from '@/tasks/backUp';
-import {makeCopies} from '@/tasks/copies';
-import {restore} from '@/tasks/restore';
-import {unpackBackup} from '@/tasks/unpackBackup';
+import {DEFAULT_TIMELAPSE} from '@/constants/video';
+import {timelapseKey} from '@/rules/photo/paths';
+import {inMemoryZip} from '@/services/backup/inMemoryZip';
+import {streamedZip} from '@/services/backup/streamedZip';
+import {backUp, snapshot} from '@/tasks/backup/backUp';
+import {restore} from '@/tasks/backup/restore';
+import {unpackBackup} from '@/tasks/backup/unpackBackup';
+import {makeCopies} from '@/tasks/photo/copies';
 
 import {createTestDevice, sha256} from '../support/testDevice';
 

@@ -1,5 +1,5 @@
-import {captureEdit, frameWithin, heldTurn} from '@/rules/camera';
-import {traceOutline} from '@/rules/outline';
+import {captureEdit, frameWithin, heldTurn} from '@/rules/camera/capture';
+import {traceOutline} from '@/rules/camera/outline';
 
 const upright = {landscape: false, flip: false, turn: 0};
 

@@ -1,7 +1,16 @@
 import fc from 'fast-check';
 
-import {imageLayout, MAX_PHOTO_EDGE_PX, sourceFor} from '@/rules/compareImage';
-import {MAX_ZOOM, NO_ZOOM, stageLayout, zoomedAt} from '@/rules/compareStage';
+import {
+  imageLayout,
+  MAX_PHOTO_EDGE_PX,
+  sourceFor,
+} from '@/rules/compare/compareImage';
+import {
+  MAX_ZOOM,
+  NO_ZOOM,
+  stageLayout,
+  zoomedAt,
+} from '@/rules/compare/compareStage';
 import {
   comparisonFileName,
   photoLabel,
@@ -9,9 +18,13 @@ import {
   SIDES,
   stepped,
   timeBetween,
-} from '@/rules/comparison';
-import {placePhoto, turnedBounds} from '@/rules/geometry';
-import {keepComparison, movedTo, openComparison} from '@/tasks/comparisons';
+} from '@/rules/compare/comparison';
+import {placePhoto, turnedBounds} from '@/rules/photo/geometry';
+import {
+  keepComparison,
+  movedTo,
+  openComparison,
+} from '@/tasks/compare/comparisons';
 
 import {createTestDevice} from '../support/testDevice';
 

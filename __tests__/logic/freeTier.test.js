@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 
 import {DAY_MS} from '@/constants/limits';
-import {deletePhoto, purgePhoto, undoDelete} from '@/tasks/deletePhoto';
 import {
   cacheEntitlement,
   checkEntitlement,
   currentAllowance,
-} from '@/tasks/entitlement';
-import {deleteProject, setProjectStatus} from '@/tasks/projects';
+} from '@/tasks/paywall/entitlement';
+import {deletePhoto, purgePhoto, undoDelete} from '@/tasks/photo/deletePhoto';
+import {deleteProject, setProjectStatus} from '@/tasks/project/projects';
 import {PremiumNeeded} from '@/utils/errors';
 
 import {createTestDevice} from '../support/testDevice';
@@ -59,7 +59,9 @@ test('no sequence of actions passes the free limit or loses a photo', () =>
             await activate(setProjectStatus(services, project.id, 'active'));
           }
           if (step === 'remove' && project) {
-            await deleteProject(services, project.id);
+            await (
+              await deleteProject(services, project.id)
+            ).cleanedUp;
             [kept, deleted] = [kept, deleted].map(list =>
               list.filter(photo => photo.projectId !== project.id),
             );

@@ -1,4 +1,4 @@
-import {importPicked, importReviewed} from '@/tasks/importPhotos';
+import {importPicked, importReviewed} from '@/tasks/import/importPhotos';
 import {pause} from '@/utils/async';
 
 import {pictureWith, takenOn} from '../support/importFixtures';
@@ -7,7 +7,7 @@ import {atEveryStep, createTestDevice} from '../support/testDevice';
 const control = {signal: new AbortController().signal, onProgress() {}};
 
 async function prepare() {
-  const device = await createTestDevice({gallery: {lanes: 2}});
+  const device = await createTestDevice({picker: {lanes: 2}});
   const id = await device.addProject();
   const fileOf = (bytes, changes) => ({
     name: 'photo.jpg',
@@ -42,12 +42,12 @@ test('the later of two alike is the duplicate, and only the same file is skipped
     {
       file: {name: 'burst'},
       keep: true,
-      duplicate: {kind: 'sameMoment', twin: {photo}},
+      duplicate: {kind: 'sameMoment', match: {photo}},
     },
     {
       file: {name: 'again'},
       keep: false,
-      duplicate: {kind: 'sameFile', twin: {photo}},
+      duplicate: {kind: 'sameFile', match: {photo}},
     },
   ]);
   expect((await confirm(outcome)).added).toBe(2);

@@ -2,11 +2,15 @@ import {existsSync, readFileSync} from 'node:fs';
 
 import fc from 'fast-check';
 
-import {wallTimeOf} from '@/rules/days';
-import {importDate} from '@/rules/importDates';
-import {checkByteSize, checkPicture, UnreadableFile} from '@/rules/importFiles';
-import {jpegHeader} from '@/rules/jpegFacts';
-import {readPictureTags} from '@/tasks/pictureTags';
+import {jpegHeader} from '@/rules/formats/jpegFacts';
+import {importDate} from '@/rules/import/importDates';
+import {
+  checkByteSize,
+  checkPicture,
+  UnreadableFile,
+} from '@/rules/import/importFiles';
+import {wallTimeOf} from '@/rules/photo/days';
+import {readPictureTags} from '@/tasks/import/pictureTags';
 
 import {pictureWith} from '../support/importFixtures';
 
@@ -128,7 +132,7 @@ describe.each(['jpeg', 'png', 'webp'])('a %s', format => {
           }
         },
       ),
-      {numRuns: 500},
+      {seed: 17, numRuns: 500},
     );
   });
 });

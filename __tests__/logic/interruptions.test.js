@@ -1,6 +1,6 @@
-import {makeCopies} from '@/tasks/copies';
-import {deletePhoto, purgePhoto} from '@/tasks/deletePhoto';
-import {deleteProject} from '@/tasks/projects';
+import {makeCopies} from '@/tasks/photo/copies';
+import {deletePhoto, purgePhoto} from '@/tasks/photo/deletePhoto';
+import {deleteProject} from '@/tasks/project/projects';
 
 import {atEveryStep, createTestDevice} from '../support/testDevice';
 
@@ -50,7 +50,8 @@ describe.each(['kill', 'full'])('%s at every step', kind => {
     const counts = new Set();
     await atEveryStep(kind, {
       prepare,
-      act: ({services}, {id}) => deleteProject(services, id),
+      act: ({services}, {id}) =>
+        deleteProject(services, id).then(({cleanedUp}) => cleanedUp),
       check: async (device, {id}) => counts.add(await countOf(device, id)),
     });
     expect([...counts]).toEqual([2, 0]);

@@ -13,6 +13,9 @@ const PAIRS = [
   ),
   ['on-pill', 'pill'],
   ['on-accent', 'accent'],
+  ['on-toast', 'toast'],
+  ['toast', 'ground'],
+  ['toast', 'card'],
 ];
 
 test.each(Object.entries(PALETTES))(

@@ -4,9 +4,9 @@ import {readFileSync} from 'node:fs';
 import initCanvasKit from 'canvaskit-wasm/bin/full/canvaskit';
 import sharp from 'sharp';
 
-import {DEFAULT_TIMELAPSE} from '@/constants/defaults';
-import {allowanceOf} from '@/rules/tiers';
-import {planTimelapse} from '@/rules/videoPlan';
+import {DEFAULT_TIMELAPSE} from '@/constants/video';
+import {allowanceOf} from '@/rules/paywall/tiers';
+import {planTimelapse} from '@/rules/video/videoPlan';
 
 jest.mock('@/constants/fonts', () => ({
   FONTS: {
@@ -43,7 +43,7 @@ async function colourAt(image, left, top) {
 }
 
 test('a PNG becomes an upright JPEG, with its transparency on white', async () => {
-  const {flattenToJpeg} = require('@/services/flattenToJpeg');
+  const {flattenToJpeg} = require('@/services/import/flattenToJpeg');
   const bytes = await solid('red', 40, 30)
     .extend({right: 40, background: '#0000'})
     .png()

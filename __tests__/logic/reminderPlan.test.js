@@ -3,10 +3,10 @@ import fc from 'fast-check';
 import {DEFAULT_DRAFT, DEFAULT_SETTINGS} from '@/constants/defaults';
 import {DAY_MS} from '@/constants/limits';
 import {KEEP_GOING} from '@/constants/reminders';
-import {nextDueDay} from '@/rules/due';
-import {planReminders} from '@/rules/reminderPlan';
-import {nextReminderText} from '@/rules/reminderText';
-import {localDay, momentOf, photoSlots} from '@/rules/reminderTimes';
+import {nextDueDay} from '@/rules/project/due';
+import {planReminders} from '@/rules/reminders/reminderPlan';
+import {nextReminderText} from '@/rules/reminders/reminderText';
+import {localDay, momentOf, photoSlots} from '@/rules/reminders/reminderTimes';
 
 import {START} from '../support/testDevice';
 import {wallText, zonedClock} from '../support/zonedClock';

@@ -1,8 +1,8 @@
 import {DAY_MS, MINUTE_MS} from '@/constants/limits';
 import {createLocalNotifier} from '@/services/memory/localNotifier';
-import {deleteProject, setProjectStatus} from '@/tasks/projects';
-import {changeSettings} from '@/tasks/storedValues';
-import {syncReminders} from '@/tasks/syncReminders';
+import {deleteProject, setProjectStatus} from '@/tasks/project/projects';
+import {syncReminders} from '@/tasks/reminders/syncReminders';
+import {changeSettings} from '@/tasks/settings/storedValues';
 
 import {createTestDevice, START} from '../support/testDevice';
 

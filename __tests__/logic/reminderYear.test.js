@@ -3,7 +3,7 @@ import {execFileSync} from 'node:child_process';
 import {DAY_MS} from '@/constants/limits';
 import {KEEP_GOING} from '@/constants/reminders';
 import {createLocalNotifier} from '@/services/memory/localNotifier';
-import {syncReminders} from '@/tasks/syncReminders';
+import {syncReminders} from '@/tasks/reminders/syncReminders';
 
 import {createTestDevice} from '../support/testDevice';
 import {wallText, wallTime, zonedClock} from '../support/zonedClock';

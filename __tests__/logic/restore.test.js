@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import JSZip from 'jszip';
 
-import {backUp} from '@/tasks/backUp';
-import {deletePhoto, purgePhoto} from '@/tasks/deletePhoto';
-import {restoreOverBadJournal, zipOriginals} from '@/tasks/rescue';
-import {previewRestore} from '@/tasks/restorePreview';
+import {backUp} from '@/tasks/backup/backUp';
+import {restoreOverBadJournal, zipOriginals} from '@/tasks/backup/rescue';
+import {previewRestore} from '@/tasks/backup/restorePreview';
+import {deletePhoto, purgePhoto} from '@/tasks/photo/deletePhoto';
 import {JournalError} from '@/utils/errors';
 
 import {

@@ -1,9 +1,9 @@
 import {DAY_MS} from '@/constants/limits';
-import {addMonths, dayNumber, weekNumber} from '@/rules/days';
-import {dueState} from '@/rules/due';
-import {deletePhoto, purgePhoto, undoDelete} from '@/tasks/deletePhoto';
-import {redatePhoto} from '@/tasks/editPhoto';
-import {changeProject} from '@/tasks/projects';
+import {addMonths, dayNumber, weekNumber} from '@/rules/photo/days';
+import {dueState} from '@/rules/project/due';
+import {deletePhoto, purgePhoto, undoDelete} from '@/tasks/photo/deletePhoto';
+import {redatePhoto} from '@/tasks/photo/editPhoto';
+import {changeProject} from '@/tasks/project/projects';
 import {safeFileName} from '@/utils/text';
 
 import {createTestDevice} from '../support/testDevice';
@@ -103,13 +103,13 @@ test('Undo brings back the cover and the comparison; without it both fall back',
   ];
 
   await deletePhoto(services, old.id);
-  expect(await shown()).toEqual([latest, null]);
+  expect(await shown()).toEqual([latest, {...comparison, photoAId: null}]);
   await undoDelete(services, old.id);
   await purgePhoto(services, old.id);
   expect(await shown()).toEqual([old, comparison]);
   await deletePhoto(services, old.id);
   await purgePhoto(services, old.id);
-  expect(await shown()).toEqual([latest, null]);
+  expect(await shown()).toEqual([latest, {...comparison, photoAId: null}]);
   expect((await services.db.projects.get(projectId)).coverPhotoId).toBeNull();
 });
 

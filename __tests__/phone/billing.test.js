@@ -1,7 +1,7 @@
 import {getNetworkStateAsync} from 'expo-network';
 import {Platform} from 'react-native';
 
-import {billing} from '@/services/billing';
+import {billing} from '@/services/paywall/billing';
 
 import {ErrorCode, purchaseOf, store} from '../support/libraries/iap';
 

@@ -1,6 +1,6 @@
 import {File} from 'expo-file-system';
 
-import {files} from '@/services/files';
+import {files} from '@/services/files/files';
 import {isDiskFull} from '@/utils/errors';
 
 import {EXPECTED_OF_FILES, observeFiles} from '../support/filesContract';

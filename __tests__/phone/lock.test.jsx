@@ -7,7 +7,7 @@ import * as capture from 'expo-screen-capture';
 import {Platform} from 'react-native';
 
 import {services} from '@/services/device';
-import {changeSettings, readSettings} from '@/tasks/storedValues';
+import {changeSettings, readSettings} from '@/tasks/settings/storedValues';
 
 import {
   launch,

@@ -6,9 +6,9 @@ import {services} from '@/services/device';
 import {launch, press, settle, storeProject} from '../support/phoneApp';
 
 // The painter and the encoder's page run for real in Chromium; this is the bridge.
-jest.mock('@/services/skiaTools', () => ({
+jest.mock('@/services/skia/skiaTools', () => ({
   openPainter: async () => ({
-    paint: async ({plate}) => `plate ${plate}`,
+    paint: async ({still}) => `still ${still}`,
     close: async () => {},
   }),
 }));
@@ -28,8 +28,8 @@ test('the page pulls frames, and its chunks land by position in the shared file'
       await page.nextFrame(),
       await page.nextFrame(),
     ]).toEqual([
-      {pixels: 'plate 0', ticks: 15},
-      {pixels: 'plate 1', ticks: 15},
+      {pixels: 'still 0', ticks: 15},
+      {pixels: 'still 1', ticks: 15},
       null,
     ]);
     await page.write(btoa('....body'), 0);

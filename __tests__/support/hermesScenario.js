@@ -1,18 +1,19 @@
 // The journal's tasks end to end. The host lends only what is native on a phone.
 import {DEFAULT_DRAFT} from '@/constants/defaults';
-import {crc32} from '@/services/checksum';
-import {clock} from '@/services/clock';
+import {inMemoryZip} from '@/services/backup/inMemoryZip';
+import {streamedZip} from '@/services/backup/streamedZip';
 import {createDatabase} from '@/services/db/database';
+import {crc32} from '@/services/files/checksum';
 import {createLocalNotifier} from '@/services/memory/localNotifier';
-import {inMemoryZip} from '@/services/zip/inMemoryZip';
-import {streamedZip} from '@/services/zip/streamedZip';
-import {backUp} from '@/tasks/backUp';
-import {importPicked} from '@/tasks/importPhotos';
-import {createProject} from '@/tasks/projects';
-import {restore} from '@/tasks/restore';
-import {copyForSharing} from '@/tasks/sharePhoto';
-import {syncReminders} from '@/tasks/syncReminders';
-import {unpackBackup} from '@/tasks/unpackBackup';
+import {clock} from '@/services/shell/clock';
+import {createLog} from '@/services/shell/storedLog';
+import {backUp} from '@/tasks/backup/backUp';
+import {restore} from '@/tasks/backup/restore';
+import {unpackBackup} from '@/tasks/backup/unpackBackup';
+import {importPicked} from '@/tasks/import/importPhotos';
+import {copyForSharing} from '@/tasks/photo/sharePhoto';
+import {createProject} from '@/tasks/project/projects';
+import {syncReminders} from '@/tasks/reminders/syncReminders';
 
 import {memoryFiles} from './memoryFiles';
 
@@ -25,7 +26,8 @@ export async function run({connection, sha256, newId, jpegs, deflated}) {
     digests: {sha256, crc32},
     keyValues: {getItem: async () => null, setItem() {}, removeItem() {}},
     notifier: createLocalNotifier(),
-    gallery: {lanes: 2},
+    picker: {lanes: 2},
+    log: createLog({getItem: async () => null, async setItem() {}}, clock),
     clock,
     newId,
   };

@@ -11,9 +11,10 @@ import {AppState} from 'react-native';
 import {DEFAULT_DRAFT} from '@/constants/defaults';
 import {DAY_MS} from '@/constants/limits';
 import {services} from '@/services/device';
-import {openJournal} from '@/tasks/openJournal';
-import {createProject} from '@/tasks/projects';
-import {storePhoto} from '@/tasks/storePhoto';
+import {dismissToasts} from '@/store/toastStore';
+import {storePhoto} from '@/tasks/photo/storePhoto';
+import {createProject} from '@/tasks/project/projects';
+import {openJournal} from '@/tasks/shell/openJournal';
 
 import {purchaseOf, store} from './libraries/iap';
 import {storage} from './libraries/sqlite';
@@ -27,6 +28,7 @@ beforeEach(async () => {
     appStateListeners.add(listener);
     return {remove: () => appStateListeners.delete(listener)};
   };
+  dismissToasts();
   await services.db.close();
   await AsyncStorage.clear();
   [...Paths.document.list(), ...Paths.cache.list()].forEach(entry =>

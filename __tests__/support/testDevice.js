@@ -2,13 +2,14 @@ import {createHash} from 'node:crypto';
 
 import {DEFAULT_DRAFT} from '@/constants/defaults';
 import {DAY_MS} from '@/constants/limits';
-import {crc32} from '@/services/checksum';
 import {createDatabase} from '@/services/db/database';
+import {crc32} from '@/services/files/checksum';
 import {createLocalBilling} from '@/services/memory/localBilling';
-import {checkEntitlement} from '@/tasks/entitlement';
-import {openJournal} from '@/tasks/openJournal';
-import {createProject} from '@/tasks/projects';
-import {storePhoto} from '@/tasks/storePhoto';
+import {createLog} from '@/services/shell/storedLog';
+import {checkEntitlement} from '@/tasks/paywall/entitlement';
+import {storePhoto} from '@/tasks/photo/storePhoto';
+import {createProject} from '@/tasks/project/projects';
+import {openJournal} from '@/tasks/shell/openJournal';
 
 import {createFaults, faultyConnection, faultyFiles} from './faults';
 import {memoryFiles} from './memoryFiles';
@@ -33,6 +34,7 @@ export async function createTestDevice(overrides = {}, sqlite = openSqlite()) {
     sqlite,
     spare: openSqlite(),
     now: START,
+    log: null,
   };
   const clock = {
     now: () => device.now,
@@ -76,6 +78,13 @@ export async function createTestDevice(overrides = {}, sqlite = openSqlite()) {
       },
       digests: {sha256: async bytes => sha256(bytes), crc32},
       keyValues,
+      log: createLog(
+        {
+          getItem: async () => device.log,
+          setItem: async (_, text) => void (device.log = text),
+        },
+        clock,
+      ),
       billing: createLocalBilling(keyValues, clock),
       clock,
       newId,

@@ -8,24 +8,24 @@ import Page from '@/components/common/Page';
 import Sheet from '@/components/common/Sheet';
 import SheetRow from '@/components/common/SheetRow';
 import Txt from '@/components/common/Txt';
-import {goBack} from '@/hooks/navigation';
-import {useBackup, useLastBackupText} from '@/hooks/useBackup';
+import JobGuard from '@/components/export/JobGuard';
+import {useBackup, useLastBackupText} from '@/hooks/backup/useBackup';
+import {goBack} from '@/hooks/common/navigation';
 
 const leave = (): void => goBack('/settings');
 
 export default function BackupScreen(): ReactElement {
   const {job, empty, asking, save, share, answer} = useBackup();
-  const footer = job.zip ? (
+  const footer = job.result ? (
     <ZipButtons job={job} onSave={save} onShare={share} />
-  ) : job.running ? (
-    <Button label="Cancel" kind="second" onPress={leave} />
   ) : (
     <Button
-      label={job.started ? 'Retry' : 'Back up now'}
-      disabled={empty}
+      label={job.error ? 'Retry' : 'Back up now'}
+      disabled={empty || job.busy}
       onPress={job.start}
     />
   );
+
   return (
     <Page
       title="Backup"
@@ -36,13 +36,18 @@ export default function BackupScreen(): ReactElement {
       {empty && (
         <Txt>There is nothing to back up yet. Start a project first.</Txt>
       )}
-      {!job.started && <Notice alert text={job.lowStorage} />}
+      {job.phase === 'idle' && <Notice alert text={job.lowStorage} />}
       <ZipStatus job={job} />
       <Txt tone="quiet">
         Uninstalling the app or clearing its data removes your photos. Keep a
         backup somewhere other than this device.
       </Txt>
       <Notice text="A backup is not encrypted: anyone who has the file can see your photos." />
+      <JobGuard
+        thing="backup"
+        running={job.busy}
+        unsaved={job.unsaved || job.sending !== null}
+      />
       {asking && (
         <Sheet
           title="Did the backup arrive?"

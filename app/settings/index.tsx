@@ -7,7 +7,7 @@ import Page from '@/components/common/Page';
 import About from '@/components/settings/About';
 import PremiumSwitches from '@/components/settings/PremiumSwitches';
 import SettingsRow from '@/components/settings/SettingsRow';
-import {goBack} from '@/hooks/navigation';
+import {goBack} from '@/hooks/common/navigation';
 import {usePremiumStore} from '@/store/premiumStore';
 
 export default function SettingsScreen(): ReactElement {

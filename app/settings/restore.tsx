@@ -4,29 +4,23 @@ import RestoreButtons from '@/components/backup/RestoreButtons';
 import RestoreChoices from '@/components/backup/RestoreChoices';
 import RestoreStatus from '@/components/backup/RestoreStatus';
 import Button from '@/components/common/Button';
-import Notice from '@/components/common/Notice';
+import DiscardSheet from '@/components/common/DiscardSheet';
 import Page from '@/components/common/Page';
-import {goBack, goHome} from '@/hooks/navigation';
-import {useLeaveGuard} from '@/hooks/useLeaveGuard';
-import {useRestorePreview} from '@/hooks/useRestorePreview';
-import {
-  abandonRestore,
-  applyRestore,
-  chooseBackup,
-  useRestoreStore,
-} from '@/store/restoreStore';
+import ReadFailure from '@/components/common/ReadFailure';
+import {useRestore} from '@/hooks/backup/useRestore';
+import {goBack, goHome} from '@/hooks/common/navigation';
+import {useLeaveGuard} from '@/hooks/common/useLeaveGuard';
+import {abandonRestore, applyRestore, chooseBackup} from '@/store/restoreStore';
 import type {RestoreMode} from '@/types/backup';
 
 const leave = (): void => goBack('/settings');
 
 export default function RestoreScreen(): ReactElement {
-  const state = useRestoreStore();
-  const {phase} = state;
-  const {value: preview, error} = useRestorePreview(
-    phase === 'ready' ? state.backup : null,
-  );
+  const restore = useRestore();
+  const {check, restoring} = restore;
+  const preview = restore.preview.value;
   // No other screen may change the journal while it is being switched.
-  const guard = useLeaveGuard(phase === 'restoring');
+  const guard = useLeaveGuard(restoring || check.busy);
   useEffect(() => abandonRestore, []);
 
   const choose = async (mode: RestoreMode): Promise<void> => {
@@ -36,18 +30,25 @@ export default function RestoreScreen(): ReactElement {
   };
   const footer = preview ? (
     <RestoreButtons preview={preview} onChoose={choose} />
-  ) : phase === 'checking' ? (
-    <Button label="Cancel" kind="second" onPress={leave} />
   ) : (
-    (phase === 'idle' || phase === 'failed') && (
+    !check.busy &&
+    !check.result && (
       <Button label="Choose a file" onPress={() => chooseBackup()} />
     )
   );
   return (
     <Page title="Restore" onBack={leave} footer={footer}>
-      <RestoreStatus state={state} />
-      <Notice alert text={error} />
+      <RestoreStatus restore={restore} />
+      <ReadFailure read={restore.preview} />
       {preview && <RestoreChoices preview={preview} />}
+      {check.busy && (
+        <DiscardSheet
+          title="Stop checking this backup?"
+          leaveLabel="Stop"
+          stayLabel="Carry on"
+          guard={guard}
+        />
+      )}
     </Page>
   );
 }

@@ -6,8 +6,8 @@ import Notice from '@/components/common/Notice';
 import Slider from '@/components/common/Slider';
 import Txt from '@/components/common/Txt';
 import {ALIGN_RANGES} from '@/constants/limits';
-import type {Alignment} from '@/hooks/useAlignment';
-import {NO_TRANSFORM} from '@/rules/geometry';
+import type {Alignment} from '@/hooks/align/useAlignment';
+import {NO_TRANSFORM} from '@/rules/photo/geometry';
 
 type Props = {alignment: Alignment};
 

@@ -8,8 +8,8 @@ import Animated, {
 
 import GhostLayers from '@/components/camera/GhostLayers';
 import PhotoImage from '@/components/photo/PhotoImage';
-import type {Alignment} from '@/hooks/useAlignment';
-import {placePhoto} from '@/rules/geometry';
+import type {Alignment} from '@/hooks/align/useAlignment';
+import {placePhoto} from '@/rules/photo/geometry';
 import type {Size} from '@/types/geometry';
 import type {Photo} from '@/types/records';
 

@@ -3,21 +3,24 @@ import type {ReactElement} from 'react';
 import DarkGround from '@/components/common/DarkGround';
 import PremiumOnly from '@/components/paywall/PremiumOnly';
 import Missing from '@/components/shell/Missing';
-import {useAlignSubject} from '@/hooks/useAlignment';
+import Unreadable from '@/components/shell/Unreadable';
+import {useAlignSubject} from '@/hooks/align/useAlignment';
 import type {ProjectSummary} from '@/types/records';
 
-import AlignDesk from './AlignDesk';
+import AlignEditor from './AlignEditor';
 
 type Props = {project: ProjectSummary};
 
 export default function HandAlignment({project}: Props): ReactElement {
-  const {value: subject, error} = useAlignSubject();
-  if (subject === null || error) return <Missing thing="photo" />;
+  const read = useAlignSubject();
+  const subject = read.value;
+  if (read.error) return <Unreadable title="Line up" read={read} />;
+  if (subject === null) return <Missing thing="photo" />;
   return (
     <PremiumOnly feature="alignment" title="Line up by hand">
       <DarkGround>
         {subject && (
-          <AlignDesk {...subject} first={project.first ?? subject.photo} />
+          <AlignEditor {...subject} first={project.first ?? subject.photo} />
         )}
       </DarkGround>
     </PremiumOnly>

@@ -2,7 +2,7 @@ import {router} from 'expo-router';
 import type {ReactElement} from 'react';
 
 import SettingsRow from '@/components/settings/SettingsRow';
-import {useLastBackupText} from '@/hooks/useBackup';
+import {useLastBackupText} from '@/hooks/backup/useBackup';
 import {chooseBackup} from '@/store/restoreStore';
 
 export default function BackupRows(): ReactElement {

@@ -3,14 +3,15 @@ import type {ReactElement} from 'react';
 import Button from '@/components/common/Button';
 import Notice from '@/components/common/Notice';
 import {FREE_ACTIVE_PROJECTS} from '@/constants/limits';
-import {usePurchaseRestore} from '@/hooks/useRestorePreview';
-import {nameList} from '@/rules/backupText';
+import {useAction} from '@/hooks/common/useAction';
+import {restorePurchases} from '@/hooks/paywall/usePaywall';
+import {nameList} from '@/rules/backup/backupText';
 import type {RestoreMode} from '@/types/backup';
 
 type Props = {moving: Record<RestoreMode, string[]>};
 
 export default function MemoriesNotice({moving}: Props): ReactElement | null {
-  const purchases = usePurchaseRestore();
+  const purchases = useAction();
   const merge = nameList(moving.merge);
   const replace = nameList(moving.replace);
   if (!merge && !replace) return null;
@@ -26,8 +27,9 @@ export default function MemoriesNotice({moving}: Props): ReactElement | null {
         label="Restore purchases"
         kind="link"
         busy={purchases.busy}
-        onPress={purchases.run}
+        onPress={() => purchases.run(restorePurchases)}
       />
+      <Notice alert text={purchases.error} />
     </Notice>
   );
 }

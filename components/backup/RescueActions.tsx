@@ -2,8 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import Button from '@/components/common/Button';
-import {OPEN_ELSEWHERE} from '@/constants/wording';
-import {useOriginalsExport} from '@/hooks/useBackup';
+import {useOriginalsExport} from '@/hooks/backup/useBackup';
 import {useJournalStore} from '@/store/journalStore';
 import {chooseBackup} from '@/store/restoreStore';
 
@@ -17,13 +16,13 @@ export default function RescueActions({
   onRestored,
 }: Props): ReactElement | null {
   const job = useOriginalsExport();
-  const error = useJournalStore(state => state.error);
+  const code = useJournalStore(state => state.failure?.code);
   // That journal is sound, and the other tab is working on its files.
-  if (error === OPEN_ELSEWHERE) return null;
+  if (code === 'openElsewhere') return null;
   return (
     <View className="gap-3">
       <ZipStatus job={job} />
-      {job.zip ? (
+      {job.result ? (
         <ZipButtons
           job={job}
           onSave={() => job.send('save')}
@@ -31,17 +30,18 @@ export default function RescueActions({
         />
       ) : (
         <Button
-          label={job.running ? 'Cancel' : 'Save my photos'}
+          label="Save my photos"
           kind="second"
-          onPress={job.running ? job.cancel : job.start}
+          disabled={job.busy}
+          onPress={job.start}
         />
       )}
-      {/* Without an error of the database's own, a new one would not help. */}
-      {error !== null && (
+      {/* A new database helps only if the database is what failed. */}
+      {code !== undefined && (
         <Button
           label="Restore"
           kind="second"
-          disabled={job.running}
+          disabled={job.busy}
           onPress={() => chooseBackup()}
         />
       )}

@@ -1,15 +1,11 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import Notice from '@/components/common/Notice';
+import ReadFailure from '@/components/common/ReadFailure';
 import Sheet from '@/components/common/Sheet';
 import SheetRow from '@/components/common/SheetRow';
-import {useRestorePreview} from '@/hooks/useRestorePreview';
-import {
-  abandonRestore,
-  applyRestore,
-  useRestoreStore,
-} from '@/store/restoreStore';
+import {useRestore} from '@/hooks/backup/useRestore';
+import {abandonRestore, applyRestore} from '@/store/restoreStore';
 
 import MemoriesNotice from './MemoriesNotice';
 import RestoreStatus from './RestoreStatus';
@@ -20,11 +16,9 @@ type Props = {onRestored(): Promise<void>};
 export default function RescueRestoreSheet({
   onRestored,
 }: Props): ReactElement | null {
-  const state = useRestoreStore();
-  const {value: preview, error} = useRestorePreview(
-    state.phase === 'ready' ? state.backup : null,
-  );
-  if (state.phase === 'idle') return null;
+  const restore = useRestore();
+  const preview = restore.preview.value;
+  if (restore.check.phase === 'idle' && !restore.error) return null;
   const replace = async (): Promise<void> => {
     if (await applyRestore('rescue')) await onRestored();
   };
@@ -35,8 +29,8 @@ export default function RescueRestoreSheet({
       onClose={abandonRestore}
     >
       <View className="gap-4 px-6 pb-4">
-        <RestoreStatus state={state} />
-        <Notice alert text={error} />
+        <RestoreStatus restore={restore} />
+        <ReadFailure read={restore.preview} />
         {preview && <MemoriesNotice moving={preview.toMemories} />}
       </View>
       {preview && <SheetRow label="Replace" onPress={replace} />}

@@ -3,7 +3,7 @@ import {type ReactElement, useState} from 'react';
 import Button from '@/components/common/Button';
 import Sheet from '@/components/common/Sheet';
 import SheetRow from '@/components/common/SheetRow';
-import {replaceText} from '@/rules/backupText';
+import {replaceText} from '@/rules/backup/backupText';
 import type {RestoreMode, RestorePreview} from '@/types/backup';
 
 type Props = {preview: RestorePreview; onChoose(mode: RestoreMode): void};

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 
 import Group from '@/components/common/Group';
 import Txt from '@/components/common/Txt';
-import {mergeText, replaceText} from '@/rules/backupText';
+import {mergeText, replaceText} from '@/rules/backup/backupText';
 import type {RestorePreview} from '@/types/backup';
 
 import MemoriesNotice from './MemoriesNotice';

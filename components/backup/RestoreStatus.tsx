@@ -1,41 +1,32 @@
 import type {ReactElement} from 'react';
 
+import JobProgress from '@/components/common/JobProgress';
 import Notice from '@/components/common/Notice';
-import ProgressBar from '@/components/common/ProgressBar';
 import Spinner from '@/components/common/Spinner';
 import Txt from '@/components/common/Txt';
-import type {RestoreState} from '@/store/restoreStore';
+import type {Restore} from '@/hooks/backup/useRestore';
 import {dateTimeText} from '@/utils/dateText';
 import {localWallTime} from '@/utils/localTime';
-import {counted, grouped} from '@/utils/text';
+import {counted} from '@/utils/text';
 
 import FactsCard from './FactsCard';
 
-type Props = {state: RestoreState};
+type Props = {restore: Restore};
 
-export default function RestoreStatus({state}: Props): ReactElement {
-  switch (state.phase) {
-    case 'idle':
-      return <Txt>Choose a backup ZIP. You see what is in it first.</Txt>;
-    case 'checking': {
-      const {done, total} = state;
-      const label = total
-        ? `Checked ${grouped(done)} of ${counted(total, 'photo')}`
-        : 'Opening the backup';
-      return <ProgressBar label={label} progress={total && done / total} />;
-    }
-    case 'ready': {
-      const {projects, photos, exportedAt} = state.backup;
-      return (
-        <FactsCard
-          figure={`${counted(projects.length, 'project')}, ${counted(photos.length, 'photo')}`}
-          detail={`Made ${dateTimeText(localWallTime(new Date(exportedAt)))}. Every photo is intact.`}
-        />
-      );
-    }
-    case 'restoring':
-      return <Spinner label="Restoring" />;
-    case 'failed':
-      return <Notice alert text={state.error} />;
-  }
+export default function RestoreStatus({
+  restore: {check, restoring, error},
+}: Props): ReactElement {
+  if (restoring) return <Spinner label="Restoring" />;
+  if (error) return <Notice alert text={error} />;
+  if (check.busy)
+    return <JobProgress words="Checking the backup" noun="photo" job={check} />;
+  if (!check.result)
+    return <Txt>Choose a backup ZIP. You see what is in it first.</Txt>;
+  const {projects, photos, exportedAt} = check.result;
+  return (
+    <FactsCard
+      figure={`${counted(projects.length, 'project')}, ${counted(photos.length, 'photo')}`}
+      detail={`Made ${dateTimeText(localWallTime(new Date(exportedAt)))}. Every photo is intact.`}
+    />
+  );
 }

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 
 import Button from '@/components/common/Button';
-import type {ZipExport} from '@/hooks/useZipExport';
+import type {ZipExport} from '@/hooks/backup/useZipExport';
 
 type Props = {job: ZipExport; onSave(): void; onShare(): void};
 

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 
+import JobProgress from '@/components/common/JobProgress';
 import Notice from '@/components/common/Notice';
-import ProgressBar from '@/components/common/ProgressBar';
-import type {ZipExport} from '@/hooks/useZipExport';
-import {nameList} from '@/rules/backupText';
-import {nameOf} from '@/rules/paths';
+import type {ZipExport} from '@/hooks/backup/useZipExport';
+import {nameList} from '@/rules/backup/backupText';
+import {nameOf} from '@/rules/photo/paths';
 import {counted, sizeText} from '@/utils/text';
 
 import FactsCard from './FactsCard';
@@ -12,13 +12,13 @@ import FactsCard from './FactsCard';
 type Props = {job: ZipExport};
 
 export default function ZipStatus({job}: Props): ReactElement {
-  const {zip} = job;
+  const zip = job.result;
   return (
     <>
-      {job.running && (
-        <ProgressBar
-          label="Packing your photos. Keep the app open."
-          progress={job.progress}
+      {job.busy && (
+        <JobProgress
+          words="Packing your photos. Keep the app open."
+          job={job}
         />
       )}
       {zip && (

@@ -4,7 +4,7 @@ import type {SharedValue} from 'react-native-reanimated';
 
 import Txt from '@/components/common/Txt';
 import Picture from '@/components/photo/Picture';
-import type {GhostCamera} from '@/hooks/useGhostCamera';
+import type {GhostCamera} from '@/hooks/camera/useGhostCamera';
 import type {Size} from '@/types/geometry';
 
 import CameraState from './CameraState';

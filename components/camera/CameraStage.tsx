@@ -5,13 +5,14 @@ import {useSharedValue} from 'react-native-reanimated';
 import DarkGround from '@/components/common/DarkGround';
 import DiscardSheet from '@/components/common/DiscardSheet';
 import Notice from '@/components/common/Notice';
+import ToastSlot from '@/components/common/ToastSlot';
 import TopBar from '@/components/common/TopBar';
-import {goBack} from '@/hooks/navigation';
-import {useGhostCamera} from '@/hooks/useGhostCamera';
-import {useSize} from '@/hooks/useSize';
-import {frameWithin} from '@/rules/camera';
-import {dayLabel} from '@/rules/days';
-import {isLandscape} from '@/rules/geometry';
+import {useGhostCamera} from '@/hooks/camera/useGhostCamera';
+import {goBack} from '@/hooks/common/navigation';
+import {useSize} from '@/hooks/common/useSize';
+import {frameWithin} from '@/rules/camera/capture';
+import {dayLabel} from '@/rules/photo/days';
+import {isLandscape} from '@/rules/photo/geometry';
 import type {ProjectSummary} from '@/types/records';
 
 import CameraFrame from './CameraFrame';
@@ -54,6 +55,7 @@ export default function CameraStage({project}: Props): ReactElement {
               )}
             />
           </View>
+          <ToastSlot floating />
           {camera.action.error && (
             <View className="absolute inset-x-0 bottom-0 bg-ground px-4 py-2">
               <Notice

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import Choices from '@/components/common/Choices';
 import Icon from '@/components/common/Icon';
 import Tap from '@/components/common/Tap';
-import type {GhostCamera} from '@/hooks/useGhostCamera';
+import type {GhostCamera} from '@/hooks/camera/useGhostCamera';
 
 type Props = {camera: GhostCamera};
 

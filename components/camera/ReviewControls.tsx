@@ -5,7 +5,7 @@ import type {SharedValue} from 'react-native-reanimated';
 import Button from '@/components/common/Button';
 import Slider from '@/components/common/Slider';
 import Txt from '@/components/common/Txt';
-import type {GhostCamera} from '@/hooks/useGhostCamera';
+import type {GhostCamera} from '@/hooks/camera/useGhostCamera';
 
 type Props = {
   camera: GhostCamera;
@@ -38,7 +38,8 @@ export default function ReviewControls({
           />
         </View>
       )}
-      <View className="flex-row gap-3">
+      {/* The gap is where the shutter was, so a second tap there does nothing. */}
+      <View className="flex-row gap-20">
         <Button
           kind="second"
           label="Retake"

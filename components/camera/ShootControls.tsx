@@ -7,7 +7,7 @@ import IconButton from '@/components/common/IconButton';
 import Slider from '@/components/common/Slider';
 import Tap from '@/components/common/Tap';
 import Txt from '@/components/common/Txt';
-import type {GhostCamera} from '@/hooks/useGhostCamera';
+import type {GhostCamera} from '@/hooks/camera/useGhostCamera';
 
 type Props = {
   camera: GhostCamera;
@@ -79,6 +79,7 @@ export default function ShootControls({
           onPress={() => change({timerSeconds: NEXT_TIMER[timerSeconds]})}
         />
         <Tap
+          once
           aria-label="Shutter"
           // On Android, a capture before the camera is ready never settles.
           disabled={session.status !== 'live' || action.busy}

@@ -2,7 +2,7 @@ import {CameraView} from 'expo-camera';
 import {memo, type ReactElement, useImperativeHandle, useRef} from 'react';
 
 import {ORIGINAL_QUALITY} from '@/constants/limits';
-import {useCaptureTurn} from '@/hooks/useCaptureTurn';
+import {useCaptureTurn} from '@/hooks/camera/useCaptureTurn';
 import type {ViewfinderProps} from '@/types/camera';
 
 const FILL = {flex: 1};

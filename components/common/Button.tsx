@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {ActivityIndicator} from 'react-native';
 
-import {usePalette} from '@/hooks/usePalette';
+import {usePalette} from '@/hooks/common/usePalette';
 
 import Icon, {type IconName} from './Icon';
 import Tap from './Tap';
@@ -40,6 +40,7 @@ export default function Button({
   const palette = usePalette();
   return (
     <Tap
+      once={kind !== 'link'}
       aria-label={label}
       aria-busy={busy}
       disabled={disabled}

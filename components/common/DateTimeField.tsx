@@ -4,7 +4,7 @@ import DateTimePicker, {
 import type {ReactElement} from 'react';
 import {Platform, View} from 'react-native';
 
-import {useScheme} from '@/hooks/usePalette';
+import {useScheme} from '@/hooks/common/usePalette';
 import type {DateTimeFieldProps} from '@/types/views';
 import {clockText, dateText} from '@/utils/dateText';
 import {localDateOf, localWallTime} from '@/utils/localTime';

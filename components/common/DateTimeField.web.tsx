@@ -1,14 +1,16 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {useScheme} from '@/hooks/usePalette';
+import {useScheme} from '@/hooks/common/usePalette';
+import type {WallTime} from '@/types/time';
 import type {DateTimeFieldProps} from '@/types/views';
 import {localWallTime} from '@/utils/localTime';
+import {asWallTime, wallMs} from '@/utils/wallTime';
 
 import Txt from './Txt';
 
-const minutesOf = (time: number): string =>
-  Number.isNaN(time) ? '' : new Date(time).toISOString().slice(0, 16);
+const minutesOf = (time: WallTime): string =>
+  Number.isNaN(time) ? '' : new Date(wallMs(time)).toISOString().slice(0, 16);
 
 export default function DateTimeField({
   label,
@@ -28,7 +30,11 @@ export default function DateTimeField({
         max={timeOnly ? undefined : minutesOf(localWallTime(new Date()))}
         value={timeOnly ? text.slice(11) : text}
         onChange={({target}) =>
-          onChange(target.value ? Date.parse(`${day}${target.value}Z`) : NaN)
+          onChange(
+            asWallTime(
+              target.value ? Date.parse(`${day}${target.value}Z`) : NaN,
+            ),
+          )
         }
         className="min-h-11 rounded-[14px] border border-rule bg-card px-4 font-inter text-[16px] text-ink"
         style={{colorScheme: useScheme()}}

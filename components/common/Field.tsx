@@ -1,10 +1,11 @@
 import type {ReactElement} from 'react';
 import {TextInput, type TextInputProps, View} from 'react-native';
 
-import {usePalette} from '@/hooks/usePalette';
+import {usePalette} from '@/hooks/common/usePalette';
 import {charCount, grouped} from '@/utils/text';
 
 import Txt from './Txt';
+import {useRevealed} from './reveal';
 
 type Props = TextInputProps & {
   label: string;
@@ -20,8 +21,9 @@ export default function Field({
   problem,
   ...input
 }: Props): ReactElement {
+  const view = useRevealed(Boolean(problem));
   return (
-    <View className="gap-2">
+    <View ref={view} className="gap-2">
       <View className="flex-row items-end justify-between gap-3">
         <Txt kind="action" className="shrink">
           {label}

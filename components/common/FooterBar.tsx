@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 
+import ToastSlot from './ToastSlot';
 import Txt from './Txt';
 
 type Props = {label: string; figure: string; children: ReactNode};
@@ -12,14 +13,17 @@ export default function FooterBar({
   children,
 }: Props): ReactElement {
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-5 py-3">
-      <View accessible className="shrink">
-        <Txt kind="hint" tone="quiet">
-          {label}
-        </Txt>
-        <Txt kind="figure">{figure}</Txt>
+    <>
+      <ToastSlot />
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-5 py-3">
+        <View accessible className="shrink">
+          <Txt kind="hint" tone="quiet">
+            {label}
+          </Txt>
+          <Txt kind="figure">{figure}</Txt>
+        </View>
+        {children}
       </View>
-      {children}
-    </View>
+    </>
   );
 }

@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type {ReactElement} from 'react';
 
 import type {ColorRole} from '@/constants/palette';
-import {usePalette} from '@/hooks/usePalette';
+import {usePalette} from '@/hooks/common/usePalette';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 

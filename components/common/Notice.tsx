@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 
 import Txt from './Txt';
+import {useRevealed} from './reveal';
 
 type Props = {
   /** Nothing is drawn without it. */
@@ -16,9 +17,10 @@ export default function Notice({
   alert,
   children,
 }: Props): ReactElement | null {
+  const view = useRevealed(Boolean(alert && text));
   if (!text) return null;
   return (
-    <View className="flex-row gap-4">
+    <View ref={view} className="flex-row gap-4">
       <View className={`w-2 ${alert ? 'bg-danger' : 'bg-accent'}`} />
       <View className="flex-1 items-start py-2">
         <Txt

@@ -4,6 +4,8 @@ import {BackHandler, View} from 'react-native';
 
 import type {OverlayProps} from '@/types/views';
 
+import {useOpenOverlays} from './OverlayHost';
+
 /**
  * Drawn inside the app's own window. A native modal would cover the lock
  * gate, and iOS cannot open a picker or share sheet while one is closing.
@@ -23,6 +25,13 @@ export default function Overlay({
     );
     return () => subscription.remove();
   }, [onClose]);
+
+  useEffect(() => {
+    const add = (step: number): void =>
+      useOpenOverlays.setState(({count}) => ({count: count + step}));
+    add(1);
+    return () => add(-1);
+  }, []);
 
   return (
     <Portal>

@@ -3,6 +3,8 @@ import {Modal} from 'react-native';
 
 import type {OverlayProps} from '@/types/views';
 
+import TapShield from './TapShield';
+
 /** The browser's modal keeps the focus inside, and closes on Escape. */
 export default function Overlay({
   label,
@@ -12,6 +14,7 @@ export default function Overlay({
   return (
     <Modal transparent aria-label={label} onRequestClose={onClose}>
       {children}
+      <TapShield />
     </Modal>
   );
 }

@@ -2,8 +2,10 @@ import type {ReactElement, ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 
 import Ground from './Ground';
+import ToastSlot from './ToastSlot';
 import TopBar from './TopBar';
 import Txt from './Txt';
+import {RevealContext, useRevealing} from './reveal';
 
 type Props = {
   title: string;
@@ -11,6 +13,8 @@ type Props = {
   onBack?(): void;
   /** Stays in view under the scrolling content, and above the keyboard. */
   footer?: ReactNode;
+  /** Counts presses of Save. Each brings the first message on the page into view. */
+  attempt?: number;
   children: ReactNode;
 };
 
@@ -20,25 +24,36 @@ export default function Page({
   subtitle,
   onBack,
   footer,
+  attempt,
   children,
 }: Props): ReactElement {
+  const {reveal, content, scrollProps} = useRevealing(attempt);
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1">
       <Ground>
         {onBack ? <TopBar onBack={onBack} /> : <View className="h-[52px]" />}
-        <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
-          <View className="gap-1 border-b border-rule px-6 pb-4">
-            <Txt kind="title" role="heading">
-              {title}
-            </Txt>
-            {subtitle && (
-              <Txt kind="detail" tone="quiet">
-                {subtitle}
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          tabIndex={0}
+          {...scrollProps}
+        >
+          <View ref={content} collapsable={false}>
+            <View className="gap-1 border-b border-rule px-6 pb-4">
+              <Txt kind="title" role="heading">
+                {title}
               </Txt>
-            )}
+              {subtitle && (
+                <Txt kind="detail" tone="quiet">
+                  {subtitle}
+                </Txt>
+              )}
+            </View>
+            <View className="gap-8 p-6">
+              <RevealContext value={reveal}>{children}</RevealContext>
+            </View>
           </View>
-          <View className="gap-8 p-6">{children}</View>
         </ScrollView>
+        <ToastSlot />
         {footer && <View className="gap-2 px-6 py-3">{footer}</View>}
       </Ground>
     </KeyboardAvoidingView>

@@ -3,7 +3,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {PALETTES, type Scheme} from '@/constants/palette';
-import {SchemeContext} from '@/hooks/usePalette';
+import {SchemeContext} from '@/hooks/common/usePalette';
 
 type Props = {scheme: Scheme; children: ReactNode};
 

@@ -3,13 +3,20 @@ import {View} from 'react-native';
 
 import Txt from './Txt';
 
-type Props = {label: string; /** 0 to 1. */ progress: number};
+type Props = {label: string; figure: string; /** 0 to 1. */ progress: number};
 
-export default function ProgressBar({label, progress}: Props): ReactElement {
+export default function ProgressBar({
+  label,
+  figure,
+  progress,
+}: Props): ReactElement {
   const percent = Math.round(progress * 100);
   return (
     <View className="gap-3">
-      <Txt>{label}</Txt>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Txt className="shrink">{label}</Txt>
+        <Txt kind="label">{figure}</Txt>
+      </View>
       <View
         accessible
         role="progressbar"

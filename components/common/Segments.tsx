@@ -2,7 +2,7 @@ import SegmentedControl from '@react-native-segmented-control/segmented-control'
 import type {ReactElement} from 'react';
 import {Platform, useWindowDimensions, View} from 'react-native';
 
-import {usePalette, useScheme} from '@/hooks/usePalette';
+import {usePalette, useScheme} from '@/hooks/common/usePalette';
 
 import Tap from './Tap';
 

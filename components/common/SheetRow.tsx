@@ -21,6 +21,7 @@ export default function SheetRow({
 }: Props): ReactElement {
   return (
     <Tap
+      once
       aria-label={label}
       onPress={onPress}
       disabled={disabled}

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {ActivityIndicator} from 'react-native';
 
-import {usePalette} from '@/hooks/usePalette';
+import {usePalette} from '@/hooks/common/usePalette';
 
 type Props = {label: string};
 

@@ -1,7 +1,13 @@
 import type {ReactElement} from 'react';
 import {Pressable, type PressableProps} from 'react-native';
 
-type Props = Omit<PressableProps, 'onPress'> & {onPress(): void};
+import {noteTap, shieldLastTap} from './secondTaps';
+
+type Props = Omit<PressableProps, 'onPress'> & {
+  onPress(): void;
+  /** What it does is never wanted twice, so a second tap on the same spot is dropped. */
+  once?: boolean;
+};
 
 /** Anything that can be pressed: a role, a 44-point target and a pressed state. */
 export default function Tap({
@@ -9,6 +15,7 @@ export default function Tap({
   className = '',
   disabled,
   onPress,
+  once,
   ...rest
 }: Props): ReactElement {
   // Browsers give only buttons the space bar.
@@ -23,7 +30,11 @@ export default function Tap({
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={event => {
+        noteTap(event);
+        if (once) shieldLastTap();
+        onPress();
+      }}
       className={`min-h-11 min-w-11 active:opacity-60 ${disabled ? 'opacity-40' : ''} ${className}`}
       {...keys}
       {...rest}

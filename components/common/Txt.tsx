@@ -20,6 +20,7 @@ const TONES = {
   danger: 'text-danger',
   'on-pill': 'text-on-pill',
   'on-accent': 'text-on-accent',
+  'on-toast': 'text-on-toast',
 };
 
 export type Tone = keyof typeof TONES;

@@ -2,7 +2,7 @@ import {type ReactElement, useEffect} from 'react';
 
 import Picture from '@/components/photo/Picture';
 import Placed from '@/components/photo/Placed';
-import {type PhotoSize, usePhotoUri} from '@/hooks/usePhotoUri';
+import {type PhotoSize, usePhotoUri} from '@/hooks/photo/usePhotoUri';
 import type {Size} from '@/types/geometry';
 import type {Photo} from '@/types/records';
 

@@ -5,9 +5,9 @@ import {View} from 'react-native';
 import Button from '@/components/common/Button';
 import FooterBar from '@/components/common/FooterBar';
 import IconButton from '@/components/common/IconButton';
-import {useAllowance} from '@/hooks/useAllowance';
-import {usePremiumGate} from '@/hooks/usePremiumGate';
-import {earlierFirst, timeBetween} from '@/rules/comparison';
+import {useAllowance} from '@/hooks/paywall/useAllowance';
+import {usePremiumGate} from '@/hooks/paywall/usePremiumGate';
+import {earlierFirst, timeBetween} from '@/rules/compare/comparison';
 import type {CompareChoice} from '@/types/compare';
 import type {Photo, ProjectSummary} from '@/types/records';
 

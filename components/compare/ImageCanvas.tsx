@@ -3,10 +3,10 @@ import {PixelRatio, Text, View, type ViewStyle} from 'react-native';
 
 import {PALETTES} from '@/constants/palette';
 import {WATERMARK_TEXT} from '@/constants/watermark';
-import type {CaptureTarget} from '@/hooks/useImageCapture';
-import {type ImageLayout, sourceFor} from '@/rules/compareImage';
-import {photoLabel, SIDES, timeBetween} from '@/rules/comparison';
-import {wallTimeOf} from '@/rules/days';
+import type {CaptureTarget} from '@/hooks/compare/useImageCapture';
+import {type ImageLayout, sourceFor} from '@/rules/compare/compareImage';
+import {photoLabel, SIDES, timeBetween} from '@/rules/compare/comparison';
+import {wallTimeOf} from '@/rules/photo/days';
 import type {LabelStyle, Pair} from '@/types/compare';
 import type {Rect, Size} from '@/types/geometry';
 import type {Photo} from '@/types/records';

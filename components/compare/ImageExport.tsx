@@ -7,9 +7,13 @@ import Sheet from '@/components/common/Sheet';
 import Spinner from '@/components/common/Spinner';
 import ExportActions from '@/components/export/ExportActions';
 import Picture from '@/components/photo/Picture';
-import {useImageCapture} from '@/hooks/useImageCapture';
-import {imageLayout} from '@/rules/compareImage';
-import {comparisonFileName, photoLabel, SIDES} from '@/rules/comparison';
+import {useImageCapture} from '@/hooks/compare/useImageCapture';
+import {imageLayout} from '@/rules/compare/compareImage';
+import {
+  comparisonFileName,
+  photoLabel,
+  SIDES,
+} from '@/rules/compare/comparison';
 
 import ImageCanvas, {type ImageContent} from './ImageCanvas';
 

@@ -5,9 +5,10 @@ import IconButton from '@/components/common/IconButton';
 import Slider from '@/components/common/Slider';
 import Tap from '@/components/common/Tap';
 import Txt from '@/components/common/Txt';
-import type {Move} from '@/hooks/useComparison';
-import {picked, stepped, swapped} from '@/rules/comparison';
-import {wallTimeOf} from '@/rules/days';
+import SeriesFailure from '@/components/photo/SeriesFailure';
+import type {Move} from '@/hooks/compare/useComparison';
+import {picked, stepped, swapped} from '@/rules/compare/comparison';
+import {wallTimeOf} from '@/rules/photo/days';
 import type {CompareChoice, Pair, Side} from '@/types/compare';
 import type {Photo} from '@/types/records';
 import {dateText} from '@/utils/dateText';
@@ -79,6 +80,7 @@ export default function PairPicker({
         />
         {sideCard('b')}
       </View>
+      <SeriesFailure projectId={first.projectId} />
       <View className="flex-row px-1">
         {arrow(-1)}
         <PhotoStrip

@@ -1,7 +1,7 @@
 import {type ReactElement, useEffect, useRef} from 'react';
 import {View, VirtualizedList} from 'react-native';
 
-import {useSize} from '@/hooks/useSize';
+import {useSize} from '@/hooks/common/useSize';
 import type {Pair, Side} from '@/types/compare';
 import type {Photo} from '@/types/records';
 

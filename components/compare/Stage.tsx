@@ -4,8 +4,8 @@ import {useSharedValue} from 'react-native-reanimated';
 
 import Slider from '@/components/common/Slider';
 import Txt from '@/components/common/Txt';
-import {useSize} from '@/hooks/useSize';
-import {stageLayout} from '@/rules/compareStage';
+import {useSize} from '@/hooks/common/useSize';
+import {stageLayout} from '@/rules/compare/compareStage';
 import type {CompareMode, Pair} from '@/types/compare';
 import type {Photo} from '@/types/records';
 

@@ -10,8 +10,8 @@ import Icon from '@/components/common/Icon';
 import Tap from '@/components/common/Tap';
 import {adjustableProps, PERCENT} from '@/components/common/adjustable';
 import PhotoTag from '@/components/photo/PhotoTag';
-import {useStageGestures} from '@/hooks/useStageGestures';
-import type {StageLayout} from '@/rules/compareStage';
+import {useStageGestures} from '@/hooks/compare/useStageGestures';
+import type {StageLayout} from '@/rules/compare/compareStage';
 import type {CompareMode, Pair} from '@/types/compare';
 import type {Photo} from '@/types/records';
 

@@ -4,8 +4,8 @@ import {View} from 'react-native';
 import Tap from '@/components/common/Tap';
 import Txt from '@/components/common/Txt';
 import Thumb from '@/components/photo/Thumb';
-import {usePhotoAt} from '@/hooks/usePhotoAt';
-import {dayLabel, wallTimeOf} from '@/rules/days';
+import {usePhotoAt} from '@/hooks/photo/usePhotoAt';
+import {dayLabel, wallTimeOf} from '@/rules/photo/days';
 import type {Photo} from '@/types/records';
 import {dateText} from '@/utils/dateText';
 

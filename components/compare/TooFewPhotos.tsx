@@ -6,8 +6,8 @@ import Notice from '@/components/common/Notice';
 import Page from '@/components/common/Page';
 import Thumb from '@/components/photo/Thumb';
 import FinishedSheet from '@/components/project/FinishedSheet';
-import {useAddPhotos} from '@/hooks/useAddPhotos';
-import {useProjectActions} from '@/hooks/useProjectActions';
+import {useAddPhotos} from '@/hooks/project/useAddPhotos';
+import {useProjectActions} from '@/hooks/project/useProjectActions';
 import type {ProjectSummary} from '@/types/records';
 
 type Props = {project: ProjectSummary; onBack(): void};

@@ -7,9 +7,9 @@ import Notice from '@/components/common/Notice';
 import Page from '@/components/common/Page';
 import ReminderFields from '@/components/reminders/ReminderFields';
 import {NAME_MAX_CHARS, NOTE_MAX_CHARS} from '@/constants/limits';
-import {goBack} from '@/hooks/navigation';
-import {useTierAllows} from '@/hooks/useAllowance';
-import {useProjectEditor} from '@/hooks/useProjectEditor';
+import {goBack} from '@/hooks/common/navigation';
+import {useProjectEditor} from '@/hooks/editor/useProjectEditor';
+import {useTierAllows} from '@/hooks/paywall/useAllowance';
 import type {ProjectSummary} from '@/types/records';
 
 import FrequencyFields from './FrequencyFields';
@@ -17,13 +17,14 @@ import FrequencyFields from './FrequencyFields';
 type Props = {project?: ProjectSummary};
 
 export default function ProjectEditor({project}: Props): ReactElement {
-  const {draft, problems, change, save, saving, guard} =
+  const {draft, problems, change, save, saving, guard, attempt} =
     useProjectEditor(project);
   const atLimit = !useTierAllows('projects') && !project && !saving.busy;
   return (
     <Page
       title={project ? 'Edit project' : 'New project'}
       onBack={() => goBack(project ? `/project/${project.id}` : '/')}
+      attempt={attempt}
       footer={
         <>
           <Notice alert text={saving.error} />

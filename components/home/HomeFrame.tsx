@@ -6,8 +6,8 @@ import Button from '@/components/common/Button';
 import FooterBar from '@/components/common/FooterBar';
 import Ground from '@/components/common/Ground';
 import IconButton from '@/components/common/IconButton';
-import {useAllowance} from '@/hooks/useAllowance';
-import {usePremiumGate} from '@/hooks/usePremiumGate';
+import {useAllowance} from '@/hooks/paywall/useAllowance';
+import {usePremiumGate} from '@/hooks/paywall/usePremiumGate';
 import {selectActiveCount, useJournalStore} from '@/store/journalStore';
 import type {Project} from '@/types/records';
 

@@ -7,8 +7,8 @@ import Tap from '@/components/common/Tap';
 import Txt from '@/components/common/Txt';
 import Thumb from '@/components/photo/Thumb';
 import DueLine from '@/components/project/DueLine';
-import {dueState} from '@/rules/due';
-import {seriesSummary} from '@/rules/projects';
+import {dueState} from '@/rules/project/due';
+import {seriesSummary} from '@/rules/project/projects';
 import {useTodayStore} from '@/store/todayStore';
 import type {ProjectSummary} from '@/types/records';
 

@@ -3,27 +3,29 @@ import {View} from 'react-native';
 
 import Choices from '@/components/common/Choices';
 import Txt from '@/components/common/Txt';
-import {wallTimeOf} from '@/rules/days';
-import {reviseHeld} from '@/store/importStore';
-import type {Held} from '@/types/import';
+import {wallTimeOf} from '@/rules/photo/days';
+import type {ReviewItem} from '@/types/import';
 import {dateTimeText} from '@/utils/dateText';
 
 import ReviewThumb from './ReviewThumb';
 
-type Props = {held: Held};
+type Props = {held: ReviewItem; onKeep(keep: boolean): void};
 
 const DECISIONS = [
   [true, 'Keep'],
   [false, 'Skip'],
 ] as const;
 
-export default function DuplicateCard({held}: Props): ReactElement | null {
-  const {id, file, date, duplicate, keep} = held;
+export default function DuplicateCard({
+  held,
+  onKeep,
+}: Props): ReactElement | null {
+  const {file, date, duplicate, keep} = held;
   if (!duplicate) return null;
-  const {kind, twin} = duplicate;
+  const {kind, match} = duplicate;
   const sides = [
     [held, 'New'],
-    [twin, 'photo' in twin ? 'In the project' : 'Also picked'],
+    [match, 'photo' in match ? 'In the project' : 'Also picked'],
   ] as const;
   return (
     <View className="gap-2.5 rounded-[14px] bg-card px-4 py-3.5">
@@ -52,7 +54,7 @@ export default function DuplicateCard({held}: Props): ReactElement | null {
         label={file.name}
         options={DECISIONS}
         value={keep}
-        onChange={value => reviseHeld([id], {keep: value})}
+        onChange={onKeep}
       />
     </View>
   );

@@ -3,13 +3,13 @@ import {View} from 'react-native';
 
 import Tap from '@/components/common/Tap';
 import Txt from '@/components/common/Txt';
-import {wallTimeOf} from '@/rules/days';
-import type {DateOrigin, Held} from '@/types/import';
+import {wallTimeOf} from '@/rules/photo/days';
+import type {DateOrigin, ReviewItem} from '@/types/import';
 import {dateText, dateTimeText} from '@/utils/dateText';
 
 import ReviewThumb from './ReviewThumb';
 
-type Props = {held: Held; onEdit(held: Held): void};
+type Props = {held: ReviewItem; onEdit(held: ReviewItem): void};
 
 const ORIGINS: Record<DateOrigin, string> = {
   capture: 'From the camera',

@@ -5,31 +5,37 @@ import Button from '@/components/common/Button';
 import Notice from '@/components/common/Notice';
 import Page from '@/components/common/Page';
 import DateSheet from '@/components/photo/DateSheet';
-import {useImportDating} from '@/hooks/useImportDating';
-import {useImportStart} from '@/hooks/useImportStart';
-import {
-  confirmImport,
-  reviseHeld,
-  stopImport,
-  useImportStore,
-} from '@/store/importStore';
+import {useImportDating} from '@/hooks/import/useImportDating';
+import {useImportStart} from '@/hooks/import/useImportStart';
+import type {ImportSession} from '@/store/importStore';
+import type {ImportOutcome} from '@/types/import';
 import {counted, grouped} from '@/utils/text';
 
 import DuplicateCard from './DuplicateCard';
 import GuessCard from './GuessCard';
 import ReviewSection from './ReviewSection';
 
-type Props = {projectId: string; onBack(): void};
+type Props = {
+  projectId: string;
+  session: ImportSession;
+  outcome: ImportOutcome;
+  onBack(): void;
+};
 
-export default function ImportReview({projectId, onBack}: Props): ReactElement {
-  const {added, held, unread, error} = useImportStore(state => state.outcome);
+export default function ImportReview({
+  projectId,
+  session,
+  outcome,
+  onBack,
+}: Props): ReactElement {
+  const {added, held, unread, error} = outcome;
   const addMore = useImportStart(projectId);
-  const dating = useImportDating();
+  const dating = useImportDating(session);
   const kept = held.filter(({keep}) => keep);
   const duplicates = held.filter(({duplicate}) => duplicate);
   const guessed = kept.filter(({date}) => date.origin !== 'capture');
   const keepAll = (keep: boolean) => (): void =>
-    reviseHeld(
+    session.revise(
       duplicates.map(({id}) => id),
       {keep},
     );
@@ -48,12 +54,9 @@ export default function ImportReview({projectId, onBack}: Props): ReactElement {
       footer={
         <>
           {tally.length > 0 ? (
-            <Button
-              label="Add photos"
-              onPress={() => confirmImport(projectId)}
-            />
+            <Button label="Add photos" onPress={session.confirm} />
           ) : (
-            <Button label="Done" onPress={stopImport} />
+            <Button label="Done" onPress={session.stop} />
           )}
           <Button label="Add more" kind="link" onPress={addMore} />
         </>
@@ -70,7 +73,13 @@ export default function ImportReview({projectId, onBack}: Props): ReactElement {
       <ReviewSection
         title="Possible duplicates"
         items={duplicates}
-        row={each => <DuplicateCard key={each.id} held={each} />}
+        row={each => (
+          <DuplicateCard
+            key={each.id}
+            held={each}
+            onKeep={keep => session.revise([each.id], {keep})}
+          />
+        )}
       >
         {duplicates.length > 1 && (
           <View className="flex-row flex-wrap gap-x-6">

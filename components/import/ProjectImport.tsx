@@ -1,39 +1,44 @@
 import type {ReactElement} from 'react';
 
-import Sheet from '@/components/common/Sheet';
-import SheetRow from '@/components/common/SheetRow';
-import {goBack} from '@/hooks/navigation';
-import {useImportScreen} from '@/hooks/useImportScreen';
-import {useImportStore} from '@/store/importStore';
+import DiscardSheet from '@/components/common/DiscardSheet';
+import JobProgress from '@/components/common/JobProgress';
+import Notice from '@/components/common/Notice';
+import Page from '@/components/common/Page';
+import {goBack} from '@/hooks/common/navigation';
+import {useImportScreen} from '@/hooks/import/useImportScreen';
 import type {ProjectSummary} from '@/types/records';
 
-import ImportProgress from './ImportProgress';
 import ImportReview from './ImportReview';
 
 type Props = {project: ProjectSummary};
 
 export default function ProjectImport({project}: Props): ReactElement {
-  const guard = useImportScreen(project.id);
-  const phase = useImportStore(state => state.phase);
+  const {session, job, outcome, guard} = useImportScreen(project.id);
   const onBack = (): void => goBack(`/project/${project.id}`);
   return (
     <>
-      {phase === 'review' && (
-        <ImportReview projectId={project.id} onBack={onBack} />
+      {job.busy ? (
+        <Page title="Importing" subtitle={project.name} onBack={onBack}>
+          <JobProgress words="Adding your photos" noun="photo" job={job} />
+          <Notice text="Keep the app open. If you stop, what is already in stays, and picking the same photos again adds only the missing ones." />
+        </Page>
+      ) : (
+        outcome && (
+          <ImportReview
+            projectId={project.id}
+            session={session}
+            outcome={outcome}
+            onBack={onBack}
+          />
+        )
       )}
-      {(phase === 'working' || phase === 'stopping') && (
-        <ImportProgress projectName={project.name} onBack={onBack} />
-      )}
-      {guard.asking && (
-        <Sheet
-          title="Stop this import?"
-          message="Photos that are already in will stay. The others are still in your gallery."
-          closeLabel="Carry on"
-          onClose={guard.stay}
-        >
-          <SheetRow label="Stop import" tone="danger" onPress={guard.leave} />
-        </Sheet>
-      )}
+      <DiscardSheet
+        title="Stop this import?"
+        message="Photos that are already in will stay. The others are still in your gallery."
+        leaveLabel="Stop import"
+        stayLabel="Carry on"
+        guard={guard}
+      />
     </>
   );
 }

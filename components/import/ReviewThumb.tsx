@@ -2,16 +2,16 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import Thumb from '@/components/photo/Thumb';
-import type {Held, Twin} from '@/types/import';
+import type {Match, ReviewItem} from '@/types/import';
 
 import WaitingPicture from './WaitingPicture';
 
-type Props = {of: Held | Twin; className: string};
+type Props = {of: ReviewItem | Match; className: string};
 
-/** A file that was not decoded again looks like the twin whose bytes it shares. */
-function pictured(of: Held | Twin): Twin {
+/** A file that was not decoded again looks like the match whose bytes it shares. */
+function pictured(of: ReviewItem | Match): Match {
   if (!('duplicate' in of)) return of;
-  return !of.prepared && of.duplicate ? of.duplicate.twin : {candidate: of};
+  return !of.prepared && of.duplicate ? of.duplicate.match : {candidate: of};
 }
 
 export default function ReviewThumb({of, className}: Props): ReactElement {

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 
 import Picture from '@/components/photo/Picture';
-import {useImportPreview} from '@/hooks/useImportPreview';
+import {useImportPreview} from '@/hooks/import/useImportPreview';
 
 type Props = {id: string};
 

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import Button from '@/components/common/Button';
 import Page from '@/components/common/Page';
 import Txt from '@/components/common/Txt';
-import {useLockGate} from '@/hooks/useLockGate';
+import {useLockGate} from '@/hooks/lock/useLockGate';
 
 type Props = {children: ReactNode};
 

@@ -7,8 +7,8 @@ import Page from '@/components/common/Page';
 import Spinner from '@/components/common/Spinner';
 import Txt from '@/components/common/Txt';
 import {PAYWALL_REASONS} from '@/constants/premiumWording';
-import {goBack} from '@/hooks/navigation';
-import {usePaywall} from '@/hooks/usePaywall';
+import {goBack} from '@/hooks/common/navigation';
+import {usePaywall} from '@/hooks/paywall/usePaywall';
 import {usePremiumStore} from '@/store/premiumStore';
 import type {Plan, PremiumFeature} from '@/types/billing';
 
@@ -72,7 +72,7 @@ export default function Offer({feature}: Props): ReactElement {
             alert
             text="Plans are unavailable, because the store did not answer."
           >
-            <Button kind="link" label="Retry" onPress={paywall.reloadPlans} />
+            <Button kind="link" label="Retry" onPress={plans.retry} />
           </Notice>
         )}
         {!premium && !plans.value && !plans.error && (

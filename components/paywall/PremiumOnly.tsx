@@ -5,8 +5,8 @@ import Button from '@/components/common/Button';
 import Notice from '@/components/common/Notice';
 import Page from '@/components/common/Page';
 import {PAYWALL_REASONS} from '@/constants/premiumWording';
-import {goBack} from '@/hooks/navigation';
-import {useTierAllows} from '@/hooks/useAllowance';
+import {goBack} from '@/hooks/common/navigation';
+import {useTierAllows} from '@/hooks/paywall/useAllowance';
 import type {PremiumFeature} from '@/types/billing';
 
 type Props = {feature: PremiumFeature; title: string; children: ReactElement};

@@ -5,7 +5,7 @@ import Button from '@/components/common/Button';
 import DateTimeField from '@/components/common/DateTimeField';
 import Notice from '@/components/common/Notice';
 import Sheet from '@/components/common/Sheet';
-import type {WallTime} from '@/types/records';
+import type {WallTime} from '@/types/time';
 
 type Props = {
   initial: WallTime;

@@ -3,7 +3,8 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import Icon from '@/components/common/Icon';
-import {type PhotoSize, usePhotoUri} from '@/hooks/usePhotoUri';
+import ReadFailure from '@/components/common/ReadFailure';
+import {type PhotoSize, usePhotoUri} from '@/hooks/photo/usePhotoUri';
 import type {Photo} from '@/types/records';
 
 import Picture from './Picture';
@@ -18,7 +19,15 @@ export default function PhotoImage({
   size,
   ...rest
 }: Props): ReactElement | null {
-  const {value: uri, error} = usePhotoUri(photo, size);
+  const {value: uri, error, retry} = usePhotoUri(photo, size);
+  if (error && size !== 'thumb') {
+    return (
+      <View className="flex-1 justify-center bg-card p-4">
+        <ReadFailure lead="This photo cannot be shown." read={{error, retry}} />
+      </View>
+    );
+  }
+  // A thumbnail is inside a button, and is read again when it next comes into view.
   if (error) {
     return (
       <View

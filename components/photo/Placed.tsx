@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 
-import {type Framing, placePhoto} from '@/rules/geometry';
+import {type Framing, placePhoto} from '@/rules/photo/geometry';
 import type {Size} from '@/types/geometry';
 import type {Photo} from '@/types/records';
 

@@ -5,8 +5,8 @@ import Button from '@/components/common/Button';
 import Field from '@/components/common/Field';
 import Notice from '@/components/common/Notice';
 import Sheet from '@/components/common/Sheet';
-import type {ProjectActions} from '@/hooks/useProjectActions';
-import {namesProject} from '@/rules/projects';
+import type {ProjectActions} from '@/hooks/project/useProjectActions';
+import {namesProject} from '@/rules/project/projects';
 import type {ProjectSummary} from '@/types/records';
 import {counted} from '@/utils/text';
 

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 
 import Icon from '@/components/common/Icon';
 import Txt from '@/components/common/Txt';
-import type {DueState} from '@/rules/due';
+import type {DueState} from '@/rules/project/due';
 
 type Props = {due: DueState | null};
 

@@ -5,8 +5,8 @@ import {View} from 'react-native';
 import Tap from '@/components/common/Tap';
 import PhotoImage from '@/components/photo/PhotoImage';
 import PhotoTag from '@/components/photo/PhotoTag';
-import {usePhotoAt} from '@/hooks/usePhotoAt';
-import {dayLabel, wallTimeOf} from '@/rules/days';
+import {usePhotoAt} from '@/hooks/photo/usePhotoAt';
+import {dayLabel, wallTimeOf} from '@/rules/photo/days';
 import type {Photo} from '@/types/records';
 import {dateText} from '@/utils/dateText';
 

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useWindowDimensions, View, VirtualizedList} from 'react-native';
 
-import {useSize} from '@/hooks/useSize';
+import {useSize} from '@/hooks/common/useSize';
 import {usePreferencesStore} from '@/store/preferencesStore';
 import type {ProjectSummary} from '@/types/records';
 

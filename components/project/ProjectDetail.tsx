@@ -5,9 +5,10 @@ import FooterBar from '@/components/common/FooterBar';
 import Ground from '@/components/common/Ground';
 import IconButton from '@/components/common/IconButton';
 import TopBar from '@/components/common/TopBar';
-import {goBack} from '@/hooks/navigation';
-import {useAddPhotos} from '@/hooks/useAddPhotos';
-import {useProjectActions} from '@/hooks/useProjectActions';
+import SeriesFailure from '@/components/photo/SeriesFailure';
+import {goBack} from '@/hooks/common/navigation';
+import {useAddPhotos} from '@/hooks/project/useAddPhotos';
+import {useProjectActions} from '@/hooks/project/useProjectActions';
 import type {ProjectSummary} from '@/types/records';
 import {grouped} from '@/utils/text';
 
@@ -33,6 +34,7 @@ export default function ProjectDetail({project}: Props): ReactElement {
           onPress={() => setSheet('menu')}
         />
       </TopBar>
+      <SeriesFailure projectId={project.id} />
       <PhotoGrid
         project={project}
         header={

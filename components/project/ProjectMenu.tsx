@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 
 import Sheet from '@/components/common/Sheet';
 import SheetRow from '@/components/common/SheetRow';
-import type {ProjectActions} from '@/hooks/useProjectActions';
+import type {ProjectActions} from '@/hooks/project/useProjectActions';
 import type {ProjectSummary} from '@/types/records';
 
 type Props = {

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import Button from '@/components/common/Button';
 import Notice from '@/components/common/Notice';
 import SystemSettingsLink from '@/components/shell/SystemSettingsLink';
-import type {NotifyAccess} from '@/hooks/useNotifyPermission';
+import type {NotifyAccess} from '@/hooks/reminders/useNotifyPermission';
 
 type Props = {
   access: NotifyAccess;

@@ -5,9 +5,9 @@ import DateTimeField from '@/components/common/DateTimeField';
 import Notice from '@/components/common/Notice';
 import SwitchRow from '@/components/common/SwitchRow';
 import {DAY_MS} from '@/constants/limits';
-import {useNextReminder} from '@/hooks/useNextReminder';
-import {useNotifyPermission} from '@/hooks/useNotifyPermission';
-import {timeOfDay, wallTimeOn} from '@/rules/reminderTimes';
+import {useNextReminder} from '@/hooks/reminders/useNextReminder';
+import {useNotifyPermission} from '@/hooks/reminders/useNotifyPermission';
+import {timeOfDay, wallTimeOn} from '@/rules/reminders/reminderTimes';
 import type {ProjectDraft, ProjectSummary} from '@/types/records';
 
 import PermissionNotice from './PermissionNotice';

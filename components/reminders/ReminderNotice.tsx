@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 
 import Button from '@/components/common/Button';
 import Notice from '@/components/common/Notice';
-import {useNotifyPermission} from '@/hooks/useNotifyPermission';
+import {useNotifyPermission} from '@/hooks/reminders/useNotifyPermission';
 import {refreshReminders, useReminderStore} from '@/store/reminderStore';
 import type {ProjectSummary} from '@/types/records';
 

@@ -2,8 +2,12 @@ import Constants from 'expo-constants';
 import type {ReactElement} from 'react';
 
 import Group from '@/components/common/Group';
+import Notice from '@/components/common/Notice';
 import Txt from '@/components/common/Txt';
 import {APP_NAME} from '@/constants/wording';
+import {useLogSharing} from '@/hooks/shell/useLogSharing';
+
+import SettingsRow from './SettingsRow';
 
 const STATEMENTS = [
   'Your photos stay inside this app. There is no account and no cloud.',
@@ -13,6 +17,7 @@ const STATEMENTS = [
 ];
 
 export default function About(): ReactElement {
+  const log = useLogSharing();
   return (
     <Group title="About">
       {STATEMENTS.map(statement => (
@@ -20,6 +25,12 @@ export default function About(): ReactElement {
           {statement}
         </Txt>
       ))}
+      <SettingsRow
+        label="Share the log"
+        detail="A list of what has failed, with no photo, name or note. It is never sent by itself."
+        onPress={log.share}
+      />
+      <Notice alert text={log.error} />
     </Group>
   );
 }

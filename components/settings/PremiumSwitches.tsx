@@ -8,9 +8,9 @@ import Group from '@/components/common/Group';
 import Notice from '@/components/common/Notice';
 import SwitchRow from '@/components/common/SwitchRow';
 import PermissionNotice from '@/components/reminders/PermissionNotice';
-import {useAllowance} from '@/hooks/useAllowance';
-import {usePremiumGate} from '@/hooks/usePremiumGate';
-import {usePremiumSettings} from '@/hooks/usePremiumSettings';
+import {useAllowance} from '@/hooks/paywall/useAllowance';
+import {usePremiumGate} from '@/hooks/paywall/usePremiumGate';
+import {usePremiumSettings} from '@/hooks/settings/usePremiumSettings';
 import {usePreferencesStore} from '@/store/preferencesStore';
 
 const INTERVALS = [7, 14, 30].map(days => [days, `${days} days`] as const);

@@ -1,8 +1,8 @@
 import {Stack} from 'expo-router';
 import type {ReactElement} from 'react';
 
-import {usePalette} from '@/hooks/usePalette';
-import {useReminderSync} from '@/hooks/useReminderSync';
+import {usePalette} from '@/hooks/common/usePalette';
+import {useReminderSync} from '@/hooks/reminders/useReminderSync';
 
 /** The app's screens, once the journal is open. */
 export default function Journal(): ReactElement {

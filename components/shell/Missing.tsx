@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import Button from '@/components/common/Button';
 import Notice from '@/components/common/Notice';
 import Page from '@/components/common/Page';
-import {goBack, goHome} from '@/hooks/navigation';
+import {goBack, goHome} from '@/hooks/common/navigation';
 
 type Props = {thing: 'project' | 'photo' | 'page'};
 

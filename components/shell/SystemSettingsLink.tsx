@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 
 import Button from '@/components/common/Button';
 import Txt from '@/components/common/Txt';
-import {useSystemSettings} from '@/hooks/useSystemSettings';
+import {useSystemSettings} from '@/hooks/shell/useSystemSettings';
 
 type Props = {kind?: 'link' | 'pill'};
 

@@ -1,6 +1,6 @@
 import type {ComponentType, ReactElement} from 'react';
 
-import {useRouteProject} from '@/hooks/useRouteProject';
+import {useRouteProject} from '@/hooks/project/useRouteProject';
 import type {ProjectSummary} from '@/types/records';
 
 import Missing from './Missing';

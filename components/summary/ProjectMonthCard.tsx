@@ -7,8 +7,8 @@ import Group from '@/components/common/Group';
 import Txt from '@/components/common/Txt';
 import PhotoTag from '@/components/photo/PhotoTag';
 import Thumb from '@/components/photo/Thumb';
-import type {ProjectMonth} from '@/hooks/useMonthlySummary';
-import {dayLabel} from '@/rules/days';
+import type {ProjectMonth} from '@/hooks/summary/useMonthlySummary';
+import {dayLabel} from '@/rules/photo/days';
 import {counted} from '@/utils/text';
 
 type Props = {month: ProjectMonth};

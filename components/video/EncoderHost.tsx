@@ -9,10 +9,7 @@ export default function EncoderHost(): ReactElement | null {
   if (!job) return null;
   const {id, ...bridge} = job;
   // By default the page would reload, and start a second file midway.
-  const stopped = (): void =>
-    void bridge.fail(
-      'The system stopped the video encoder. Close other apps and retry.',
-    );
+  const stopped = (): void => void bridge.fail('encoderStopped');
   return (
     <View aria-hidden className="pointer-events-none absolute h-px w-px">
       <EncoderPage

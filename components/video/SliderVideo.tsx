@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 
 import Txt from '@/components/common/Txt';
 import PremiumOnly from '@/components/paywall/PremiumOnly';
-import {goBack} from '@/hooks/navigation';
-import {useSliderVideo} from '@/hooks/useVideos';
+import {goBack} from '@/hooks/common/navigation';
+import {useSliderVideo} from '@/hooks/video/useVideos';
 import type {ProjectSummary} from '@/types/records';
 
 import VideoPage from './VideoPage';

@@ -2,11 +2,12 @@ import type {ReactElement} from 'react';
 
 import Button from '@/components/common/Button';
 import Notice from '@/components/common/Notice';
-import {goBack} from '@/hooks/navigation';
-import {useAllowance} from '@/hooks/useAllowance';
-import {usePremiumGate} from '@/hooks/usePremiumGate';
-import {useTimelapse} from '@/hooks/useVideos';
-import {timelapseRuns} from '@/rules/videoPlan';
+import ReadFailure from '@/components/common/ReadFailure';
+import {goBack} from '@/hooks/common/navigation';
+import {useAllowance} from '@/hooks/paywall/useAllowance';
+import {usePremiumGate} from '@/hooks/paywall/usePremiumGate';
+import {useTimelapse} from '@/hooks/video/useVideos';
+import {timelapseRuns} from '@/rules/video/videoPlan';
 import type {ProjectSummary} from '@/types/records';
 import {counted, grouped} from '@/utils/text';
 
@@ -16,7 +17,7 @@ import VideoPage from './VideoPage';
 type Props = {project: ProjectSummary};
 
 export default function Timelapse({project}: Props): ReactElement {
-  const {settings, error, change, ...job} = useTimelapse(project);
+  const {settings, stored, change, ...job} = useTimelapse(project);
   const allowance = useAllowance();
   const gate = usePremiumGate();
   const runs = timelapseRuns(project.photoCount, allowance);
@@ -36,7 +37,7 @@ export default function Timelapse({project}: Props): ReactElement {
       disabled={!settings || used < 2}
       onBack={() => goBack(`/project/${project.id}`)}
     >
-      <Notice alert text={error} />
+      <ReadFailure read={stored} />
       {used < 2 && (
         <Notice text="A timelapse needs at least two photos. Take or import more first." />
       )}

@@ -5,7 +5,7 @@ import Group from '@/components/common/Group';
 import Slider from '@/components/common/Slider';
 import SwitchRow from '@/components/common/SwitchRow';
 import {SECONDS_PER_PHOTO} from '@/constants/limits';
-import type {TimelapseSettings} from '@/types/records';
+import type {TimelapseSettings} from '@/types/video';
 
 import ColorPicker from './ColorPicker';
 

@@ -1,10 +1,13 @@
 import type {ReactElement, ReactNode} from 'react';
 
 import Button from '@/components/common/Button';
+import JobProgress from '@/components/common/JobProgress';
 import Notice from '@/components/common/Notice';
 import Page from '@/components/common/Page';
-import ProgressBar from '@/components/common/ProgressBar';
-import type {VideoJob} from '@/hooks/useVideos';
+import ExportActions from '@/components/export/ExportActions';
+import JobGuard from '@/components/export/JobGuard';
+import type {VideoJob} from '@/hooks/video/useVideos';
+import {nameOf} from '@/rules/photo/paths';
 
 import EncoderHost from './EncoderHost';
 import VideoResult from './VideoResult';
@@ -26,46 +29,41 @@ export default function VideoPage({
   children,
   ...page
 }: Props): ReactElement {
-  const {job, running} = exporter;
-  if (job?.outputUri)
-    return (
-      <VideoResult
-        title={page.title}
-        path={job.outputUri}
-        onBack={exporter.reset}
+  const {result, busy, error} = exporter;
+  const footer = result ? (
+    <ExportActions
+      path={result.path}
+      mimeType={result.path.endsWith('.mp4') ? 'video/mp4' : 'video/webm'}
+      onSent={exporter.markSent}
+    />
+  ) : (
+    <>
+      <Notice alert text={error ?? exporter.lowStorage} />
+      <Button
+        label={busy ? 'Rendering' : error ? 'Retry' : 'Render'}
+        disabled={disabled || busy}
+        onPress={render}
       />
-    );
-  if (job && running) {
-    return (
-      <Page
-        {...page}
-        footer={
-          <Button kind="second" label="Cancel" onPress={exporter.cancel} />
-        }
-      >
-        <ProgressBar
-          label="Rendering. Keep the app open."
-          progress={job.progress}
-        />
-        <EncoderHost />
-      </Page>
-    );
-  }
+    </>
+  );
+
   return (
     <Page
       {...page}
-      footer={
-        <>
-          <Notice alert text={job?.error ?? exporter.lowStorage} />
-          <Button
-            label={job?.error ? 'Retry' : 'Render'}
-            disabled={disabled}
-            onPress={render}
-          />
-        </>
-      }
+      subtitle={result ? nameOf(result.path) : page.subtitle}
+      footer={footer}
     >
-      {children}
+      {result ? (
+        <VideoResult path={result.path} onChange={exporter.clear} />
+      ) : busy ? (
+        <>
+          <JobProgress words="Rendering. Keep the app open." job={exporter} />
+          <EncoderHost />
+        </>
+      ) : (
+        children
+      )}
+      <JobGuard thing="video" running={busy} unsaved={exporter.unsaved} />
     </Page>
   );
 }

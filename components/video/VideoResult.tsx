@@ -1,35 +1,26 @@
 import type {ReactElement} from 'react';
+import {View} from 'react-native';
 
-import Notice from '@/components/common/Notice';
-import Page from '@/components/common/Page';
-import ExportActions from '@/components/export/ExportActions';
-import {useFileUri} from '@/hooks/useVideos';
-import {nameOf} from '@/rules/paths';
+import Button from '@/components/common/Button';
+import ReadFailure from '@/components/common/ReadFailure';
+import {useFileUri} from '@/hooks/photo/usePhotoUri';
 
 import VideoPreview from './VideoPreview';
 
-type Props = {title: string; path: string; onBack(): void};
+type Props = {path: string; onChange(): void};
 
-export default function VideoResult({
-  title,
-  path,
-  onBack,
-}: Props): ReactElement {
-  const {value: uri, error} = useFileUri(path);
+export default function VideoResult({path, onChange}: Props): ReactElement {
+  const file = useFileUri(path);
   return (
-    <Page
-      title={title}
-      subtitle={nameOf(path)}
-      onBack={onBack}
-      footer={
-        <ExportActions
-          path={path}
-          mimeType={path.endsWith('.mp4') ? 'video/mp4' : 'video/webm'}
-        />
-      }
-    >
-      <Notice alert text={error} />
-      {uri && <VideoPreview uri={uri} />}
-    </Page>
+    <View className="gap-2">
+      <Button
+        kind="link"
+        label="Make another"
+        className="self-start"
+        onPress={onChange}
+      />
+      <ReadFailure read={file} />
+      {file.value && <VideoPreview uri={file.value} />}
+    </View>
   );
 }

@@ -4,7 +4,7 @@ import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {useSharedValue, withTiming} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 
-import {useSize} from '@/hooks/useSize';
+import {useSize} from '@/hooks/common/useSize';
 import {clamp} from '@/utils/numbers';
 
 import PagerPage from './PagerPage';

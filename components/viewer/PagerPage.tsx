@@ -7,8 +7,8 @@ import Animated, {
 
 import PhotoImage from '@/components/photo/PhotoImage';
 import Placed from '@/components/photo/Placed';
-import {usePhotoAt} from '@/hooks/usePhotoAt';
-import {placePhoto} from '@/rules/geometry';
+import {usePhotoAt} from '@/hooks/photo/usePhotoAt';
+import {placePhoto} from '@/rules/photo/geometry';
 import type {Size} from '@/types/geometry';
 
 type Props = {

@@ -7,9 +7,9 @@ import Notice from '@/components/common/Notice';
 import Sheet from '@/components/common/Sheet';
 import SheetRow from '@/components/common/SheetRow';
 import DateSheet from '@/components/photo/DateSheet';
-import {usePremiumGate} from '@/hooks/usePremiumGate';
-import type {Viewer} from '@/hooks/useViewer';
-import {wallTimeOf} from '@/rules/days';
+import {usePremiumGate} from '@/hooks/paywall/usePremiumGate';
+import type {Viewer} from '@/hooks/viewer/useViewer';
+import {wallTimeOf} from '@/rules/photo/days';
 import type {Photo, ProjectSummary} from '@/types/records';
 
 type Props = {project: ProjectSummary; viewer: Viewer};

@@ -3,7 +3,8 @@ import type {ReactElement} from 'react';
 
 import DarkGround from '@/components/common/DarkGround';
 import Missing from '@/components/shell/Missing';
-import {usePhotoPlace} from '@/hooks/useViewer';
+import Unreadable from '@/components/shell/Unreadable';
+import {usePhotoPlace} from '@/hooks/viewer/useViewer';
 import type {ProjectSummary} from '@/types/records';
 
 import SeriesViewer from './SeriesViewer';
@@ -12,8 +13,10 @@ type Props = {project: ProjectSummary};
 
 export default function RouteViewer({project}: Props): ReactElement {
   const {photoId} = useLocalSearchParams<{photoId: string}>();
-  const {value: start, error} = usePhotoPlace(photoId);
-  if (start === null || error) return <Missing thing="photo" />;
+  const read = usePhotoPlace(photoId);
+  const start = read.value;
+  if (read.error) return <Unreadable title="Photo" read={read} />;
+  if (start === null) return <Missing thing="photo" />;
   return (
     <DarkGround>
       {start !== undefined && <SeriesViewer project={project} start={start} />}

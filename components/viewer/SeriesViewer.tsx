@@ -2,11 +2,13 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import IconButton from '@/components/common/IconButton';
+import ToastSlot from '@/components/common/ToastSlot';
 import TopBar from '@/components/common/TopBar';
 import Txt from '@/components/common/Txt';
-import {goBack} from '@/hooks/navigation';
-import {useViewer} from '@/hooks/useViewer';
-import {dayLabel, wallTimeOf} from '@/rules/days';
+import SeriesFailure from '@/components/photo/SeriesFailure';
+import {goBack} from '@/hooks/common/navigation';
+import {useViewer} from '@/hooks/viewer/useViewer';
+import {dayLabel, wallTimeOf} from '@/rules/photo/days';
 import type {ProjectSummary} from '@/types/records';
 import {dateTimeText} from '@/utils/dateText';
 import {grouped} from '@/utils/text';
@@ -33,12 +35,16 @@ export default function SeriesViewer({project, start}: Props): ReactElement {
         </View>
         <View className="w-11" />
       </TopBar>
-      <Pager
-        projectId={project.id}
-        count={count}
-        index={index}
-        onIndex={show}
-      />
+      <SeriesFailure projectId={project.id} />
+      <View className="flex-1">
+        <Pager
+          projectId={project.id}
+          count={count}
+          index={index}
+          onIndex={show}
+        />
+        <ToastSlot floating />
+      </View>
       <View className="flex-row items-center justify-center gap-4">
         <IconButton
           label="Previous photo"

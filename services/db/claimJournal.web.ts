@@ -1,4 +1,3 @@
-import {OPEN_ELSEWHERE} from '@/constants/wording';
 import {JournalError} from '@/utils/errors';
 
 /** Long enough for the page before a reload to let go. */
@@ -18,6 +17,6 @@ export async function claimJournal(): Promise<void> {
       .catch(() => resolve(false));
   });
   if (!claimed) {
-    throw new JournalError(OPEN_ELSEWHERE);
+    throw new JournalError('openElsewhere');
   }
 }

@@ -1,7 +1,7 @@
+import type {Comparison} from '@/types/compare';
 import type {ComparisonRecords, Sql} from '@/types/database';
-import type {Comparison} from '@/types/records';
 
-import {defineTable} from './table';
+import {defineTable, type Row} from './table';
 
 const comparisonTable = defineTable<Comparison>('comparisons', {
   id: 'plain',
@@ -16,14 +16,15 @@ const comparisonTable = defineTable<Comparison>('comparisons', {
 export function comparisonRecords(sql: Sql): ComparisonRecords {
   return {
     async get(projectId) {
-      const [comparison] = await comparisonTable.select(
-        sql,
-        `WHERE projectId = ? AND NOT EXISTS (
-           SELECT 1 FROM photos
-           WHERE photos.id IN (photoAId, photoBId) AND deletedAt IS NOT NULL)`,
+      const shown = (side: string): string =>
+        `(SELECT id FROM photos WHERE photos.id = ${side} AND deletedAt IS NULL) AS ${side}`;
+      const [row] = await sql.all<Row>(
+        `SELECT id, projectId, mode, labelStyle, createdAt,
+          ${shown('photoAId')}, ${shown('photoBId')}
+         FROM comparisons WHERE projectId = ?`,
         [projectId],
       );
-      return comparison ?? null;
+      return row ? comparisonTable.decode(row) : null;
     },
     put: comparison => comparisonTable.insert(sql, [comparison], 'REPLACE'),
   };

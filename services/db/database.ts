@@ -46,7 +46,7 @@ export function createDatabase(connector: Connector): Database {
 
   const withSql = <T>(work: (sql: Sql) => Promise<T>): Promise<T> =>
     inTurn(async () => {
-      if (!connection) throw new JournalError('The journal is not open.');
+      if (!connection) throw new JournalError('journalClosed');
       return work(connection);
     });
 

@@ -1,6 +1,7 @@
-import {wallTimeOf} from '@/rules/days';
+import {wallTimeOf} from '@/rules/photo/days';
 import type {PhotoRecords, Sql} from '@/types/database';
 import type {Photo} from '@/types/records';
+import {wallMs} from '@/utils/wallTime';
 
 import {defineTable} from './table';
 
@@ -15,6 +16,8 @@ export const photoTable = defineTable<Photo>('photos', {
   dateSource: 'plain',
   lens: 'plain',
   transform: 'json',
+  quarterTurns: 'plain',
+  pose: 'json',
   byteSize: 'plain',
   sha256: 'plain',
   crc32: 'plain',
@@ -48,7 +51,7 @@ export function photoRecords(sql: Sql): PhotoRecords {
     return row?.n ?? 0;
   };
   const countBefore: PhotoRecords['countBefore'] = (projectId, time) =>
-    count(`${WALL_TIME} < ?`, [projectId, time]);
+    count(`${WALL_TIME} < ?`, [projectId, wallMs(time)]);
 
   return {
     page,
@@ -62,7 +65,7 @@ export function photoRecords(sql: Sql): PhotoRecords {
       (await countBefore(photo.projectId, wallTimeOf(photo))) +
       (await count(`${WALL_TIME} = ? AND (createdAt, id) < (?, ?)`, [
         photo.projectId,
-        wallTimeOf(photo),
+        wallMs(wallTimeOf(photo)),
         photo.createdAt,
         photo.id,
       ])),

@@ -1,4 +1,5 @@
-import {byHomeOrder} from '@/rules/projects';
+import {DEFAULT_CAMERA} from '@/constants/camera';
+import {byHomeOrder} from '@/rules/project/projects';
 import type {ProjectRecords, Sql} from '@/types/database';
 import type {Photo, Project} from '@/types/records';
 
@@ -16,7 +17,7 @@ const projectTable = defineTable<Project>('projects', {
   frequencyDays: 'plain',
   reminderOn: 'flag',
   reminderTime: 'plain',
-  camera: 'json',
+  camera: {defaults: DEFAULT_CAMERA},
   createdAt: 'plain',
   updatedAt: 'plain',
 });
@@ -28,10 +29,11 @@ const endOfSeries = (direction: 'ASC' | 'DESC'): string =>
 export function projectRecords(sql: Sql): ProjectRecords {
   return {
     // Three index look-ups a project, however many photos it has.
-    async summaries() {
+    async summaries(only) {
       const rows = await sql.all<Row>(
         `SELECT *, ${endOfSeries('ASC')} AS firstId, ${endOfSeries('DESC')} AS latestId
-         FROM projects ORDER BY createdAt DESC, id`,
+         FROM projects ${only ? 'WHERE id IN (SELECT value FROM json_each(?))' : ''}`,
+        only ? [JSON.stringify(only)] : [],
       );
       const ids = rows.flatMap(r => [r.firstId, r.latestId, r.coverPhotoId]);
       const photos = await photoTable.select(

@@ -1,5 +1,8 @@
+import {MAX_OFFSET_MIN, withFullYear} from '@/rules/photo/shortYears';
 import type {Sql} from '@/types/database';
 import {JournalError} from '@/utils/errors';
+
+import {photoTable} from './photoRecords';
 
 /** Schema N is reached by the Nth script. A released script never changes. */
 const MIGRATIONS = [
@@ -66,20 +69,57 @@ const MIGRATIONS = [
          coverPhotoId = nullif(coverPhotoId, OLD.id)
      WHERE id = OLD.projectId;
    END;`,
+  // A comparison's side is null while it follows the first or the latest photo.
+  `ALTER TABLE photos ADD COLUMN quarterTurns INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE photos ADD COLUMN pose TEXT;
+
+  ALTER TABLE comparisons RENAME TO pinnedComparisons;
+  CREATE TABLE comparisons (
+    id TEXT NOT NULL,
+    projectId TEXT PRIMARY KEY REFERENCES projects ON DELETE CASCADE,
+    photoAId TEXT REFERENCES photos ON DELETE SET NULL,
+    photoBId TEXT REFERENCES photos ON DELETE SET NULL,
+    mode TEXT NOT NULL,
+    labelStyle TEXT NOT NULL,
+    createdAt INTEGER NOT NULL
+  );
+  INSERT INTO comparisons SELECT * FROM pinnedComparisons;
+  DROP TABLE pinnedComparisons;
+
+  CREATE TRIGGER photoMoved AFTER UPDATE OF projectId ON photos
+  WHEN OLD.projectId <> NEW.projectId BEGIN
+    UPDATE projects SET
+      photoCount = photoCount - (OLD.deletedAt IS NULL),
+      coverPhotoId = nullif(coverPhotoId, OLD.id)
+    WHERE id = OLD.projectId;
+    UPDATE projects SET photoCount = photoCount + (OLD.deletedAt IS NULL)
+    WHERE id = NEW.projectId;
+    UPDATE comparisons SET
+      photoAId = nullif(photoAId, OLD.id),
+      photoBId = nullif(photoBId, OLD.id)
+    WHERE projectId = OLD.projectId;
+  END;`,
 ];
+
+async function mendShortYears(sql: Sql): Promise<void> {
+  const photos = await photoTable.select(sql, 'WHERE abs(utcOffsetMin) > ?', [
+    MAX_OFFSET_MIN,
+  ]);
+  for (const photo of photos)
+    await photoTable.update(sql, photo.id, withFullYear(photo, Date.now()));
+}
 
 /** Call inside a transaction, so that a failed upgrade changes nothing. */
 export async function migrate(sql: Sql): Promise<void> {
   const [row] = await sql.all<{user_version: number}>('PRAGMA user_version');
   const version = row?.user_version ?? 0;
   if (version > MIGRATIONS.length) {
-    throw new JournalError(
-      'This journal was saved by a newer version of the app. Update the app to open it.',
-    );
+    throw new JournalError('journalNewer');
   }
   if (version === MIGRATIONS.length) return;
   await sql.script(
     `${MIGRATIONS.slice(version).join('\n')}
      PRAGMA user_version = ${MIGRATIONS.length};`,
   );
+  if (version === 1) await mendShortYears(sql);
 }

@@ -1,6 +1,7 @@
 import type {Sql, SqlValue} from '@/types/database';
 
-type Encoding = 'plain' | 'flag' | 'json';
+/** With `defaults`, it is JSON whose missing fields take them. */
+type Encoding = 'plain' | 'flag' | 'json' | {defaults: object};
 export type Row = Record<string, SqlValue>;
 
 type Table<T> = {
@@ -31,10 +32,14 @@ export function defineTable<T>(
     const record: Record<string, unknown> = {};
     for (const column of columns) {
       const value = row[column];
-      if (value === null || encodings[column] === 'plain')
-        record[column] = value;
-      else if (encodings[column] === 'flag') record[column] = value === 1;
-      else record[column] = JSON.parse(value as string);
+      const encoding: Encoding = encodings[column];
+      if (value === null || encoding === 'plain') record[column] = value;
+      else if (encoding === 'flag') record[column] = value === 1;
+      else
+        record[column] = {
+          ...(encoding !== 'json' && encoding.defaults),
+          ...JSON.parse(value as string),
+        };
     }
     return record as T;
   };

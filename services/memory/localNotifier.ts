@@ -4,7 +4,7 @@ import type {
   Reminder,
   ReminderTarget,
 } from '@/types/notifier';
-import type {Instant} from '@/types/records';
+import type {Instant} from '@/types/time';
 
 type LocalNotifier = Notifier & {
   state: {permission: NotifyPermission; answer: 'granted' | 'denied'};

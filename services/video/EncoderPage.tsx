@@ -4,8 +4,8 @@ import {fromByteArray} from 'base64-js';
 import type {DOMProps} from 'expo/dom';
 import {useEffect, useRef} from 'react';
 
-import type {EncoderBridge} from '@/types/video';
-import {describeError} from '@/utils/errors';
+import type {EncoderBridge, EncoderFault} from '@/types/video';
+import {codeOf} from '@/utils/errors';
 
 import {encodeVideo} from './encodeVideo';
 
@@ -27,7 +27,9 @@ export default function EncoderPage({
       spec,
       nextFrame: () => nextFrame(),
       write: (bytes, position) => write(fromByteArray(bytes), position),
-    }).then(finish, error => fail(describeError(error)));
+    }).then(finish, error =>
+      fail(codeOf(error) as EncoderFault, String(error)),
+    );
   }, [spec, nextFrame, write, finish, fail]);
   return null;
 }

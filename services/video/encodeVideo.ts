@@ -46,9 +46,7 @@ export async function encodeVideo({
   write,
 }: EncodeJob): Promise<VideoFormat> {
   if (!isSecureContext) {
-    throw new JournalError(
-      'Video cannot be made over plain HTTP. Use a release build, or open the app on localhost.',
-    );
+    throw new JournalError('insecurePage');
   }
   const {width, height, frameRate} = spec;
   const quality = new Quality({bitrate: spec.bitrate});
@@ -58,8 +56,7 @@ export async function encodeVideo({
     quality,
     frameRate,
   });
-  if (!codec)
-    throw new JournalError('This device cannot encode video of this size.');
+  if (!codec) throw new JournalError('noCodec');
 
   const source = new VideoSampleSource({codec, quality});
   const output = new Output({

@@ -32,7 +32,8 @@ export const encode: VideoTools['encode'] = (
         write: (base64, position) =>
           write(toByteArray(base64) as Bytes, position).catch(failJob),
         finish: async format => resolve(format),
-        fail: async message => reject(new JournalError(message)),
+        fail: async (code, detail) =>
+          reject(new JournalError(code, {cause: detail})),
       },
     });
   }).finally(() => {

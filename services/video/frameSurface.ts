@@ -4,11 +4,10 @@ import {
   type SkSurface,
 } from '@shopify/react-native-skia';
 
+import {decodeImage, makeSurface} from '@/services/skia/skiaImages';
 import type {Size} from '@/types/geometry';
 import type {Bytes} from '@/types/services';
 import type {FramePixels} from '@/types/video';
-
-import {decodeImage, makeSurface} from '../skiaImages';
 
 export type FrameSurface = {
   surface: SkSurface;

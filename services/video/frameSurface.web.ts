@@ -6,10 +6,10 @@ import {
 } from '@shopify/react-native-skia';
 import {JsiSkSurface} from '@shopify/react-native-skia/lib/module/skia/web/JsiSkSurface';
 
+import {canvasOf} from '@/services/browser/canvas';
 import type {Size} from '@/types/geometry';
 import type {Bytes} from '@/types/services';
 
-import {canvasOf} from '../browserCanvas';
 import type {FrameSurface} from './frameSurface';
 
 /** The browser decodes several times faster than CanvasKit, and off this thread. */

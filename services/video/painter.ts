@@ -6,13 +6,13 @@ import type {VideoPicture, VideoTools} from '@/types/video';
 import {createQueue} from '@/utils/async';
 
 import {decodePhoto, openFrameSurface} from './frameSurface';
-import {drawPlate} from './plate';
+import {drawStill} from './still';
 
 /** Photos being read and decoded ahead of the one in hand. */
 const READ_AHEAD = 3;
 const DIVIDER_PX = 6;
 
-/** Each plate is drawn once. A transition only mixes two finished plates. */
+/** Each still is drawn once. A transition only mixes two finished stills. */
 export const openPainter: VideoTools['openPainter'] = async (plan, read) => {
   const typeface = await loadData(FONTS.Inter700, data =>
     Skia.Typeface.MakeFreeTypeFaceFromData(data),
@@ -22,13 +22,13 @@ export const openPainter: VideoTools['openPainter'] = async (plan, read) => {
   const canvas = frame.surface.getCanvas();
   const paint = Skia.Paint();
   const photos = new Map<number, Promise<SkImage>>();
-  const plates = new Map<number, SkImage>();
+  const stills = new Map<number, SkImage>();
   // Closing waits for a picture in hand, whose memory it frees.
   const inTurn = createQueue();
 
-  async function plateAt(index: number): Promise<SkImage> {
-    if (plates.has(index)) return plates.get(index)!;
-    plan.plates
+  async function stillAt(index: number): Promise<SkImage> {
+    if (stills.has(index)) return stills.get(index)!;
+    plan.stills
       .slice(index, index + READ_AHEAD + 1)
       .forEach(({photo}, ahead) => {
         if (photos.has(index + ahead)) return;
@@ -39,10 +39,10 @@ export const openPainter: VideoTools['openPainter'] = async (plan, read) => {
       });
     const image = await photos.get(index)!;
     photos.delete(index);
-    drawPlate(canvas, plan, plan.plates[index]!, image, font);
+    drawStill(canvas, plan, plan.stills[index]!, image, font);
     image.dispose();
-    plates.set(index, frame.surface.makeImageSnapshot());
-    return plates.get(index)!;
+    stills.set(index, frame.surface.makeImageSnapshot());
+    return stills.get(index)!;
   }
 
   function mix(
@@ -65,12 +65,12 @@ export const openPainter: VideoTools['openPainter'] = async (plan, read) => {
   }
 
   return {
-    paint: ({plate, next}) =>
+    paint: ({still, next}) =>
       inTurn(async () => {
-        plates.get(plate - 1)?.dispose();
-        plates.delete(plate - 1);
-        const under = await plateAt(plate);
-        const over = next && (await plateAt(plate + 1));
+        stills.get(still - 1)?.dispose();
+        stills.delete(still - 1);
+        const under = await stillAt(still);
+        const over = next && (await stillAt(still + 1));
         canvas.drawImage(under, 0, 0);
         if (over) mix(over, next);
         return frame.pixels();
@@ -80,7 +80,7 @@ export const openPainter: VideoTools['openPainter'] = async (plan, read) => {
         await Promise.allSettled(
           [...photos.values()].map(async image => (await image).dispose()),
         );
-        [...plates.values(), paint, font, typeface].forEach(item =>
+        [...stills.values(), paint, font, typeface].forEach(item =>
           item?.dispose(),
         );
         frame.close();

@@ -1,6 +1,6 @@
+import {loadSkiaTools} from '@/services/skia/loadSkiaTools';
 import type {VideoTools} from '@/types/video';
 
-import {loadSkiaTools} from '../loadSkiaTools';
 import {encode} from './encoder';
 
 export const video: VideoTools = {

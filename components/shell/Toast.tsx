@@ -1,0 +1,49 @@
+import {type ReactElement, useEffect} from 'react';
+import {AccessibilityInfo, Platform, View} from 'react-native';
+
+import Tap from '@/components/common/Tap';
+import Txt from '@/components/common/Txt';
+import {useToastStore} from '@/store/toastStore';
+
+/** Drawn by each screen's `ToastSlot`, in that screen's colours. */
+export default function Toast(): ReactElement | null {
+  const toast = useToastStore(state => state.toasts[0]);
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (toast && Platform.OS === 'ios')
+      AccessibilityInfo.announceForAccessibility(toast.text);
+  }, [toast]);
+
+  if (!toast) return null;
+  return (
+    <View
+      key={toast.id}
+      testID="toast"
+      className="mx-4 my-2 min-h-11 flex-row flex-wrap items-center justify-end gap-x-4 rounded-xl bg-toast px-4"
+    >
+      <Txt
+        role={toast.role}
+        aria-live="polite"
+        kind="label"
+        tone="on-toast"
+        className="shrink grow py-3"
+      >
+        {toast.text}
+      </Txt>
+      {toast.actions?.map(({label, run}) => (
+        <Tap
+          key={label}
+          once
+          aria-label={label}
+          className="items-center justify-center"
+          onPress={run}
+        >
+          <Txt kind="action" tone="on-toast" className="underline">
+            {label}
+          </Txt>
+        </Tap>
+      ))}
+    </View>
+  );
+}

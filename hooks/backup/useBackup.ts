@@ -1,0 +1,63 @@
+import {useEffect, useRef, useState} from 'react';
+
+import {clock} from '@/services/shell/clock';
+import {useJournalStore} from '@/store/journalStore';
+import {changePreferences, usePreferencesStore} from '@/store/preferencesStore';
+import {announce, announceError} from '@/store/toastStore';
+import {backUp} from '@/tasks/backup/backUp';
+import {zipOriginals} from '@/tasks/backup/rescue';
+import {dateText} from '@/utils/dateText';
+import {localWallTime} from '@/utils/localTime';
+
+import {useZipExport, type ZipExport} from './useZipExport';
+
+type Backup = {
+  job: ZipExport;
+  empty: boolean;
+  /** A share sheet cannot tell whether the file arrived. */
+  asking: boolean;
+  save(): void;
+  share(): void;
+  answer(saved: boolean): void;
+};
+
+async function noteSaved(): Promise<void> {
+  await changePreferences({lastBackupAt: clock.now()});
+  announce('Backup saved');
+}
+
+/** Starts by itself, unless there is nothing to back up or storage is low. */
+export function useBackup(): Backup {
+  const job = useZipExport(backUp);
+  const empty = useJournalStore(state => state.projects.length === 0);
+  const [asking, setAsking] = useState(false);
+
+  const started = useRef(false);
+
+  useEffect(() => {
+    if (empty || started.current || job.lowStorage !== null) return;
+    started.current = true;
+    job.start();
+  }, [empty, job]);
+
+  return {
+    job,
+    empty,
+    asking,
+    save: () => job.send('save', noteSaved),
+    share: () => job.send('share', () => setAsking(true)),
+    answer(saved) {
+      setAsking(false);
+      if (saved) noteSaved().catch(announceError);
+    },
+  };
+}
+
+export function useOriginalsExport(): ZipExport {
+  return useZipExport(zipOriginals);
+}
+
+export function useLastBackupText(): string {
+  const at = usePreferencesStore(state => state.lastBackupAt);
+  return `Last backup: ${at === null ? 'never' : dateText(localWallTime(new Date(at)))}`;
+}

@@ -1,0 +1,86 @@
+// The package's default entry breaks the phone bundles. Its Blob, text and
+// worker classes are avoided too: Hermes has only part of what they need.
+import {
+  configure,
+  ERR_INVALID_UNCOMPRESSED_SIZE,
+  type FileEntry,
+  Reader,
+  Writer,
+  ZipReader,
+  ZipWriter,
+} from '@zip.js/zip.js/lib/zip-core-native.js';
+
+import {MB} from '@/constants/limits';
+import type {ZipLibrary} from '@/types/backup';
+import type {FileReader} from '@/types/files';
+import type {Bytes} from '@/types/services';
+import {JournalError} from '@/utils/errors';
+
+import {entryBuffer} from './entryBuffer';
+
+const STORED = 0;
+/** Most photos then pass in one piece, and are never copied. */
+const STORED_CHUNK_BYTES = 8 * MB;
+/** A deflated chunk can grow a thousandfold before its size is checked. */
+const DEFLATED_CHUNK_BYTES = 64 * 1024;
+
+configure({useWebWorkers: false, chunkSize: STORED_CHUNK_BYTES});
+
+function readerFor({size, read}: Pick<FileReader, 'size' | 'read'>) {
+  return Object.assign(new Reader(null), {size, readUint8Array: read});
+}
+
+function writerFor(write: (bytes: Bytes) => unknown) {
+  return Object.assign(new Writer(), {writeUint8Array: write});
+}
+
+async function read(entry: FileEntry): Promise<Bytes> {
+  const buffer = entryBuffer(entry.uncompressedSize);
+  const stored = entry.compressionMethod === STORED;
+  configure({chunkSize: stored ? STORED_CHUNK_BYTES : DEFLATED_CHUNK_BYTES});
+  await entry.getData(writerFor(buffer.append)).catch((error: Error) => {
+    throw error.message === ERR_INVALID_UNCOMPRESSED_SIZE
+      ? new JournalError('zipEntrySize')
+      : error;
+  });
+  return buffer.whole();
+}
+
+export const streamedZip: ZipLibrary = {
+  async list(file) {
+    // Names are only looked up, never used as paths.
+    const entries = await new ZipReader(readerFor(file)).getEntries({
+      filenameValidation: 'tolerant',
+    });
+    if (entries.some(entry => entry.encrypted)) throw new Error('Encrypted');
+    return entries
+      .filter((entry): entry is FileEntry => !entry.directory)
+      .map(entry => ({
+        name: entry.filename,
+        size: entry.uncompressedSize,
+        crc32: (entry.crc32 ?? 0) >>> 0,
+        read: () => read(entry),
+      }));
+  },
+  build(write) {
+    configure({chunkSize: STORED_CHUNK_BYTES});
+    // ZIP64 records are added by themselves once the archive needs them.
+    const zip = new ZipWriter(writerFor(write));
+    return {
+      async add(name, bytes, crc32) {
+        const source = readerFor({
+          size: bytes.length,
+          read: async (at, length) => bytes.subarray(at, at + length),
+        });
+        // With the CRC given, no loop in JavaScript touches the bytes.
+        await zip.add(name, source, {
+          passThrough: true,
+          compressionMethod: STORED,
+          uncompressedSize: bytes.length,
+          crc32,
+        });
+      },
+      finish: async () => void (await zip.close()),
+    };
+  },
+};

@@ -1,0 +1,68 @@
+import {folderOf, nameOf} from '@/rules/photo/paths';
+import {
+  fileAt,
+  fileHandle,
+  folderHandle,
+  readerOf,
+  writeFile,
+} from '@/services/browser/privateFiles';
+import type {Files} from '@/types/files';
+
+type Movable = {
+  move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
+};
+
+function whenAbsent<T>(value: T): (error: Error) => T {
+  return error => {
+    if (error.name !== 'NotFoundError') throw error;
+    return value;
+  };
+}
+
+async function filesUnder(path: string): Promise<string[]> {
+  let found: string[] = [];
+  for await (const [name, entry] of await folderHandle(path)) {
+    if (entry.kind === 'file') found.push(`${path}/${name}`);
+    else found = found.concat(await filesUnder(`${path}/${name}`));
+  }
+  return found;
+}
+
+export const files: Files = {
+  async prepare() {
+    await folderHandle('', true);
+    // Firefox asks the user, so this must not hold up the start.
+    void navigator.storage.persist();
+  },
+  read: async path => new Uint8Array(await (await fileAt(path)).arrayBuffer()),
+  write: writeFile,
+  openReader: async path => readerOf(await fileAt(path)),
+  async openWriter(path) {
+    const stream = await (await fileHandle(path, true)).createWritable();
+    let end = 0;
+    return {
+      write(data, position = end) {
+        end = Math.max(end, position + data.length);
+        return stream.write({type: 'write', position, data});
+      },
+      close: () => stream.close(),
+    };
+  },
+  size: path => fileAt(path).then(file => file.size, whenAbsent(0)),
+  list: folder => filesUnder(folder).catch(whenAbsent([])),
+  async move(from, to) {
+    const file = (await fileHandle(from)) as unknown as Movable;
+    await file.move(await folderHandle(folderOf(to), true), nameOf(to));
+  },
+  remove: path =>
+    folderHandle(folderOf(path))
+      .then(folder => folder.removeEntry(nameOf(path), {recursive: true}))
+      .catch(whenAbsent(undefined)),
+  uri: async path => URL.createObjectURL(await fileAt(path)),
+  // A view that is fading out may still be loading it.
+  releaseUri: uri => void setTimeout(() => URL.revokeObjectURL(uri), 2000),
+  async freeBytes() {
+    const {quota, usage = 0} = await navigator.storage.estimate();
+    return quota === undefined ? null : quota - usage;
+  },
+};

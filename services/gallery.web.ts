@@ -1,6 +1,0 @@
-import {downloadFile} from './download';
-
-export async function saveToGallery(path: string): Promise<'downloaded'> {
-  await downloadFile(path);
-  return 'downloaded';
-}

@@ -1,4 +1,0 @@
-// The one module loaded on need for all that Skia draws. Reached from two, Skia
-// would move to the bundler's common chunk, which Home has to load.
-export {drawOutline} from './outlineDrawing';
-export {openPainter} from './video/painter';

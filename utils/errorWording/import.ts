@@ -1,0 +1,15 @@
+import {FILE_MAX_BYTES} from '@/constants/importLimits';
+import {sizeText} from '@/utils/text';
+
+export const IMPORT_ERRORS = {
+  pickFailed:
+    'The gallery could not hand over one of those photos, so none was added. It may be damaged or still in the cloud. Try fewer at a time.',
+  fileEmpty: 'It is empty.',
+  fileCutOff: 'It is cut off or damaged.',
+  fileNotPhoto: 'It is not a JPEG, HEIC, PNG or WebP photo.',
+  fileTooLarge: `It is over the limit of ${sizeText(FILE_MAX_BYTES)}.`,
+  fileTooManyPixels: ({megapixels}: {megapixels: number}): string =>
+    `It is over the limit of ${megapixels} megapixels.`,
+  fileNotOpened: 'It could not be opened.',
+  fileNotDecoded: 'Its picture could not be decoded.',
+};
