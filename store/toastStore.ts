@@ -11,6 +11,8 @@ type Toast = {
   role: 'status' | 'alert';
   /** Names a family of toasts, to merge or dismiss. */
   kind?: string;
+  /** The one address at which its actions make sense. */
+  onlyAt?: string;
   actions?: ToastAction[];
 };
 

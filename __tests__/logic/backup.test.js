@@ -106,7 +106,7 @@ describe.each(LIBRARIES)('with %s', (_, library) => {
     expect(await journalOf(device)).toEqual({
       projects: [{...before.projects[0], coverPhotoId: null}],
       photos: [before.photos[1]],
-      comparisons: [],
+      comparisons: [{...before.comparisons[0], photoAId: null}],
     });
   });
 

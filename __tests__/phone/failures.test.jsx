@@ -10,8 +10,8 @@ import {importInto} from '@/store/importStore';
 import {useJournalStore} from '@/store/journalStore';
 import {changeSettings, readSettings} from '@/tasks/settings/storedValues';
 
-import {purchaseOf, store} from '../support/libraries/iap';
 import {pictureWith} from '../support/importFixtures';
+import {purchaseOf, store} from '../support/libraries/iap';
 import {launch, press, settle, storeProject} from '../support/phoneApp';
 
 const spies = [];

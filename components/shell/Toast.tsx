@@ -1,3 +1,4 @@
+import {usePathname} from 'expo-router';
 import {type ReactElement, useEffect} from 'react';
 import {AccessibilityInfo, Platform, View} from 'react-native';
 
@@ -7,6 +8,7 @@ import {useToastStore} from '@/store/toastStore';
 
 /** Drawn by each screen's `ToastSlot`, in that screen's colours. */
 export default function Toast(): ReactElement | null {
+  const pathname = usePathname();
   const toast = useToastStore(state => state.toasts[0]);
 
   // iOS has no live regions.
@@ -15,7 +17,7 @@ export default function Toast(): ReactElement | null {
       AccessibilityInfo.announceForAccessibility(toast.text);
   }, [toast]);
 
-  if (!toast) return null;
+  if (!toast || (toast.onlyAt ?? pathname) !== pathname) return null;
   return (
     <View
       key={toast.id}

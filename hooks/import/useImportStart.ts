@@ -5,7 +5,7 @@ import {importInto} from '@/store/importStore';
 import {announceError, dismissToasts, showToast} from '@/store/toastStore';
 import {counted} from '@/utils/text';
 
-export const IMPORT_TOAST = 'importResult';
+const IMPORT_TOAST = 'importResult';
 
 async function pickInto(projectId: string): Promise<void> {
   const files = await services.picker.pick();
@@ -15,6 +15,7 @@ async function pickInto(projectId: string): Promise<void> {
     showToast({
       role: 'status',
       kind: IMPORT_TOAST,
+      onlyAt: `/project/${projectId}`,
       text: `Added ${counted(added, 'photo')}`,
       actions: [{label: 'Add more', run: () => openPicker(projectId)}],
     }),

@@ -1,8 +1,7 @@
-import {router, useFocusEffect} from 'expo-router';
-import {useCallback, useState} from 'react';
+import {router} from 'expo-router';
+import {useState} from 'react';
 
-import {IMPORT_TOAST, useImportStart} from '@/hooks/import/useImportStart';
-import {dismissToasts} from '@/store/toastStore';
+import {useImportStart} from '@/hooks/import/useImportStart';
 import type {ProjectSummary} from '@/types/records';
 
 import type {ProjectActions} from './useProjectActions';
@@ -20,8 +19,7 @@ export function useAddPhotos(
 ): AddPhotos {
   const startImport = useImportStart(project.id);
   const [waiting, setWaiting] = useState<{go(): void} | null>(null);
-  // "Add more" makes sense only on the project's own screen.
-  useFocusEffect(useCallback(() => () => dismissToasts(IMPORT_TOAST), []));
+
   const onClose = (): void => setWaiting(null);
   const whenActive = (go: () => void) => (): void =>
     project.status === 'active' ? go() : setWaiting({go});

@@ -1,6 +1,3 @@
-import {drawOutline} from '@/services/camera/outlineDrawing';
-import {openPainter} from '@/services/video/painter';
-
 // The one module loaded on need for all that Skia draws. Reached from two, Skia
 // would move to the bundler's common chunk, which Home has to load.
 export {drawOutline} from '@/services/camera/outlineDrawing';
