@@ -6,12 +6,18 @@ import type {Photo} from '@/types/records';
 
 import PhotoImage from './PhotoImage';
 
-type Props = {photo: Photo | null; className: string};
+type Props = {
+  photo: Photo | null;
+  className: string;
+  /** Width over height, from `tileShape`. */
+  shape?: number;
+};
 
-export default function Thumb({photo, className}: Props): ReactElement {
+export default function Thumb({photo, className, shape}: Props): ReactElement {
   return (
     <View
       className={`items-center justify-center overflow-hidden rounded-[10px] bg-tint ${className}`}
+      style={{aspectRatio: shape}}
     >
       {photo ? (
         <PhotoImage photo={photo} size="thumb" contentFit="cover" />
