@@ -1,13 +1,20 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 
-import {type Framing, placePhoto} from '@/rules/photo/geometry';
-import type {Size} from '@/types/geometry';
+import {
+  type Framing,
+  placePhoto,
+  placeThrough,
+  windowOn,
+} from '@/rules/photo/geometry';
+import type {Rect, Size} from '@/types/geometry';
 import type {Photo} from '@/types/records';
 
 type Props = {
   photo: Pick<Photo, 'width' | 'height' | 'transform'>;
   frame: Size;
+  /** The part of the series' plane that the frame shows. By default, the photo's own. */
+  window?: Rect;
   framing?: Framing;
   children: ReactNode;
 };
@@ -16,10 +23,13 @@ type Props = {
 export default function Placed({
   photo,
   frame,
+  window = windowOn([photo]),
   framing,
   children,
 }: Props): ReactElement {
-  const {x, y, width, height, rotation} = placePhoto(photo, frame, framing);
+  const {x, y, width, height, rotation} = framing
+    ? placePhoto(photo, frame, framing)
+    : placeThrough(photo, window, frame);
   return (
     <View
       className="absolute"

@@ -1,7 +1,7 @@
 import type {Placement, Rect, Size} from '@/types/geometry';
 import type {Transform} from '@/types/records';
 
-type Placeable = Size & {transform?: Transform | null};
+export type Placeable = Size & {transform?: Transform | null};
 
 /**
  * `fit` shows the whole photo and `fill` covers the frame, both before the
@@ -73,4 +73,127 @@ export function centredCrop(picture: Size, shape: Size): Rect {
     width,
     height,
   };
+}
+
+/** Where a photo lies, before its transform, on the plane that its series shares. */
+function restingPlace({width, height}: Size): Size {
+  'worklet';
+  const unit = Math.min(
+    4 / Math.max(width, height),
+    3 / Math.min(width, height),
+  );
+  return {width: width * unit, height: height * unit};
+}
+
+/**
+ * A photo's one place on the plane: centred on the origin, fitted in 3 × 4
+ * (4 × 3 if it is wide), then transformed. Screens and exports are windows on
+ * this plane, so what coincides in one of them coincides in all.
+ */
+export function onPlane(photo: Placeable): Placement {
+  'worklet';
+  const {scale, dx, dy, rotation} = photo.transform ?? NO_TRANSFORM;
+  const {width, height} = restingPlace(photo);
+  return {
+    x: width * (dx - scale / 2),
+    y: height * (dy - scale / 2),
+    width: width * scale,
+    height: height * scale,
+    rotation,
+  };
+}
+
+/** The smallest window that holds every photo before its transform. */
+export function windowOn(photos: Size[]): Rect {
+  let width = 0;
+  let height = 0;
+  for (const place of photos.map(restingPlace)) {
+    width = Math.max(width, place.width);
+    height = Math.max(height, place.height);
+  }
+  return {x: -width / 2, y: -height / 2, width, height};
+}
+
+/** The smallest window that holds every photo whole, as it was lined up. */
+export function wholeWindowOn(photos: Placeable[]): Rect {
+  const boxes = photos.map(photo => {
+    const place = onPlane(photo);
+    const {width, height} = turnedBounds(place, place.rotation);
+    const x = place.x + (place.width - width) / 2;
+    const y = place.y + (place.height - height) / 2;
+    return {x, y, right: x + width, bottom: y + height};
+  });
+  const x = Math.min(...boxes.map(box => box.x));
+  const y = Math.min(...boxes.map(box => box.y));
+  return {
+    x,
+    y,
+    width: Math.max(...boxes.map(box => box.right)) - x,
+    height: Math.max(...boxes.map(box => box.bottom)) - y,
+  };
+}
+
+/** Where a photo lies in a frame that shows all of `window`, centred. */
+export function placeThrough(
+  photo: Placeable,
+  window: Rect,
+  frame: Size,
+): Placement {
+  'worklet';
+  const {x, y, width, height, rotation} = onPlane(photo);
+  const unit = Math.min(
+    frame.width / window.width,
+    frame.height / window.height,
+  );
+  return {
+    x: frame.width / 2 + (x - window.x - window.width / 2) * unit,
+    y: frame.height / 2 + (y - window.y - window.height / 2) * unit,
+    width: width * unit,
+    height: height * unit,
+    rotation,
+  };
+}
+
+/** Sensors differ by a few pixels, so near shapes count as one. Ties go to the earlier. */
+export function commonestShape<T extends Size>(photos: T[]): T {
+  const shapes = new Map<string, T[]>();
+  for (const photo of photos) {
+    const {width, height} = restingPlace(photo);
+    const key = `${width.toFixed(1)} ${height.toFixed(1)}`;
+    if (!shapes.get(key)?.push(photo)) shapes.set(key, [photo]);
+  }
+  return [...shapes.values()].reduce((most, each) =>
+    each.length > most.length ? each : most,
+  )[0]!;
+}
+
+/** The largest window of the frame's shape that the photo covers before its transform. */
+function windowWithin(photo: Size, frame: Size): Rect {
+  const place = restingPlace(photo);
+  const unit = Math.min(place.width / frame.width, place.height / frame.height);
+  const width = frame.width * unit;
+  const height = frame.height * unit;
+  return {x: -width / 2, y: -height / 2, width, height};
+}
+
+/**
+ * Where each photo lies in a video's frame, at one scale. `fit` shows every
+ * photo whole before its transform. `fill` covers the frame with the commonest
+ * shape, and enlarges only a photo that was not lined up and would leave an edge.
+ */
+export function placeSeries(
+  photos: Placeable[],
+  frame: Size,
+  fit: 'fit' | 'fill',
+): Placement[] {
+  if (!photos.length) return [];
+  const shared =
+    fit === 'fit'
+      ? windowOn(photos)
+      : windowWithin(commonestShape(photos), frame);
+  return photos.map(photo => {
+    const own =
+      fit === 'fill' && !photo.transform ? windowWithin(photo, frame) : shared;
+    return placeThrough(photo, own.width < shared.width ? own : shared, frame);
+  });
 }
