@@ -1,5 +1,6 @@
 import type {Comparison} from './compare';
 import type {Photo, Project, ProjectSummary} from './records';
+import type {SeriesRecords} from './series';
 import type {Instant, WallTime} from './time';
 
 export type SqlValue = string | number | null;
@@ -30,7 +31,7 @@ export type ProjectRecords = {
 };
 
 /** Lists are in series order, and leave out photos that await their Undo. */
-export type PhotoRecords = {
+export type PhotoRecords = SeriesRecords & {
   get(id: string): Promise<Photo | null>;
   page(projectId: string, offset: number, limit: number): Promise<Photo[]>;
   series(projectId: string): Promise<Photo[]>;

@@ -8,12 +8,14 @@ import {type PhotoSize, usePhotoUri} from '@/hooks/photo/usePhotoUri';
 import type {Photo} from '@/types/records';
 
 import Picture from './Picture';
+import Turned from './Turned';
 
-type Props = Pick<ImageProps, 'contentFit'> & {
+type Props = Pick<ImageProps, 'contentFit' | 'onDisplay' | 'onError'> & {
   photo: Photo;
   size: PhotoSize;
 };
 
+/** Fills its parent, upright. An original needs a parent of the photo's own shape. */
 export default function PhotoImage({
   photo,
   size,
@@ -22,7 +24,7 @@ export default function PhotoImage({
   const {value: uri, error, retry} = usePhotoUri(photo, size);
   if (error && size !== 'thumb') {
     return (
-      <View className="flex-1 justify-center bg-card p-4">
+      <View className="absolute inset-0 justify-center bg-card p-4">
         <ReadFailure lead="This photo cannot be shown." read={{error, retry}} />
       </View>
     );
@@ -40,5 +42,11 @@ export default function PhotoImage({
       </View>
     );
   }
-  return uri ? <Picture uri={uri} {...rest} /> : null;
+  if (!uri) return null;
+  const picture = <Picture uri={uri} {...rest} />;
+  return size === 'original' ? (
+    <Turned photo={photo}>{picture}</Turned>
+  ) : (
+    picture
+  );
 }

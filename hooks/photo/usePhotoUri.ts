@@ -11,7 +11,7 @@ const ADDRESS = {release: services.files.releaseUri, keepMs: 10_000};
 /** An address for an image view. A missing copy is made on the way. */
 export function usePhotoUri(photo: Photo, size: PhotoSize): Read<string> {
   return useRead(
-    ['file', photo.fileUri, size],
+    ['file', photo.fileUri, size, photo.quarterTurns],
     async signal =>
       services.files.uri(
         size === 'original'

@@ -1,4 +1,5 @@
 import {COPY_EDGE_PX} from '@/constants/limits';
+import type {Photo} from '@/types/records';
 
 export type CopyKind = keyof typeof COPY_EDGE_PX;
 
@@ -17,6 +18,21 @@ export function originalPath(projectId: string, photoId: string): string {
 /** Copies mirror the originals' tree, so this maps folders as well as files. */
 export function copyPath(path: string, kind: CopyKind): string {
   return `copies/${COPY_EDGE_PX[kind]}/${path}`;
+}
+
+/** Holds the copies of a turned photo. Like `copyPath`, it maps folders too. */
+export function turnedCopies(path: string): string {
+  return `copies/turned/${path}`;
+}
+
+/** Each turn has paths of its own, so that no cache shows another. */
+export function copyOf(
+  {fileUri, quarterTurns}: Pick<Photo, 'fileUri' | 'quarterTurns'>,
+  kind: CopyKind,
+): string {
+  return quarterTurns
+    ? `${turnedCopies(fileUri)}/${COPY_EDGE_PX[kind]}-${quarterTurns}.jpg`
+    : copyPath(fileUri, kind);
 }
 
 export function tempPath(jobId: string, name: string): string {

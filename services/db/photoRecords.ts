@@ -3,6 +3,7 @@ import type {PhotoRecords, Sql} from '@/types/database';
 import type {Photo} from '@/types/records';
 import {wallMs} from '@/utils/wallTime';
 
+import {seriesRecords} from './seriesRecords';
 import {defineTable} from './table';
 
 export const photoTable = defineTable<Photo>('photos', {
@@ -54,6 +55,7 @@ export function photoRecords(sql: Sql): PhotoRecords {
     count(`${WALL_TIME} < ?`, [projectId, wallMs(time)]);
 
   return {
+    ...seriesRecords(sql),
     page,
     countBefore,
     series: projectId => page(projectId, 0, -1),

@@ -4,6 +4,16 @@ import {JournalError} from '@/utils/errors';
 
 import {photoTable} from './photoRecords';
 
+const monthOf = (row: string): string => {
+  const part = (code: string): string =>
+    `strftime('%${code}', (${row}.takenAt + ${row}.utcOffsetMin * 60000) / 1000.0, 'unixepoch')`;
+  return `coalesce(${part('Y')} * 12 + ${part('m')} - 1, 0)`;
+};
+const COUNT_NEW = `INSERT INTO months SELECT NEW.projectId, ${monthOf('NEW')}, 1
+    WHERE NEW.deletedAt IS NULL ON CONFLICT DO UPDATE SET count = count + 1;`;
+const UNCOUNT_OLD = `UPDATE months SET count = count - 1
+    WHERE OLD.deletedAt IS NULL AND projectId = OLD.projectId AND month = ${monthOf('OLD')};`;
+
 /** Schema N is reached by the Nth script. A released script never changes. */
 const MIGRATIONS = [
   `CREATE TABLE projects (
@@ -98,7 +108,21 @@ const MIGRATIONS = [
       photoAId = nullif(photoAId, OLD.id),
       photoBId = nullif(photoBId, OLD.id)
     WHERE projectId = OLD.projectId;
-  END;`,
+  END;
+
+  CREATE TABLE months (
+    projectId TEXT NOT NULL REFERENCES projects ON DELETE CASCADE,
+    month INTEGER NOT NULL,
+    count INTEGER NOT NULL,
+    PRIMARY KEY (projectId, month)
+  ) WITHOUT ROWID;
+  INSERT INTO months SELECT projectId, ${monthOf('photos')}, count(*)
+    FROM photos WHERE deletedAt IS NULL GROUP BY 1, 2;
+  CREATE TRIGGER monthAdded AFTER INSERT ON photos BEGIN ${COUNT_NEW} END;
+  CREATE TRIGGER monthRemoved AFTER DELETE ON photos BEGIN ${UNCOUNT_OLD} END;
+  CREATE TRIGGER monthChanged
+  AFTER UPDATE OF projectId, takenAt, utcOffsetMin, deletedAt ON photos
+  BEGIN ${UNCOUNT_OLD} ${COUNT_NEW} END;`,
 ];
 
 async function mendShortYears(sql: Sql): Promise<void> {

@@ -1,38 +1,40 @@
 import {COPY_EDGE_PX} from '@/constants/limits';
 import {shrinkTo} from '@/rules/photo/geometry';
-import {COPY_KINDS, type CopyKind, copyPath} from '@/rules/photo/paths';
+import {COPY_KINDS, type CopyKind, copyOf} from '@/rules/photo/paths';
 import {removeCopies} from '@/tasks/shell/pendingWork';
 import type {Photo} from '@/types/records';
 import type {Services} from '@/types/services';
 import {createQueue} from '@/utils/async';
 import {stopIfCancelled} from '@/utils/errors';
 
-type Original = Pick<Photo, 'fileUri' | 'width' | 'height'>;
+type Original = Pick<Photo, 'fileUri' | 'width' | 'height' | 'quarterTurns'>;
 
 const underWay = new Map<string, Promise<void>>();
 const onNeed = createQueue(3);
 
 /** Makes both smaller copies. Callers that overlap share one decode. */
 export function makeCopies(services: Services, photo: Original): Promise<void> {
-  const {fileUri, width, height} = photo;
+  const {fileUri, width, height, quarterTurns} = photo;
+  const key = copyOf(photo, 'thumb');
+  const original = {path: fileUri, width, height, quarterTurns};
   const work =
-    underWay.get(fileUri) ??
+    underWay.get(key) ??
     services.imaging
       .makeCopies(
-        {path: fileUri, width, height},
+        original,
         COPY_KINDS.map(kind => ({
-          path: copyPath(fileUri, kind),
+          path: copyOf(photo, kind),
           ...shrinkTo(photo, COPY_EDGE_PX[kind]),
         })),
       )
       .finally(async () => {
-        underWay.delete(fileUri);
+        underWay.delete(key);
         // No copy may outlive a photo that was deleted meanwhile.
         if (!(await services.files.size(fileUri))) {
           await removeCopies(services, fileUri);
         }
       });
-  underWay.set(fileUri, work);
+  underWay.set(key, work);
   return work;
 }
 
@@ -43,9 +45,9 @@ export async function ensureCopy(
   kind: CopyKind,
   signal?: AbortSignal,
 ): Promise<string> {
-  const path = copyPath(photo.fileUri, kind);
+  const path = copyOf(photo, kind);
   const missing = async (): Promise<boolean> => {
-    await underWay.get(photo.fileUri);
+    await underWay.get(copyOf(photo, 'thumb'));
     return (await services.files.size(path)) === 0;
   };
   if (await missing()) {

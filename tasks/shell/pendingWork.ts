@@ -1,4 +1,4 @@
-import {COPY_KINDS, copyPath} from '@/rules/photo/paths';
+import {COPY_KINDS, copyPath, turnedCopies} from '@/rules/photo/paths';
 import type {Services} from '@/types/services';
 
 export async function removeCopies(
@@ -6,6 +6,7 @@ export async function removeCopies(
   path: string,
 ): Promise<void> {
   for (const kind of COPY_KINDS) await files.remove(copyPath(path, kind));
+  await files.remove(turnedCopies(path));
 }
 
 /**

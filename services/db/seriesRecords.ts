@@ -1,0 +1,32 @@
+import type {Sql} from '@/types/database';
+import type {SeriesRecords} from '@/types/series';
+
+export function seriesRecords(sql: Sql): SeriesRecords {
+  return {
+    months: projectId =>
+      sql.all(
+        'SELECT month, count FROM months WHERE projectId = ? AND count > 0 ORDER BY month',
+        [projectId],
+      ),
+    moveTo: (projectId, ids) =>
+      sql.run(
+        'UPDATE photos SET projectId = ? WHERE id IN (SELECT value FROM json_each(?))',
+        [projectId, JSON.stringify(ids)],
+      ),
+    setDates: dates =>
+      sql.run(
+        `UPDATE photos SET
+           takenAt = value ->> 1, utcOffsetMin = value ->> 2, dateSource = 'manual'
+         FROM json_each(?) WHERE photos.id = value ->> 0`,
+        [
+          JSON.stringify(
+            dates.map(({id, takenAt, utcOffsetMin}) => [
+              id,
+              takenAt,
+              utcOffsetMin,
+            ]),
+          ),
+        ],
+      ),
+  };
+}

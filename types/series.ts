@@ -1,0 +1,14 @@
+import type {Dated} from './records';
+
+/** A calendar month, as year × 12 + its number from zero. */
+export type Month = number;
+
+export type MonthCount = {month: Month; count: number};
+
+/** What browsing and editing a long series needs. Each call is one statement. */
+export type SeriesRecords = {
+  /** The months that have photos, earliest first. */
+  months(projectId: string): Promise<MonthCount[]>;
+  moveTo(projectId: string, ids: string[]): Promise<void>;
+  setDates(dates: (Dated & {id: string})[]): Promise<void>;
+};
