@@ -5,7 +5,7 @@ export const APP_NAME = 'Progress Photo Journal';
 export const FREQUENCY_NAMES: Record<Frequency, string> = {
   none: 'None',
   daily: 'Daily',
-  everyNDays: 'Every N days',
+  everyNDays: 'Every few days',
   weekly: 'Weekly',
   monthly: 'Monthly',
 };

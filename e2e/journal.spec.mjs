@@ -110,7 +110,7 @@ test('pinning, editing and deleting a project', async ({page}) => {
     '1 character over the limit',
   );
   await page.getByRole('textbox', {name: 'Name'}).fill(`<b>O'Hara</b>`);
-  await choice(page, 'Every N days').click();
+  await choice(page, 'Every few days').click();
   await page.getByRole('textbox', {name: 'Days between photos'}).fill('31');
   await expect(page.getByRole('alert')).toContainText('from 2 to 30');
   await choice(page, 'None').click();

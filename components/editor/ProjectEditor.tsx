@@ -43,15 +43,6 @@ export default function ProjectEditor({project}: Props): ReactElement {
         problem={problems.name}
         onChangeText={name => change({name})}
       />
-      <Field
-        label="Note"
-        placeholder="Where you stand, and what the light is like"
-        multiline
-        value={draft.note}
-        limit={NOTE_MAX_CHARS}
-        problem={problems.note}
-        onChangeText={note => change({note})}
-      />
       <FrequencyFields
         draft={draft}
         problem={problems.frequencyDays}
@@ -62,6 +53,15 @@ export default function ProjectEditor({project}: Props): ReactElement {
         project={project}
         problem={problems.reminderTime}
         onChange={change}
+      />
+      <Field
+        label="Note"
+        placeholder="Where you stand, and what the light is like"
+        multiline
+        value={draft.note}
+        limit={NOTE_MAX_CHARS}
+        problem={problems.note}
+        onChangeText={note => change({note})}
       />
       <DiscardSheet title="Discard your changes?" guard={guard} />
     </Page>

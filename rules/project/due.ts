@@ -14,6 +14,7 @@ export type DueState = {
   text: string;
 };
 
+
 /** Null when the project has no frequency. */
 export function addPeriods(
   day: EpochDay,
@@ -52,4 +53,10 @@ export function dueState(project: Scheduled, today: EpochDay): DueState | null {
   if (due === today) return {kind: 'today', text: 'Next photo due today'};
   const when = due === today + 1 ? 'tomorrow' : weekdayText(midnightOf(due));
   return {kind: 'upcoming', text: `Next photo due ${when}`};
+}
+
+/** Whether the project's frequency asks for a photo today. */
+export function isPhotoDue(project: Scheduled, today: EpochDay): boolean {
+  const kind = dueState(project, today)?.kind ?? 'upcoming';
+  return project.frequency !== 'none' && kind !== 'upcoming';
 }
