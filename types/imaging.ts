@@ -8,9 +8,12 @@ export type Capture = Size & {uri: string};
 export type CaptureEdit = {turn: number; crop: Rect; flip: boolean};
 
 export type Imaging = {
-  /** Writes upright JPEG copies, largest first; each appears whole or not at all. */
+  /**
+   * Writes upright JPEG copies, largest first; each appears whole or not at all.
+   * They are turned clockwise by `quarterTurns`, and all sizes are after that.
+   */
   makeCopies(
-    original: Size & {path: string},
+    original: Size & {path: string; quarterTurns?: number},
     copies: (Size & {path: string})[],
   ): Promise<void>;
   editCapture(capture: Capture, edit: CaptureEdit): Promise<Capture>;

@@ -1,11 +1,20 @@
 import type {Bytes} from '@/types/services';
 import {joinBytes} from '@/utils/bytes';
 
-import {jpegSegments} from './jpegSegments';
+import {END_OF_IMAGE, jpegSegments} from './jpegSegments';
 
 const PROFILE_MARKER = 0xe2;
 const PROFILE_LABEL = Array.from('ICC_PROFILE\0', char => char.charCodeAt(0));
 const PROFILE_PART_BYTES = 65_000;
+
+/** A file of these segments. It gains the end marker that some phones leave out. */
+export function joinJpeg(segments: Uint8Array[]): Bytes {
+  return joinBytes([
+    Uint8Array.of(0xff, 0xd8),
+    ...segments.filter(bytes => bytes[1] !== END_OF_IMAGE),
+    Uint8Array.of(0xff, END_OF_IMAGE),
+  ]);
+}
 
 /** The main picture, with `added` in place of every segment of one kind. */
 export function replaceSegments(
@@ -16,7 +25,7 @@ export function replaceSegments(
   const kept = [...jpegSegments(jpeg)]
     .filter(segment => segment.marker !== marker)
     .map(segment => segment.bytes);
-  return joinBytes([jpeg.subarray(0, 2), ...added, ...kept]);
+  return joinJpeg([...added, ...kept]);
 }
 
 /** Says which colours the pixels mean, without changing them. */

@@ -19,3 +19,21 @@ export function uprightMatrix(
   };
   return matrices[orientation] ?? [1, 0, 0, 1, 0, 0];
 }
+
+/** EXIF's orientations, each a quarter turn clockwise from the one before. */
+const PLAIN = [1, 6, 3, 8];
+const MIRRORED = [2, 7, 4, 5];
+
+/** The orientation that shows the upright picture turned clockwise. */
+export function turnedOrientation(
+  orientation: number,
+  quarterTurns: number,
+): number {
+  const cycle = MIRRORED.includes(orientation) ? MIRRORED : PLAIN;
+  return cycle[(Math.max(cycle.indexOf(orientation), 0) + quarterTurns) % 4]!;
+}
+
+/** A size after these turns, or before them. */
+export function turnedSize({width, height}: Size, quarterTurns: number): Size {
+  return quarterTurns % 2 ? {width: height, height: width} : {width, height};
+}

@@ -1,3 +1,4 @@
+import {turnedSize} from '@/rules/formats/orientation';
 import {wallTimeOf} from '@/rules/photo/days';
 import type {Size} from '@/types/geometry';
 import type {Candidate, DateOrigin, Duplicate, Match} from '@/types/import';
@@ -31,7 +32,10 @@ export function indexDuplicates(photos: Photo[]): DuplicateIndex {
         ? [
             match.photo.sha256,
             match.photo.sourceSha256,
-            momentOf(match.photo, match.photo),
+            momentOf(
+              match.photo,
+              turnedSize(match.photo, match.photo.quarterTurns),
+            ),
           ]
         : [match.candidate.sha256, exactMoment(match.candidate)];
     for (const key of keys) if (key && !known.has(key)) known.set(key, match);

@@ -1,7 +1,11 @@
 import {COPY_QUALITY, ORIGINAL_QUALITY} from '@/constants/limits';
 import {EXIF_MARKER, jpegHeader, orientedSize} from '@/rules/formats/jpegFacts';
 import {replaceSegments} from '@/rules/formats/jpegRewrite';
-import {uprightMatrix} from '@/rules/formats/orientation';
+import {
+  turnedOrientation,
+  turnedSize,
+  uprightMatrix,
+} from '@/rules/formats/orientation';
 import type {Size} from '@/types/geometry';
 
 import {type Canvas, canvasOf, jpegOf} from './canvas';
@@ -53,11 +57,22 @@ function draw(
   return canvas;
 }
 
-async function copy({jpeg, copies}: CopyJob): Promise<undefined> {
+async function copy({
+  jpeg,
+  copies,
+  quarterTurns = 0,
+}: CopyJob): Promise<undefined> {
   const [largest, ...smaller] = copies;
   if (!largest) return;
-  const {image, orientation} = await decodeFor(jpeg, largest);
-  const first = draw(canvasOf(largest), image, orientation);
+  const {image, orientation} = await decodeFor(
+    jpeg,
+    turnedSize(largest, quarterTurns),
+  );
+  const first = draw(
+    canvasOf(largest),
+    image,
+    turnedOrientation(orientation, quarterTurns),
+  );
   const rest = smaller.map(size => draw(canvasOf(size), first.canvas));
   await Promise.all(
     [first, ...rest].map(async (canvas, index) =>

@@ -1,7 +1,11 @@
 import type {Size} from '@/types/geometry';
 import {createQueue} from '@/utils/async';
 
-export type CopyJob = {jpeg: Blob; copies: (Size & {path: string})[]};
+export type CopyJob = {
+  jpeg: Blob;
+  copies: (Size & {path: string})[];
+  quarterTurns?: number;
+};
 export type ConvertJob = {picture: Blob | ImageBitmap; orientation: number};
 export type PictureReply = {jpeg?: Blob; error?: string};
 

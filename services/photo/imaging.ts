@@ -31,14 +31,17 @@ export async function saveJpeg(
 export async function copyPicture(
   from: string,
   copies: (Size & {path: string})[],
+  quarterTurns = 0,
 ): Promise<void> {
   const edge = Math.max(...copies.flatMap(c => [c.width, c.height]));
   // The manipulator alone would decode the original at full size.
   const source = await Image.loadAsync(from, {maxWidth: edge, maxHeight: edge});
   try {
     for (const {path, width, height} of copies) {
+      const context = ImageManipulator.manipulate(source);
+      if (quarterTurns) context.rotate(quarterTurns * 90);
       const {uri} = await saveJpeg(
-        ImageManipulator.manipulate(source).resize({width, height}),
+        context.resize({width, height}),
         COPY_QUALITY,
       );
       await new File(uri).move(placeFor(path), {overwrite: true});
@@ -50,7 +53,7 @@ export async function copyPicture(
 
 // The iOS picker writes to the cache itself, beside the app's own assets.
 const LEFTOVER =
-  /^(Camera|ImageManipulator|ImagePicker|(?!ExponentAsset).+\.(jpe?g|png|hei[cf]|webp))$/i;
+  /^(Camera|ImageManipulator|ImagePicker|(?!ExponentAsset).+\.(jpe?g|png|hei[cf]|webp|avif|dng|tiff?|gif|bmp))$/i;
 
 export const imaging: Imaging = {
   async clearLeftovers() {
@@ -60,7 +63,7 @@ export const imaging: Imaging = {
     await Image.clearDiskCache();
   },
   makeCopies: async (original, copies) =>
-    copyPicture(journalFile(original.path).uri, copies),
+    copyPicture(journalFile(original.path).uri, copies, original.quarterTurns),
   editCapture(capture, {turn, crop, flip}) {
     const context = ImageManipulator.manipulate(capture.uri);
     const {x: originX, y: originY, width, height} = crop;

@@ -7,8 +7,8 @@ import type {Imaging} from '@/types/imaging';
 export const imaging: Imaging = {
   // Captures and picked files never touch the disk here.
   async clearLeftovers() {},
-  async makeCopies(original, copies) {
-    await inPictureWorker({jpeg: await fileAt(original.path), copies});
+  async makeCopies({path, quarterTurns}, copies) {
+    await inPictureWorker({jpeg: await fileAt(path), copies, quarterTurns});
   },
   // A browser's capture is never turned.
   async editCapture(capture, {crop, flip}) {

@@ -1,4 +1,4 @@
-import {shareableJpeg} from '@/rules/formats/shareableJpeg';
+import {withCaptureDate} from '@/rules/formats/captureDate';
 import {dayNumber} from '@/rules/photo/days';
 import {tempPath} from '@/rules/photo/paths';
 import type {Photo, ProjectSummary} from '@/types/records';
@@ -11,9 +11,7 @@ export async function copyForSharing(
   project: ProjectSummary,
   photo: Photo,
 ): Promise<string> {
-  const {load} = await import('exifreader');
   const original = await services.files.read(photo.fileUri);
-  const {Orientation} = load(original.buffer, {excludeTags: {xmp: true}});
   const day = dayNumber(photo, project.first ?? photo);
   const path = tempPath(
     services.newId(),
@@ -21,7 +19,7 @@ export async function copyForSharing(
   );
   await services.files.write(
     path,
-    shareableJpeg(original, photo, Number(Orientation?.value) || 1),
+    withCaptureDate(original, photo, photo.quarterTurns),
   );
   return path;
 }

@@ -1,10 +1,12 @@
 import {wallTimeOf} from '@/rules/photo/days';
 import type {Dated} from '@/types/records';
 import type {Bytes} from '@/types/services';
-import {joinBytes} from '@/utils/bytes';
 import {wallMs} from '@/utils/wallTime';
 
+import {jpegHeader} from './jpegFacts';
+import {joinJpeg} from './jpegRewrite';
 import {type JpegSegment, jpegSegments} from './jpegSegments';
+import {turnedOrientation} from './orientation';
 
 const ascii = (text: string): number[] =>
   Array.from(text, char => char.charCodeAt(0));
@@ -52,15 +54,19 @@ function drawsPicture({marker, bytes}: JpegSegment): boolean {
   );
 }
 
-/** The same pixels with the journal's date, and no location or other metadata. */
-export function shareableJpeg(
-  file: Uint8Array,
+/**
+ * The same pixels, way up and colour profile, with this date and no location
+ * or other metadata. Bytes that are no JPEG come back as they are.
+ */
+export function withCaptureDate(
+  jpeg: Bytes,
   dated: Dated,
-  orientation: number,
+  quarterTurns = 0,
 ): Bytes {
-  return joinBytes([
-    file.subarray(0, 2),
-    exifSegment(dated, orientation),
-    ...[...jpegSegments(file)].filter(drawsPicture).map(({bytes}) => bytes),
+  const header = jpegHeader(jpeg);
+  if (!header) return jpeg;
+  return joinJpeg([
+    exifSegment(dated, turnedOrientation(header.orientation, quarterTurns)),
+    ...[...jpegSegments(jpeg)].filter(drawsPicture).map(({bytes}) => bytes),
   ]);
 }
