@@ -69,7 +69,11 @@ test('a series is ordered by wall time, then creation, and positions agree', asy
   );
 
   await expect(
-    redatePhoto(device.services, late.id, device.now + 60_000),
+    redatePhoto(
+      device.services,
+      late.id,
+      device.now + (late.utcOffsetMin + 1) * 60_000,
+    ),
   ).rejects.toThrow('future');
   await redatePhoto(device.services, late.id, Date.parse('2026-04-01T10:00Z'));
   expect((await photos.series(id))[0]).toMatchObject({

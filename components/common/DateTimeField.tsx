@@ -11,6 +11,7 @@ import {localDateOf, localWallTime} from '@/utils/localTime';
 
 import Tap from './Tap';
 import Txt from './Txt';
+import {useLatestTime} from './useLatestTime';
 
 export default function DateTimeField({
   label,
@@ -19,9 +20,10 @@ export default function DateTimeField({
   onChange,
 }: DateTimeFieldProps): ReactElement {
   const scheme = useScheme();
+  const latest = useLatestTime(value);
   const picker = {
     value: localDateOf(value),
-    maximumDate: mode === 'datetime' ? new Date() : undefined,
+    maximumDate: mode === 'datetime' ? localDateOf(latest) : undefined,
     onValueChange: (_: unknown, date: Date) => onChange(localWallTime(date)),
   };
   // Android has one dialog for the date and another for the time.

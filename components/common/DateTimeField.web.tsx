@@ -4,10 +4,10 @@ import {View} from 'react-native';
 import {useScheme} from '@/hooks/common/usePalette';
 import type {WallTime} from '@/types/time';
 import type {DateTimeFieldProps} from '@/types/views';
-import {localWallTime} from '@/utils/localTime';
 import {asWallTime, wallMs} from '@/utils/wallTime';
 
 import Txt from './Txt';
+import {useLatestTime} from './useLatestTime';
 
 const minutesOf = (time: WallTime): string =>
   Number.isNaN(time) ? '' : new Date(wallMs(time)).toISOString().slice(0, 16);
@@ -19,6 +19,7 @@ export default function DateTimeField({
   onChange,
 }: DateTimeFieldProps): ReactElement {
   const timeOnly = mode === 'time';
+  const latest = useLatestTime(value);
   const text = minutesOf(value);
   const day = timeOnly ? text.slice(0, 11) || '2000-01-01T' : '';
   return (
@@ -27,7 +28,7 @@ export default function DateTimeField({
       <input
         aria-label={label}
         type={timeOnly ? 'time' : 'datetime-local'}
-        max={timeOnly ? undefined : minutesOf(localWallTime(new Date()))}
+        max={timeOnly ? undefined : minutesOf(latest)}
         value={timeOnly ? text.slice(11) : text}
         onChange={({target}) =>
           onChange(

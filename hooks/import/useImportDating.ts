@@ -1,9 +1,9 @@
 import {useState} from 'react';
 
 import {wallTimeOf} from '@/rules/photo/days';
+import {chosenDate} from '@/rules/photo/redating';
 import {services} from '@/services/device';
 import type {ImportSession} from '@/store/importStore';
-import {chosenDate} from '@/tasks/photo/editPhoto';
 import type {ReviewItem} from '@/types/import';
 import type {WallTime} from '@/types/time';
 import {describeError} from '@/utils/errors';
@@ -31,7 +31,10 @@ export function useImportDating(session: ImportSession): Dating {
           onSave(time) {
             try {
               session.revise([editing.held.id], {
-                date: {...chosenDate(services.clock, time), origin: 'chosen'},
+                date: {
+                  ...chosenDate(services.clock, time, editing.held.date),
+                  origin: 'chosen',
+                },
               });
               setEditing(undefined);
             } catch (error) {

@@ -1,36 +1,54 @@
-import {ALIGN_RANGES, EARLIEST_DATE_MS, MINUTE_MS} from '@/constants/limits';
+import {ALIGN_RANGES} from '@/constants/limits';
 import {NO_TRANSFORM} from '@/rules/photo/geometry';
+import {changedDates, type DateChange} from '@/rules/photo/redating';
 import {requireExtras} from '@/tasks/paywall/entitlement';
-import type {Dated, Transform} from '@/types/records';
-import type {Clock, Services} from '@/types/services';
+import type {Dated, Photo, Transform} from '@/types/records';
+import type {Services} from '@/types/services';
 import type {WallTime} from '@/types/time';
-import {JournalError} from '@/utils/errors';
 import {clamp} from '@/utils/numbers';
-import {wallMs} from '@/utils/wallTime';
 
-/** A time that the user chose, in the device's zone at that date. */
-export function chosenDate(clock: Clock, time: WallTime): Dated {
-  const takenAt = clock.instantOf(time);
-  if (Number.isNaN(takenAt)) throw new JournalError('dateIncomplete');
-  if (wallMs(time) < EARLIEST_DATE_MS) throw new JournalError('dateTooEarly');
-  // Android's time picker has no upper bound, so the whole value is checked.
-  if (takenAt > clock.now()) {
-    throw new JournalError('dateInFuture');
-  }
-  return {
-    takenAt,
-    utcOffsetMin: Math.round((wallMs(time) - takenAt) / MINUTE_MS),
-  };
+/** What Undo needs to give a photo its date back. */
+export type EarlierDate = Dated & Pick<Photo, 'id' | 'dateSource'>;
+
+/** Changes every date or none, and gives the dates as they were. */
+export function redatePhotos(
+  {db, clock}: Services,
+  ids: string[],
+  change: DateChange,
+): Promise<EarlierDate[]> {
+  return db.transaction(async ({photos}) => {
+    const found: Photo[] = [];
+    for (const id of ids) {
+      const photo = await photos.get(id);
+      if (photo) found.push(photo);
+    }
+    const dates = changedDates(found, change, clock);
+    for (const [index, {id, takenAt, utcOffsetMin}] of found.entries()) {
+      const date = dates[index]!;
+      if (date.takenAt === takenAt && date.utcOffsetMin === utcOffsetMin)
+        continue;
+      await photos.update(id, {...date, dateSource: 'manual'});
+    }
+    return found;
+  });
 }
 
 export async function redatePhoto(
-  {db, clock}: Services,
+  services: Services,
   id: string,
   time: WallTime,
 ): Promise<void> {
-  await db.photos.update(id, {
-    ...chosenDate(clock, time),
-    dateSource: 'manual',
+  await redatePhotos(services, [id], {kind: 'set', time});
+}
+
+export function undoRedating(
+  {db}: Services,
+  dates: EarlierDate[],
+): Promise<void> {
+  return db.transaction(async ({photos}) => {
+    for (const {id, takenAt, utcOffsetMin, dateSource} of dates) {
+      await photos.update(id, {takenAt, utcOffsetMin, dateSource});
+    }
   });
 }
 
