@@ -36,7 +36,7 @@ export function failJournal(error: unknown): void {
 
 /** Reads these projects again, or all of them. */
 async function loadProjects(ids?: string[]): Promise<void> {
-  const fresh = await services.db.projects.summaries(ids);
+  const fresh = await services.db.projects.summaries(ids, services.clock.now());
   useJournalStore.setState(({projects}) => {
     const known = new Map(projects.map(project => [project.id, project]));
     return {

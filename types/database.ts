@@ -20,8 +20,8 @@ export type Connector = {
 };
 
 export type ProjectRecords = {
-  /** In Home's order: these projects, or all. */
-  summaries(ids?: string[]): Promise<ProjectSummary[]>;
+  /** In Home's order: these projects, or all. Without `now`, no photo counts as future. */
+  summaries(ids?: string[], now?: Instant): Promise<ProjectSummary[]>;
   get(id: string): Promise<Project | null>;
   countActive(): Promise<number>;
   add(projects: Project[]): Promise<void>;

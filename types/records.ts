@@ -62,6 +62,8 @@ export type ProjectSummary = Project & {
   photoCount: number;
   first: Photo | null;
   latest: Photo | null;
+  /** The latest that a wrong clock has not dated in the future. */
+  latestPast: Photo | null;
   cover: Photo | null;
 };
 

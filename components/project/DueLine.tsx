@@ -11,6 +11,7 @@ const LOOKS = {
   first: {icon: 'camera-outline', tone: 'link'},
   today: {icon: 'camera-outline', tone: 'link'},
   upcoming: {icon: 'time-outline', tone: 'quiet'},
+  dormant: {icon: 'time-outline', tone: 'quiet'},
   overdue: {icon: 'alert-circle-outline', tone: 'danger'},
 } as const;
 

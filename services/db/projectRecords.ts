@@ -22,20 +22,26 @@ const projectTable = defineTable<Project>('projects', {
   updatedAt: 'plain',
 });
 
-const endOfSeries = (direction: 'ASC' | 'DESC'): string =>
-  `(SELECT id FROM photos WHERE projectId = projects.id AND deletedAt IS NULL
+const endOfSeries = (direction: 'ASC' | 'DESC', also = ''): string =>
+  `(SELECT id FROM photos WHERE projectId = projects.id AND deletedAt IS NULL ${also}
     ${seriesOrder(direction)} LIMIT 1)`;
 
 export function projectRecords(sql: Sql): ProjectRecords {
   return {
-    // Three index look-ups a project, however many photos it has.
-    async summaries(only) {
+    // Four index look-ups a project, however many photos it has.
+    async summaries(only, now = Number.MAX_SAFE_INTEGER) {
       const rows = await sql.all<Row>(
-        `SELECT *, ${endOfSeries('ASC')} AS firstId, ${endOfSeries('DESC')} AS latestId
+        `SELECT *, ${endOfSeries('ASC')} AS firstId, ${endOfSeries('DESC')} AS latestId,
+           ${endOfSeries('DESC', 'AND takenAt <= ?')} AS latestPastId
          FROM projects ${only ? 'WHERE id IN (SELECT value FROM json_each(?))' : ''}`,
-        only ? [JSON.stringify(only)] : [],
+        only ? [now, JSON.stringify(only)] : [now],
       );
-      const ids = rows.flatMap(r => [r.firstId, r.latestId, r.coverPhotoId]);
+      const ids = rows.flatMap(r => [
+        r.firstId,
+        r.latestId,
+        r.latestPastId,
+        r.coverPhotoId,
+      ]);
       const photos = await photoTable.select(
         sql,
         'WHERE id IN (SELECT value FROM json_each(?)) AND deletedAt IS NULL',
@@ -48,6 +54,7 @@ export function projectRecords(sql: Sql): ProjectRecords {
           photoCount: row.photoCount as number,
           first: byId.get(row.firstId) ?? null,
           latest: byId.get(row.latestId) ?? null,
+          latestPast: byId.get(row.latestPastId) ?? null,
           cover: byId.get(row.coverPhotoId) ?? byId.get(row.latestId) ?? null,
         }))
         .sort(byHomeOrder);
