@@ -22,12 +22,16 @@ export type Guide = 'none' | 'outline' | 'grid' | 'cross';
 
 export type CameraSettings = {
   lens: Lens;
-  ghost: 'first' | 'latest';
+  ghost: 'first' | 'latest' | 'chosen';
+  /** The third choice. Once it has left the project, the ghost is the first again. */
+  ghostPhotoId: string | null;
   /** 0 to 100. */
   opacity: number;
   guide: Guide;
   timerSeconds: 0 | 3 | 10;
   flipGhost: Record<Lens, boolean>;
+  /** The torch for the back lens, and a bright screen for the front. */
+  light: Record<Lens, boolean>;
 };
 
 /** How the phone was held for a shot. Angles are degrees, and null without a sensor. */

@@ -48,7 +48,7 @@ export function useGhostCamera(project: ProjectSummary): GhostCamera {
   const guard = useLeaveGuard(shot !== null);
 
   const {lens} = settings;
-  const ghost = project[settings.ghost];
+  const ghost = settings.ghost === 'latest' ? project.latest : project.first;
   const flipped = ghost !== null && settings.flipGhost[lens];
   const landscape = ghost ? isLandscape(ghost) : chosenLandscape;
   const session = useCameraSession(lens, landscape);

@@ -45,11 +45,13 @@ const pathInZip = z
 const camera = z
   .object({
     lens,
-    ghost: z.enum(['first', 'latest']),
+    ghost: z.enum(['first', 'latest', 'chosen']),
+    ghostPhotoId: id.nullable().catch(null),
     opacity: within({min: 0, max: 100}),
     guide: z.enum(['none', 'outline', 'grid', 'cross']),
     timerSeconds: z.literal([0, 3, 10]),
     flipGhost: z.record(lens, z.boolean()),
+    light: z.record(lens, z.boolean()).catch(DEFAULT_CAMERA.light),
   })
   .catch(DEFAULT_CAMERA);
 
