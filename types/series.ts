@@ -1,3 +1,4 @@
+import type {Size} from './geometry';
 import type {Dated} from './records';
 
 /** A calendar month, as year × 12 + its number from zero. */
@@ -9,6 +10,8 @@ export type MonthCount = {month: Month; count: number};
 export type SeriesRecords = {
   /** The months that have photos, earliest first. */
   months(projectId: string): Promise<MonthCount[]>;
+  /** Each size of photo in the series, with how many have it. */
+  shapes(projectId: string): Promise<(Size & {count: number})[]>;
   moveTo(projectId: string, ids: string[]): Promise<void>;
   setDates(dates: (Dated & {id: string})[]): Promise<void>;
 };

@@ -8,5 +8,14 @@ import {useReminderSync} from '@/hooks/reminders/useReminderSync';
 export default function Journal(): ReactElement {
   useReminderSync();
   const contentStyle = {backgroundColor: usePalette().ground};
-  return <Stack screenOptions={{headerShown: false, contentStyle}} />;
+  // From iOS 26 a swipe anywhere goes back, which would steal the divider, sliders and pager.
+  return (
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        fullScreenGestureEnabled: false,
+        contentStyle,
+      }}
+    />
+  );
 }

@@ -8,6 +8,12 @@ export function seriesRecords(sql: Sql): SeriesRecords {
         'SELECT month, count FROM months WHERE projectId = ? AND count > 0 ORDER BY month',
         [projectId],
       ),
+    shapes: projectId =>
+      sql.all(
+        `SELECT width, height, count(*) AS count FROM photos
+         WHERE projectId = ? AND deletedAt IS NULL GROUP BY width, height`,
+        [projectId],
+      ),
     moveTo: (projectId, ids) =>
       sql.run(
         'UPDATE photos SET projectId = ? WHERE id IN (SELECT value FROM json_each(?))',
