@@ -1,4 +1,8 @@
-import {deletePhoto, purgePhoto, undoDelete} from '@/tasks/photo/deletePhoto';
+import {
+  deletePhotos,
+  purgePhotos,
+  undoDeletes,
+} from '@/tasks/photo/deletePhoto';
 import type {Photo} from '@/types/records';
 import {counted} from '@/utils/text';
 
@@ -10,12 +14,12 @@ export async function deleteWithUndo(
   {id, projectId}: Photo,
   label: string,
 ): Promise<void> {
-  await changeSeries([projectId], s => deletePhoto(s, id));
+  await changeSeries([projectId], s => deletePhotos(s, [id]));
   offerUndo({
     kind: 'deletion',
     count: 1,
     text: count => `${count === 1 ? label : counted(count, 'photo')} deleted`,
-    undo: () => changeSeries([projectId], s => undoDelete(s, id)),
-    commit: () => changeSeries([projectId], s => purgePhoto(s, id)),
+    undo: () => changeSeries([projectId], s => undoDeletes(s, [id])),
+    commit: () => changeSeries([projectId], s => purgePhotos(s, [id])),
   });
 }

@@ -42,9 +42,11 @@ export type PhotoRecords = SeriesRecords & {
   fileUris(projectId: string): Promise<string[]>;
   add(photos: Photo[]): Promise<void>;
   update(id: string, changes: Partial<Photo>): Promise<void>;
-  setDeleted(id: string, at: Instant | null): Promise<void>;
+  setDeleted(ids: string[], at: Instant | null): Promise<void>;
   deleted(): Promise<Photo[]>;
-  remove(id: string): Promise<void>;
+  remove(ids: string[]): Promise<void>;
+  /** In every project. */
+  countAddedAfter(instant: Instant): Promise<number>;
 };
 
 export type ComparisonRecords = {
@@ -56,7 +58,10 @@ export type ComparisonRecords = {
 
 /** Work outside SQLite that the next launch finishes if this run does not. */
 export type PendingRecords = {
-  /** Files or folders under photos/ to remove, with their smaller copies. */
+  /**
+   * Files or folders under photos/ to remove, with their smaller copies. A folder
+   * written with a final slash goes only if nothing is left in it.
+   */
   removals(): Promise<string[]>;
   addRemovals(paths: string[]): Promise<void>;
   dropRemovals(paths: string[]): Promise<void>;

@@ -11,7 +11,7 @@ import {join} from 'node:path';
 
 import {zipFor} from '@/services/backup/zipFor';
 import {backUp} from '@/tasks/backup/backUp';
-import {deletePhoto, purgePhoto} from '@/tasks/photo/deletePhoto';
+import {deletePhotos, purgePhotos} from '@/tasks/photo/deletePhoto';
 import {Cancelled} from '@/utils/errors';
 
 import {
@@ -113,8 +113,8 @@ describe.each(LIBRARIES)('with %s', (_, library) => {
   test('a photo deleted during the backup is left out quietly', async () => {
     const {services} = device;
     services.files.freeBytes = async () => {
-      await deletePhoto(services, series.photos[0].id);
-      await purgePhoto(services, series.photos[0].id);
+      await deletePhotos(services, [series.photos[0].id]);
+      await purgePhotos(services, [series.photos[0].id]);
       return null;
     };
     const {path, damaged} = await backUp(services, control());

@@ -124,9 +124,9 @@ describe('picking', () => {
     await device.addPhoto(id, {daysAgo: 20});
     const kept = {photos: choice.photos, places: {a: 3, b: 2}, mode: 'fade'};
     expect(await open()).toMatchObject(kept);
-    await services.db.photos.setDeleted(choice.photos.a.id, device.now);
+    await services.db.photos.setDeleted([choice.photos.a.id], device.now);
     expect(await open()).toMatchObject({places: {a: 0, b: 2}, mode: 'fade'});
-    await services.db.photos.setDeleted(choice.photos.a.id, null);
+    await services.db.photos.setDeleted([choice.photos.a.id], null);
     expect(await open()).toMatchObject(kept);
   });
 });

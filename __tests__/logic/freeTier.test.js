@@ -6,7 +6,11 @@ import {
   checkEntitlement,
   currentAllowance,
 } from '@/tasks/paywall/entitlement';
-import {deletePhoto, purgePhoto, undoDelete} from '@/tasks/photo/deletePhoto';
+import {
+  deletePhotos,
+  purgePhotos,
+  undoDeletes,
+} from '@/tasks/photo/deletePhoto';
 import {deleteProject, setProjectStatus} from '@/tasks/project/projects';
 import {PremiumNeeded} from '@/utils/errors';
 
@@ -68,14 +72,14 @@ test('no sequence of actions passes the free limit or loses a photo', () =>
           }
           if (step === 'delete' && kept.length) {
             deleted.push(...kept.splice(n % kept.length, 1));
-            await deletePhoto(services, deleted.at(-1).id);
+            await deletePhotos(services, [deleted.at(-1).id]);
           }
           if (step === 'undo' && deleted.length) {
             kept.push(deleted.pop());
-            await undoDelete(services, kept.at(-1).id);
+            await undoDeletes(services, [kept.at(-1).id]);
           }
           if (step === 'expire' && deleted.length)
-            await purgePhoto(services, deleted.shift().id);
+            await purgePhotos(services, [deleted.shift().id]);
           if (step === 'purchase' || step === 'lapse')
             await device.setPremium((premium = step === 'purchase'));
           if (step === 'restart') {

@@ -1,5 +1,5 @@
 import {makeCopies} from '@/tasks/photo/copies';
-import {deletePhoto, purgePhoto} from '@/tasks/photo/deletePhoto';
+import {deletePhotos, purgePhotos} from '@/tasks/photo/deletePhoto';
 import {deleteProject} from '@/tasks/project/projects';
 
 import {atEveryStep, createTestDevice} from '../support/testDevice';
@@ -38,8 +38,8 @@ describe.each(['kill', 'full'])('%s at every step', kind => {
     await atEveryStep(kind, {
       prepare,
       async act({services}, {photos}) {
-        await deletePhoto(services, photos[0].id);
-        await purgePhoto(services, photos[0].id);
+        await deletePhotos(services, [photos[0].id]);
+        await purgePhotos(services, [photos[0].id]);
       },
       check: async (device, {id}) => counts.add(await countOf(device, id)),
     });

@@ -4,7 +4,7 @@ import JSZip from 'jszip';
 import {backUp} from '@/tasks/backup/backUp';
 import {restoreOverBadJournal, zipOriginals} from '@/tasks/backup/rescue';
 import {previewRestore} from '@/tasks/backup/restorePreview';
-import {deletePhoto, purgePhoto} from '@/tasks/photo/deletePhoto';
+import {deletePhotos, purgePhotos} from '@/tasks/photo/deletePhoto';
 import {JournalError} from '@/utils/errors';
 
 import {
@@ -168,9 +168,9 @@ describe.each(LIBRARIES)('with %s', (_, library) => {
     '%s outlasts a photo’s pending Undo',
     async mode => {
       const {id} = series.photos[0];
-      await deletePhoto(source.services, id);
+      await deletePhotos(source.services, [id]);
       await restoreZip(source, bytes, mode);
-      await purgePhoto(source.services, id);
+      await purgePhotos(source.services, [id]);
       expect(await journalOf(source)).toEqual(original);
       source.expectConsistent();
     },
@@ -179,8 +179,8 @@ describe.each(LIBRARIES)('with %s', (_, library) => {
   test('Merge adds a photo to a project that is here, and what is here wins', async () => {
     const {db} = source.services;
     await db.projects.update(series.id, {name: 'Renamed'});
-    await deletePhoto(source.services, series.photos[1].id);
-    await purgePhoto(source.services, series.photos[1].id);
+    await deletePhotos(source.services, [series.photos[1].id]);
+    await purgePhotos(source.services, [series.photos[1].id]);
     await addJpeg(source, series.id);
     expect(
       await previewRestore(source.services, await unpack(source, bytes)),

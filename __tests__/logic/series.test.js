@@ -1,7 +1,11 @@
 import {DAY_MS} from '@/constants/limits';
 import {addMonths, dayNumber, weekNumber} from '@/rules/photo/days';
 import {dueState} from '@/rules/project/due';
-import {deletePhoto, purgePhoto, undoDelete} from '@/tasks/photo/deletePhoto';
+import {
+  deletePhotos,
+  purgePhotos,
+  undoDeletes,
+} from '@/tasks/photo/deletePhoto';
 import {redatePhoto} from '@/tasks/photo/editPhoto';
 import {changeProject} from '@/tasks/project/projects';
 import {safeFileName} from '@/utils/text';
@@ -106,13 +110,13 @@ test('Undo brings back the cover and the comparison; without it both fall back',
     await services.db.comparisons.get(projectId),
   ];
 
-  await deletePhoto(services, old.id);
+  await deletePhotos(services, [old.id]);
   expect(await shown()).toEqual([latest, {...comparison, photoAId: null}]);
-  await undoDelete(services, old.id);
-  await purgePhoto(services, old.id);
+  await undoDeletes(services, [old.id]);
+  await purgePhotos(services, [old.id]);
   expect(await shown()).toEqual([old, comparison]);
-  await deletePhoto(services, old.id);
-  await purgePhoto(services, old.id);
+  await deletePhotos(services, [old.id]);
+  await purgePhotos(services, [old.id]);
   expect(await shown()).toEqual([latest, {...comparison, photoAId: null}]);
   expect((await services.db.projects.get(projectId)).coverPhotoId).toBeNull();
 });

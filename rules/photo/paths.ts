@@ -39,6 +39,12 @@ export function tempPath(jobId: string, name: string): string {
   return `${TEMP_FOLDER}/${jobId}/${name}`;
 }
 
+export function isJobFolder(folder: string): boolean {
+  return (
+    folderOf(folder) === TEMP_FOLDER && /^[\da-f-]{36}$/.test(nameOf(folder))
+  );
+}
+
 export function folderOf(path: string): string {
   return path.slice(0, Math.max(0, path.lastIndexOf('/')));
 }

@@ -29,6 +29,7 @@ export const photoTable = defineTable<Photo>('photos', {
 // Spelled as in the seriesOrder index, or SQLite would sort the whole series.
 const WALL_TIME = 'takenAt + utcOffsetMin * 60000';
 const IN_SERIES = 'WHERE projectId = ? AND deletedAt IS NULL';
+const AMONG = 'WHERE id IN (SELECT value FROM json_each(?))';
 
 export function seriesOrder(direction: 'ASC' | 'DESC'): string {
   return `ORDER BY ${[WALL_TIME, 'createdAt', 'id'].map(key => `${key} ${direction}`).join()}`;
@@ -80,9 +81,22 @@ export function photoRecords(sql: Sql): PhotoRecords {
       ).map(row => row.fileUri),
     add: photos => photoTable.insert(sql, photos),
     update: (id, changes) => photoTable.update(sql, id, changes),
-    setDeleted: (id, at) =>
-      sql.run('UPDATE photos SET deletedAt = ? WHERE id = ?', [at, id]),
+    setDeleted: (ids, at) =>
+      sql.run(`UPDATE photos SET deletedAt = ? ${AMONG}`, [
+        at,
+        JSON.stringify(ids),
+      ]),
     deleted: () => photoTable.select(sql, 'WHERE deletedAt IS NOT NULL'),
-    remove: id => sql.run('DELETE FROM photos WHERE id = ?', [id]),
+    remove: ids =>
+      sql.run(`DELETE FROM photos ${AMONG}`, [JSON.stringify(ids)]),
+    async countAddedAfter(instant) {
+      // The index holds all three columns, so no photo's row is read.
+      const [row] = await sql.all<{n: number}>(
+        `SELECT count(*) AS n FROM photos
+         WHERE projectId IN (SELECT id FROM projects) AND deletedAt IS NULL AND createdAt > ?`,
+        [instant],
+      );
+      return row?.n ?? 0;
+    },
   };
 }

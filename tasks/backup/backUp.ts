@@ -5,10 +5,11 @@ import {
 } from '@/constants/backup';
 import {manifestText, photoName} from '@/rules/backup/manifest';
 import {originalPath} from '@/rules/photo/paths';
+import {readIntact} from '@/tasks/photo/originals';
 import {readTimelapseSettings} from '@/tasks/settings/storedValues';
 import type {BackupContents, MadeZip} from '@/types/backup';
 import type {Photo} from '@/types/records';
-import type {Bytes, JobControl, Services} from '@/types/services';
+import type {JobControl, Services} from '@/types/services';
 import {JournalError} from '@/utils/errors';
 import {readAhead} from '@/utils/readAhead';
 
@@ -34,16 +35,6 @@ export function snapshot(services: Services): Promise<BackupContents> {
     }
     return contents;
   });
-}
-
-async function readIntact(
-  {files, digests, log}: Services,
-  photo: Photo,
-): Promise<Bytes | null> {
-  const bytes = await files
-    .read(photo.fileUri)
-    .catch(log.catcher('read original'));
-  return bytes && (await digests.sha256(bytes)) === photo.sha256 ? bytes : null;
 }
 
 /**

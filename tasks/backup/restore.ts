@@ -64,7 +64,7 @@ async function switchRecords(
   const owners = await photoOwners(tx, kept);
   const missing = photos.filter(({id}) => !owners.has(id));
   for (const {id} of missing) {
-    if (hiddenIds.has(id)) await tx.photos.setDeleted(id, null);
+    if (hiddenIds.has(id)) await tx.photos.setDeleted([id], null);
   }
   await tx.photos.add(missing.filter(({id}) => !hiddenIds.has(id)));
   const surplus = photos

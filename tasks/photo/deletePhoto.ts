@@ -1,26 +1,40 @@
 import {finishRemovals} from '@/tasks/shell/pendingWork';
+import {withReserve} from '@/tasks/shell/reserve';
 import type {Services} from '@/types/services';
 
-/** Hides the photo and changes nothing else, so that Undo is exact. */
-export function deletePhoto({db, clock}: Services, id: string): Promise<void> {
-  return db.photos.setDeleted(id, clock.now());
+/** Hides the photos and changes nothing else, so that Undo is exact. */
+export function deletePhotos(services: Services, ids: string[]): Promise<void> {
+  const {db, clock} = services;
+  return withReserve(services, () => db.photos.setDeleted(ids, clock.now()));
 }
 
-export function undoDelete({db}: Services, id: string): Promise<void> {
-  return db.photos.setDeleted(id, null);
+export function undoDeletes(services: Services, ids: string[]): Promise<void> {
+  return withReserve(services, () => services.db.photos.setDeleted(ids, null));
 }
 
-/** Ends a deletion that was not undone: the record first, then the files. */
-export async function purgePhoto(
+/** Removes the records of those still hidden, and returns their files, now recorded for removal. */
+export function dropDeleted(
   services: Services,
-  id: string,
+  ids: string[],
+): Promise<string[]> {
+  const wanted = new Set(ids);
+  return withReserve(services, () =>
+    services.db.transaction(async tx => {
+      const photos = (await tx.photos.deleted()).filter(({id}) =>
+        wanted.has(id),
+      );
+      const paths = photos.map(({fileUri}) => fileUri);
+      await tx.photos.remove(photos.map(({id}) => id));
+      await tx.pending.addRemovals(paths);
+      return paths;
+    }),
+  );
+}
+
+/** Ends deletions that were not undone: the records first, then the files. */
+export async function purgePhotos(
+  services: Services,
+  ids: string[],
 ): Promise<void> {
-  const paths = await services.db.transaction(async tx => {
-    const photo = (await tx.photos.deleted()).find(each => each.id === id);
-    if (!photo) return [];
-    await tx.photos.remove(id);
-    await tx.pending.addRemovals([photo.fileUri]);
-    return [photo.fileUri];
-  });
-  await finishRemovals(services, paths);
+  await finishRemovals(services, await dropDeleted(services, ids));
 }

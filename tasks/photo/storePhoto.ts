@@ -1,8 +1,9 @@
 import {originalPath} from '@/rules/photo/paths';
-import {finishRemovals} from '@/tasks/shell/pendingWork';
 import type {Photo} from '@/types/records';
 import type {Bytes, Services} from '@/types/services';
 import {JournalError} from '@/utils/errors';
+
+import {writeOriginal} from './originals';
 
 type NewPhoto = Pick<
   Photo,
@@ -16,23 +17,18 @@ type NewPhoto = Pick<
 > &
   Partial<Pick<Photo, 'sha256' | 'sourceSha256' | 'createdAt' | 'pose'>>;
 
-/**
- * Adds a JPEG to an active project, whole or not at all. The file is recorded
- * for removal before it is written, and one transaction swaps that record for
- * the photo's, so a kill at any step leaves nothing half-made.
- */
+/** Adds a JPEG to an active project, whole or not at all. */
 export async function storePhoto(
   services: Services,
   facts: NewPhoto,
   jpeg: Bytes,
 ): Promise<Photo> {
-  const {db, files, digests} = services;
+  const {digests} = services;
   const id = services.newId();
   const fileUri = originalPath(facts.projectId, id);
   const [sha256, crc32] = await Promise.all([
     facts.sha256 ?? digests.sha256(jpeg),
     digests.crc32(jpeg),
-    db.pending.addRemovals([fileUri]),
   ]);
   const photo: Photo = {
     sourceSha256: sha256,
@@ -47,23 +43,11 @@ export async function storePhoto(
     sha256,
     crc32,
   };
-  try {
-    await files.write(fileUri, jpeg);
-    await db.transaction(async tx => {
-      if ((await tx.projects.get(facts.projectId))?.status !== 'active') {
-        throw new JournalError('projectInactive');
-      }
-      await tx.photos.add([photo]);
-      await tx.pending.dropRemovals([fileUri]);
-    });
-  } catch (error) {
-    // Only while it is still recorded: a commit can land and yet report failure.
-    const unfinished = await db.pending.removals().catch(() => []);
-    await finishRemovals(
-      services,
-      unfinished.filter(path => path === fileUri),
-    );
-    throw error;
-  }
+  await writeOriginal(services, fileUri, jpeg, async tx => {
+    if ((await tx.projects.get(facts.projectId))?.status !== 'active') {
+      throw new JournalError('projectInactive');
+    }
+    await tx.photos.add([photo]);
+  });
   return photo;
 }

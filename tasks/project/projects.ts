@@ -1,9 +1,16 @@
 import {DEFAULT_CAMERA} from '@/constants/camera';
 import {freeSlots} from '@/rules/paywall/tiers';
-import {timelapseKey} from '@/rules/photo/paths';
+import {
+  folderOf,
+  isJobFolder,
+  PHOTOS_FOLDER,
+  TEMP_FOLDER,
+  timelapseKey,
+} from '@/rules/photo/paths';
 import {firstProblem, tidyDraft} from '@/rules/project/projects';
 import {currentAllowance} from '@/tasks/paywall/entitlement';
 import {finishRemovals, finishValues} from '@/tasks/shell/pendingWork';
+import {withReserve} from '@/tasks/shell/reserve';
 import type {Records} from '@/types/database';
 import type {Project, ProjectDraft} from '@/types/records';
 import type {Services} from '@/types/services';
@@ -78,11 +85,19 @@ export async function dropProjectRecords(
   tx: Records,
   id: string,
 ): Promise<string[]> {
-  const paths = await tx.photos.fileUris(id);
+  const paths = [...(await tx.photos.fileUris(id)), `${PHOTOS_FOLDER}/${id}/`];
   await tx.projects.remove(id);
   await tx.pending.addRemovals(paths);
   await tx.pending.addValue(timelapseKey(id), null);
   return paths;
+}
+
+/** Exports that were handed to another app wait in tmp/, each in a folder named by an id. */
+async function discardExports({files}: Services): Promise<void> {
+  const folders = new Set((await files.list(TEMP_FOLDER)).map(folderOf));
+  for (const folder of folders) {
+    if (isJobFolder(folder)) await files.remove(folder);
+  }
 }
 
 /** Resolves once the records are gone. `cleanedUp` follows the files, and never rejects. */
@@ -90,10 +105,15 @@ export async function deleteProject(
   services: Services,
   id: string,
 ): Promise<{cleanedUp: Promise<unknown>}> {
-  const paths = await services.db.transaction(tx => dropProjectRecords(tx, id));
+  const paths = await withReserve(services, () =>
+    services.db.transaction(tx => dropProjectRecords(tx, id)),
+  );
   // What fails here stays recorded, and the next launch tries again.
-  const cleanedUp = finishRemovals(services, paths)
-    .then(() => finishValues(services))
-    .catch(services.log.catcher('stored values'));
+  const cleanedUp = Promise.all(
+    [
+      finishRemovals(services, paths).then(() => finishValues(services)),
+      discardExports(services),
+    ].map(work => work.catch(services.log.catcher('project clean-up'))),
+  );
   return {cleanedUp};
 }

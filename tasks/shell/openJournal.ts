@@ -1,5 +1,5 @@
 import {TEMP_FOLDER} from '@/rules/photo/paths';
-import {purgePhoto} from '@/tasks/photo/deletePhoto';
+import {purgePhotos} from '@/tasks/photo/deletePhoto';
 import type {Services} from '@/types/services';
 
 import {finishRemovals, finishValues} from './pendingWork';
@@ -23,7 +23,10 @@ export async function openJournal(services: Services): Promise<void> {
       services.imaging.clearLeftovers(),
       finishRemovals(services, removals),
       finishValues(services),
-      ...deleted.map(photo => purgePhoto(services, photo.id)),
+      purgePhotos(
+        services,
+        deleted.map(({id}) => id),
+      ),
     ].map(work => work.catch(services.log.catcher('launch clean-up'))),
   );
 }

@@ -51,5 +51,7 @@ export const BACKUP_ERRORS = {
     'The ZIP did not read back as it was written, so it was discarded. Try again.',
   zipNotSaved: ({name}: {name: string}): string =>
     `${name} did not arrive whole in that folder. Try another place.`,
+  photoDamaged:
+    'This photo’s file is damaged. Merge a backup that has it, or import it again, to mend it.',
   noPhotos: 'There are no photos on this device.',
 };
