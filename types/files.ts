@@ -31,5 +31,6 @@ export type Files = {
   /** For image and video views. Give it back with `releaseUri`. */
   uri(path: string): Promise<string>;
   releaseUri(uri: string): void;
-  freeBytes(): Promise<number | null>;
+  /** `withPurgeable` adds what the system would clear to make room. */
+  freeBytes(options?: {withPurgeable: boolean}): Promise<number | null>;
 };

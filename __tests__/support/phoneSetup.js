@@ -60,6 +60,9 @@ jest.mock('expo-screen-orientation', () => ({
   getOrientationAsync: jest.fn(async () => 1),
 }));
 jest.mock('expo-sharing', () => ({shareAsync: jest.fn(async () => {})}));
+jest.mock('expo-file-system/legacy', () => ({
+  getFreeDiskStorageAsync: jest.fn(async () => 2 ** 36),
+}));
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
   useFonts: () => [true, null],

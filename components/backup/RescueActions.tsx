@@ -25,7 +25,7 @@ export default function RescueActions({
       {job.result ? (
         <ZipButtons
           job={job}
-          onSave={() => job.send('save')}
+          onSave={job.send}
           onShare={() => job.send('share')}
         />
       ) : (

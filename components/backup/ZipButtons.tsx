@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 
 import Button from '@/components/common/Button';
-import type {ZipExport} from '@/hooks/backup/useZipExport';
+import type {SendWay, ZipExport} from '@/hooks/backup/useZipExport';
 
-type Props = {job: ZipExport; onSave(): void; onShare(): void};
+type Props = {job: ZipExport; onSave(way: SendWay): void; onShare(): void};
 
 export default function ZipButtons({
   job,
@@ -12,7 +12,19 @@ export default function ZipButtons({
 }: Props): ReactElement {
   return (
     <>
-      <Button label="Save" busy={job.sending === 'save'} onPress={onSave} />
+      {job.offersDownloads && (
+        <Button
+          label="Save to Downloads"
+          busy={job.sending === 'downloads'}
+          onPress={() => onSave('downloads')}
+        />
+      )}
+      <Button
+        label={job.offersDownloads ? 'Save to another folder' : 'Save'}
+        kind={job.offersDownloads ? 'second' : 'main'}
+        busy={job.sending === 'save'}
+        onPress={() => onSave('save')}
+      />
       <Button
         label="Share"
         kind="second"

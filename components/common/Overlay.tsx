@@ -1,5 +1,5 @@
 import {Portal} from '@gorhom/portal';
-import {type ReactElement, useEffect} from 'react';
+import {type ReactElement, useEffect, useEffectEvent} from 'react';
 import {BackHandler, View} from 'react-native';
 
 import type {OverlayProps} from '@/types/views';
@@ -15,16 +15,18 @@ export default function Overlay({
   onClose,
   children,
 }: OverlayProps): ReactElement {
+  // Subscribed once: a newer subscription would be asked before the lock's.
+  const close = useEffectEvent(onClose);
   useEffect(() => {
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {
-        onClose();
+        close();
         return true;
       },
     );
     return () => subscription.remove();
-  }, [onClose]);
+  }, []);
 
   useEffect(() => {
     const add = (step: number): void =>

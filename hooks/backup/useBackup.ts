@@ -9,14 +9,14 @@ import {zipOriginals} from '@/tasks/backup/rescue';
 import {dateText} from '@/utils/dateText';
 import {localWallTime} from '@/utils/localTime';
 
-import {useZipExport, type ZipExport} from './useZipExport';
+import {type SendWay, useZipExport, type ZipExport} from './useZipExport';
 
 type Backup = {
   job: ZipExport;
   empty: boolean;
   /** A share sheet cannot tell whether the file arrived. */
   asking: boolean;
-  save(): void;
+  save(way: SendWay): void;
   share(): void;
   answer(saved: boolean): void;
 };
@@ -44,7 +44,7 @@ export function useBackup(): Backup {
     job,
     empty,
     asking,
-    save: () => job.send('save', noteSaved),
+    save: way => job.send(way, noteSaved),
     share: () => job.send('share', () => setAsking(true)),
     answer(saved) {
       setAsking(false);

@@ -1,5 +1,5 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
-import {AppState, Keyboard} from 'react-native';
+import {AppState, BackHandler, Keyboard, Platform} from 'react-native';
 
 import {LOCK_AFTER_MS} from '@/constants/limits';
 import {askOwner, hideFromSwitcher} from '@/services/lock/deviceLock';
@@ -62,6 +62,19 @@ export function useLockGate(): LockState {
     Keyboard.dismiss();
     void retry();
   }, [locked, retry]);
+
+  useEffect(() => {
+    if (!locked || Platform.OS !== 'android') return;
+    // Android asks the newest listener first, so the screens beneath hear nothing.
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        BackHandler.exitApp();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [locked]);
 
   useEffect(() => {
     if (!on) return;

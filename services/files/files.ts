@@ -1,4 +1,6 @@
 import {Directory, FileMode, Paths} from 'expo-file-system';
+import {getFreeDiskStorageAsync} from 'expo-file-system/legacy';
+import {Platform} from 'react-native';
 
 import type {Files} from '@/types/files';
 
@@ -58,5 +60,9 @@ export const files: Files = {
   },
   uri: async path => journalFile(path).uri,
   releaseUri() {},
-  freeBytes: async () => Paths.availableDiskSpace ?? null,
+  // Only the older API asks iOS for the figure that its Settings app shows.
+  freeBytes: async options =>
+    options?.withPurgeable && Platform.OS === 'ios'
+      ? getFreeDiskStorageAsync()
+      : (Paths.availableDiskSpace ?? null),
 };

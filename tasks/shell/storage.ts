@@ -3,12 +3,17 @@ import type {Services} from '@/types/services';
 import {JournalError} from '@/utils/errors';
 import {sizeText} from '@/utils/text';
 
-/** Refuses a job that cannot fit. Free space that is unknown refuses nothing. */
+/**
+ * Refuses a job that cannot fit even after the system has cleared what it can.
+ * Free space that is unknown refuses nothing.
+ */
 export async function requireSpace(
-  {files}: Services,
+  {files, log}: Services,
   neededBytes: number,
 ): Promise<void> {
-  const free = await files.freeBytes();
+  const free = await files
+    .freeBytes({withPurgeable: true})
+    .catch(log.catcher('free space'));
   if (free !== null && free < neededBytes) {
     throw new JournalError('needsSpace', {needed: neededBytes, free});
   }
