@@ -17,10 +17,11 @@ export default function DateTimeField({
   label,
   mode,
   value,
+  latest: limit,
   onChange,
 }: DateTimeFieldProps): ReactElement {
   const scheme = useScheme();
-  const latest = useLatestTime(value);
+  const latest = useLatestTime(limit ?? value);
   const picker = {
     value: localDateOf(value),
     maximumDate: mode === 'datetime' ? localDateOf(latest) : undefined,

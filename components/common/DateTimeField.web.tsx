@@ -16,10 +16,11 @@ export default function DateTimeField({
   label,
   mode,
   value,
+  latest: limit,
   onChange,
 }: DateTimeFieldProps): ReactElement {
   const timeOnly = mode === 'time';
-  const latest = useLatestTime(value);
+  const latest = useLatestTime(limit ?? value);
   const text = minutesOf(value);
   const day = timeOnly ? text.slice(0, 11) || '2000-01-01T' : '';
   return (

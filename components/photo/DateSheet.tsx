@@ -9,6 +9,7 @@ import type {WallTime} from '@/types/time';
 
 type Props = {
   initial: WallTime;
+  latest?: WallTime;
   error: string | null;
   onSave(time: WallTime): void;
   onClose(): void;
@@ -16,6 +17,7 @@ type Props = {
 
 export default function DateSheet({
   initial,
+  latest,
   error,
   onSave,
   onClose,
@@ -32,6 +34,7 @@ export default function DateSheet({
           label="Date and time"
           mode="datetime"
           value={time}
+          latest={latest}
           onChange={setTime}
         />
         <Notice alert text={error} />
