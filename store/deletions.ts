@@ -3,23 +3,24 @@ import {
   purgePhotos,
   undoDeletes,
 } from '@/tasks/photo/deletePhoto';
-import type {Photo} from '@/types/records';
 import {counted} from '@/utils/text';
 
 import {changeSeries} from './journalStore';
 import {offerUndo} from './toastStore';
 
-/** The Undo lives in its toast, not in a screen, so it survives leaving the viewer. */
+/** The Undo lives in its toast, so it survives leaving the screen. `label` names a single photo. */
 export async function deleteWithUndo(
-  {id, projectId}: Photo,
-  label: string,
+  projectId: string,
+  ids: string[],
+  label?: string,
 ): Promise<void> {
-  await changeSeries([projectId], s => deletePhotos(s, [id]));
+  await changeSeries([projectId], s => deletePhotos(s, ids));
   offerUndo({
     kind: 'deletion',
-    count: 1,
-    text: count => `${count === 1 ? label : counted(count, 'photo')} deleted`,
-    undo: () => changeSeries([projectId], s => undoDeletes(s, [id])),
-    commit: () => changeSeries([projectId], s => purgePhotos(s, [id])),
+    count: ids.length,
+    text: count =>
+      `${(count === 1 && label) || counted(count, 'photo')} deleted`,
+    undo: () => changeSeries([projectId], s => undoDeletes(s, ids)),
+    commit: () => changeSeries([projectId], s => purgePhotos(s, ids)),
   });
 }

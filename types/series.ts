@@ -1,5 +1,5 @@
 import type {Size} from './geometry';
-import type {Dated} from './records';
+import type {Dated, Photo} from './records';
 
 /** A calendar month, as year × 12 + its number from zero. */
 export type Month = number;
@@ -13,5 +13,6 @@ export type SeriesRecords = {
   /** Each size of photo in the series, with how many have it. */
   shapes(projectId: string): Promise<(Size & {count: number})[]>;
   moveTo(projectId: string, ids: string[]): Promise<void>;
-  setDates(dates: (Dated & {id: string})[]): Promise<void>;
+  withIds(ids: string[]): Promise<Photo[]>;
+  setDates(dates: (Dated & Pick<Photo, 'id' | 'dateSource'>)[]): Promise<void>;
 };

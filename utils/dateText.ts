@@ -3,7 +3,7 @@ import type {WallTime} from '@/types/time';
 import {wallMs} from './wallTime';
 
 // Wall times are encoded as UTC, so UTC prints them unchanged.
-function formatter(
+export function formatter(
   options: Intl.DateTimeFormatOptions,
 ): (time: WallTime) => string {
   let format: Intl.DateTimeFormat | undefined;

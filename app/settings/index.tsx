@@ -1,11 +1,11 @@
 import {router} from 'expo-router';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 
 import BackupRows from '@/components/backup/BackupRows';
 import Page from '@/components/common/Page';
 import About from '@/components/settings/About';
 import PremiumSwitches from '@/components/settings/PremiumSwitches';
+import SettingsCard from '@/components/settings/SettingsCard';
 import SettingsRow from '@/components/settings/SettingsRow';
 import {goBack} from '@/hooks/common/navigation';
 import {usePremiumStore} from '@/store/premiumStore';
@@ -14,14 +14,16 @@ export default function SettingsScreen(): ReactElement {
   const premium = usePremiumStore(state => state.premium);
   return (
     <Page title="Settings" onBack={goBack}>
-      <View className="w-[70%] gap-4 border-r border-ink pr-4">
+      <SettingsCard title="Your photos">
+        <BackupRows />
+      </SettingsCard>
+      <SettingsCard title="Your plan">
         <SettingsRow
           label="Premium"
           detail={premium ? 'Active' : 'Not active: you are on the free plan'}
           onPress={() => router.navigate('/paywall')}
         />
-        <BackupRows />
-      </View>
+      </SettingsCard>
       <PremiumSwitches />
       <About />
     </Page>

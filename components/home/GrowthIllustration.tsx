@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
+import DrawnPlant from '@/components/common/DrawnPlant';
 import Txt from '@/components/common/Txt';
 
 const STAGES = [
@@ -29,19 +30,7 @@ export default function GrowthIllustration(): ReactElement {
             key={day}
             className={`h-[148px] w-[96px] items-center justify-end rounded-[14px] border-2 border-card pb-2 ${card}`}
           >
-            {Array.from({length: leaves}, (_, index) => {
-              const right = (leaves - index) % 2 === 1;
-              return (
-                <View key={index} className={`h-[15px] w-[3px] ${plant}`}>
-                  <View
-                    className={`absolute -top-[14px] h-[17px] w-[24px] ${plant} ${right ? 'left-px rounded-br-[16px] rounded-tl-[16px]' : 'right-px rounded-bl-[16px] rounded-tr-[16px]'}`}
-                  />
-                </View>
-              );
-            })}
-            <View
-              className={`mb-1 h-[18px] w-[30px] rounded-b-[9px] ${plant}`}
-            />
+            <DrawnPlant leaves={leaves} paint={plant} />
             <Txt
               kind="tag"
               tone={last ? 'on-accent' : 'ink'}

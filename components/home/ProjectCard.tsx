@@ -1,48 +1,82 @@
 import {router} from 'expo-router';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 
 import Icon from '@/components/common/Icon';
 import Tap from '@/components/common/Tap';
 import Txt from '@/components/common/Txt';
-import Thumb from '@/components/photo/Thumb';
 import DueLine from '@/components/project/DueLine';
-import {dueState} from '@/rules/project/due';
+import {openCamera} from '@/hooks/camera/openCamera';
+import {wallTimeOf} from '@/rules/photo/days';
+import {dueState, isPhotoDue} from '@/rules/project/due';
 import {seriesSummary} from '@/rules/project/projects';
 import {useTodayStore} from '@/store/todayStore';
 import type {ProjectSummary} from '@/types/records';
+import {dateText} from '@/utils/dateText';
+
+import ProgressPair from './ProgressPair';
 
 type Props = {project: ProjectSummary};
 
-export default function ProjectCard({project}: Props): ReactElement {
-  const due = dueState(
-    project,
-    useTodayStore(state => state.today),
-  );
+export default memo(function ProjectCard({project}: Props): ReactElement {
+  const {id, name, pinned, first, latest} = project;
+  const today = useTodayStore(state => state.today);
+  const due = dueState(project, today);
+  const active = project.status === 'active';
   const summary = seriesSummary(project);
+  const dates =
+    !active && first && latest
+      ? [
+          ...new Set([first, latest].map(each => dateText(wallTimeOf(each)))),
+        ].join(' – ')
+      : null;
+  const wanted = !first || isPhotoDue(project, today);
+
   return (
-    <Tap
-      aria-label={[project.name, project.pinned && 'pinned', summary, due?.text]
-        .filter(Boolean)
-        .join(', ')}
-      onPress={() => router.navigate(`/project/${project.id}`)}
-      className="mx-4 mb-[10px] flex-row gap-[10px] rounded-[14px] border border-rule bg-card px-4 py-[14px] shadow-soft"
+    <View
+      className={`rounded-[14px] shadow-soft ${active ? 'bg-tint' : 'bg-card'}`}
     >
-      <View className="flex-1 justify-between gap-2">
-        <View className="gap-[2px]">
+      <Tap
+        aria-label={[name, pinned && 'pinned', summary, dates, due?.text]
+          .filter(Boolean)
+          .join(', ')}
+        onPress={() => router.navigate(`/project/${id}`)}
+        className="gap-[10px] px-4 py-[14px]"
+      >
+        {first && <ProgressPair project={project} first={first} />}
+        <View
+          className={`min-h-12 justify-center gap-0.5 ${active ? 'pr-14' : ''}`}
+        >
           <View className="flex-row items-center gap-1">
-            {project.pinned && <Icon name="pin" size={15} tone="link" />}
-            <Txt kind="label" numberOfLines={2} className="shrink">
-              {project.name}
+            {pinned && <Icon name="pin" size={15} tone="link" />}
+            <Txt kind="action" numberOfLines={2} className="shrink">
+              {name}
             </Txt>
           </View>
           <Txt kind="detail" tone="quiet">
             {summary}
           </Txt>
+          {dates && (
+            <Txt kind="tag" tone="quiet">
+              {dates}
+            </Txt>
+          )}
+          <DueLine due={due} />
         </View>
-        <DueLine due={due} />
-      </View>
-      <Thumb photo={project.cover} className="h-24 w-24" />
-    </Tap>
+      </Tap>
+      {active && (
+        <Tap
+          once
+          aria-label={`Take photo: ${name}`}
+          onPress={() => openCamera(project)}
+          className={`absolute bottom-[18px] right-4 h-12 w-12 items-center justify-center rounded-full ${wanted ? 'bg-pill' : 'border border-quiet'}`}
+        >
+          <Icon
+            name={wanted ? 'camera' : 'camera-outline'}
+            tone={wanted ? 'on-pill' : 'ink'}
+          />
+        </Tap>
+      )}
+    </View>
   );
-}
+});

@@ -1,8 +1,7 @@
 import type {ReactElement} from 'react';
-import {FlatList, View} from 'react-native';
+import {FlatList, useWindowDimensions, View} from 'react-native';
 
 import Notice from '@/components/common/Notice';
-import Txt from '@/components/common/Txt';
 import {useJournalStore} from '@/store/journalStore';
 import type {Project} from '@/types/records';
 
@@ -11,34 +10,34 @@ import Welcome from './Welcome';
 
 type Props = {status: Project['status']};
 
-const WORDS = {
-  active: {
-    title: 'Your projects',
-    empty:
-      'No project is active. Start a new one, or restore one from Memories.',
-  },
-  memory: {
-    title: 'Finished series',
-    empty:
-      'When a series is finished, move it here from its menu. Memories keep every photo and do not count towards the free limit.',
-  },
+const EMPTY = {
+  active:
+    'No project is active. Start a new one, or restore one from Memories.',
+  memory:
+    'When a series is finished, move it here from its menu. Memories keep every photo and do not count towards the free limit.',
 };
+const TWO_COLUMNS_PT = 560;
 
 export default function ProjectList({status}: Props): ReactElement {
   const projects = useJournalStore(state => state.projects);
+  const wide = useWindowDimensions().width >= TWO_COLUMNS_PT;
   if (status === 'active' && projects.length === 0) return <Welcome />;
   return (
     <FlatList
+      key={String(wide)}
+      numColumns={wide ? 2 : 1}
+      initialNumToRender={4}
+      windowSize={3}
+      contentContainerClassName="p-[11px]"
       data={projects.filter(project => project.status === status)}
-      renderItem={({item}) => <ProjectCard project={item} />}
-      ListHeaderComponent={
-        <Txt kind="section" role="heading" className="px-5 pb-4 pt-6">
-          {WORDS[status].title}
-        </Txt>
-      }
+      renderItem={({item}) => (
+        <View className={`p-[5px] ${wide ? 'w-1/2' : ''}`}>
+          <ProjectCard project={item} />
+        </View>
+      )}
       ListEmptyComponent={
-        <View className="px-5">
-          <Notice text={WORDS[status].empty} />
+        <View className="p-2">
+          <Notice text={EMPTY[status]} />
         </View>
       }
     />

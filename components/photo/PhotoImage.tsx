@@ -13,15 +13,19 @@ import Turned from './Turned';
 type Props = Pick<ImageProps, 'contentFit' | 'onDisplay' | 'onError'> & {
   photo: Photo;
   size: PhotoSize;
+  /** It lies over another size of the same photo, which reports any failure. */
+  quiet?: boolean;
 };
 
 /** Fills its parent, upright. An original needs a parent of the photo's own shape. */
 export default function PhotoImage({
   photo,
   size,
+  quiet,
   ...rest
 }: Props): ReactElement | null {
   const {value: uri, error, retry} = usePhotoUri(photo, size);
+  if (error && quiet) return null;
   if (error && size !== 'thumb') {
     return (
       <View className="absolute inset-0 justify-center bg-card p-4">

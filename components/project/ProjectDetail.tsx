@@ -1,22 +1,22 @@
 import {type ReactElement, useState} from 'react';
 
-import Button from '@/components/common/Button';
-import FooterBar from '@/components/common/FooterBar';
 import Ground from '@/components/common/Ground';
-import IconButton from '@/components/common/IconButton';
-import TopBar from '@/components/common/TopBar';
+import ToastSlot from '@/components/common/ToastSlot';
 import SeriesFailure from '@/components/photo/SeriesFailure';
-import {goBack} from '@/hooks/common/navigation';
 import {useAddPhotos} from '@/hooks/project/useAddPhotos';
 import {useProjectActions} from '@/hooks/project/useProjectActions';
+import {useSelection} from '@/hooks/project/useSelection';
 import type {ProjectSummary} from '@/types/records';
-import {grouped} from '@/utils/text';
 
 import DeleteProjectSheet from './DeleteProjectSheet';
 import FinishedSheet from './FinishedSheet';
+import FirstPhotoInvitation from './FirstPhotoInvitation';
 import PhotoGrid from './PhotoGrid';
+import ProjectBar from './ProjectBar';
 import ProjectHeading from './ProjectHeading';
 import ProjectMenu from './ProjectMenu';
+import ProjectTools from './ProjectTools';
+import SelectionTools from './SelectionTools';
 
 type Props = {project: ProjectSummary};
 
@@ -24,30 +24,41 @@ export default function ProjectDetail({project}: Props): ReactElement {
   const [sheet, setSheet] = useState<'menu' | 'delete' | null>(null);
   const actions = useProjectActions();
   const add = useAddPhotos(project, actions);
+  const [selection, selecting] = useSelection(project.id);
+  const {first} = project;
   const sheetProps = {project, actions, onClose: () => setSheet(null)};
+  const head = (
+    <ProjectHeading project={project} error={sheet ? null : actions.error} />
+  );
+
   return (
     <Ground>
-      <TopBar onBack={goBack}>
-        <IconButton
-          label="Project menu"
-          icon="ellipsis-horizontal"
-          onPress={() => setSheet('menu')}
-        />
-      </TopBar>
-      <SeriesFailure projectId={project.id} />
-      <PhotoGrid
+      <ProjectBar
         project={project}
-        header={
-          <ProjectHeading
-            project={project}
-            error={sheet ? null : actions.error}
-            onImport={add.import}
-          />
-        }
+        selection={selection}
+        onMenu={() => setSheet('menu')}
       />
-      <FooterBar label="Photos" figure={grouped(project.photoCount)}>
-        <Button kind="pill" icon="camera" label="Camera" onPress={add.camera} />
-      </FooterBar>
+      <SeriesFailure projectId={project.id} />
+      {first ? (
+        <PhotoGrid
+          project={project}
+          first={first}
+          selection={selection}
+          header={head}
+        />
+      ) : (
+        <FirstPhotoInvitation header={head} onCamera={add.camera} />
+      )}
+      <ToastSlot />
+      {selecting ? (
+        <SelectionTools project={project} selection={selection} />
+      ) : (
+        <ProjectTools
+          project={project}
+          onCamera={add.camera}
+          onImport={add.import}
+        />
+      )}
       {sheet === 'menu' && (
         <ProjectMenu {...sheetProps} onDelete={() => setSheet('delete')} />
       )}

@@ -1,115 +1,59 @@
-import {router} from 'expo-router';
 import {type ReactElement, useState} from 'react';
 import {View} from 'react-native';
 
-import Button from '@/components/common/Button';
 import IconButton from '@/components/common/IconButton';
 import Notice from '@/components/common/Notice';
+import Tap from '@/components/common/Tap';
 import Txt from '@/components/common/Txt';
 import Thumb from '@/components/photo/Thumb';
 import ReminderNotice from '@/components/reminders/ReminderNotice';
-import {wallTimeOf} from '@/rules/photo/days';
+import {tileShape} from '@/rules/photo/tiles';
 import {dueState} from '@/rules/project/due';
+import {seriesSummary} from '@/rules/project/projects';
 import {changePreferences, usePreferencesStore} from '@/store/preferencesStore';
 import {announceError} from '@/store/toastStore';
 import {useTodayStore} from '@/store/todayStore';
 import type {ProjectSummary} from '@/types/records';
-import {dateText} from '@/utils/dateText';
 
 import DueLine from './DueLine';
 
-type Props = {project: ProjectSummary; error: string | null; onImport(): void};
+type Props = {project: ProjectSummary; error: string | null};
 
-const TOOL = 'flex-1 rounded-[14px] bg-card py-3 shadow-soft';
-const SHORT_NOTE_CHARS = 160;
+const SHORT_NOTE_CHARS = 90;
 
-/** The longer the name, the smaller its type, so that the photos stay in view. */
-function titleKind({length}: string): 'title' | 'section' | 'figure' {
-  if (length <= 10) return 'title';
-  return length <= 26 ? 'section' : 'figure';
-}
-
-export default function ProjectHeading({
-  project,
-  error,
-  onImport,
-}: Props): ReactElement {
-  const {id, name, note, first} = project;
+export default function ProjectHeading({project, error}: Props): ReactElement {
+  const {note, cover} = project;
   const today = useTodayStore(state => state.today);
   const newestFirst = usePreferencesStore(state => state.newestFirst);
   const [noteOpen, setNoteOpen] = useState(false);
-  const folded =
-    !noteOpen &&
-    (note.length > SHORT_NOTE_CHARS || note.split('\n').length > 3);
+  const long = note.length > SHORT_NOTE_CHARS || note.split('\n').length > 2;
+  const noteText = (
+    <Txt
+      kind="detail"
+      tone="quiet"
+      numberOfLines={long && !noteOpen ? 2 : undefined}
+    >
+      {note}
+    </Txt>
+  );
+
   return (
-    <View className="gap-4 px-6 pb-1">
-      <View className="flex-row items-center gap-4">
-        <View className="flex-1 gap-2">
-          <Txt kind={titleKind(name)} role="heading">
-            {name}
-          </Txt>
-          <DueLine due={dueState(project, today)} />
-          {project.status === 'memory' && (
-            <Txt kind="tag" tone="quiet">
-              In Memories
-            </Txt>
-          )}
-        </View>
-        {project.cover && <Thumb photo={project.cover} className="h-24 w-24" />}
-      </View>
-      {note !== '' && (
-        <View className="items-start">
-          <Txt
-            tone="quiet"
-            numberOfLines={folded ? 3 : undefined}
-            className="max-w-full"
-          >
-            {note}
-          </Txt>
-          {folded && (
-            <Button
-              kind="link"
-              label="Read more"
-              onPress={() => setNoteOpen(true)}
-            />
-          )}
-        </View>
-      )}
-      <Notice alert text={error} />
-      <ReminderNotice project={project} />
-      <View className="flex-row gap-[10px]">
-        <IconButton
-          label="Import"
-          caption="Import"
-          icon="images-outline"
-          className={TOOL}
-          onPress={onImport}
-        />
-        <IconButton
-          label="Compare"
-          caption="Compare"
-          icon="git-compare-outline"
-          className={TOOL}
-          onPress={() => router.navigate(`/project/${id}/compare`)}
-        />
-        <IconButton
-          label="Timelapse"
-          caption="Timelapse"
-          icon="film-outline"
-          className={TOOL}
-          onPress={() => router.navigate(`/project/${id}/timelapse`)}
-        />
-      </View>
-      {first ? (
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <Txt
-            kind="detail"
-            tone="quiet"
-          >{`Since ${dateText(wallTimeOf(first))}`}</Txt>
-          <Button
-            kind="link"
-            icon="swap-vertical"
+    <View className="gap-2 px-4">
+      {cover && (
+        <View className="flex-row items-center gap-3">
+          <Thumb photo={cover} shape={tileShape(project)} className="h-14" />
+          <View className="flex-1 gap-1">
+            <Txt kind="label">{seriesSummary(project)}</Txt>
+            <DueLine due={dueState(project, today)} />
+            {project.status === 'memory' && (
+              <Txt kind="tag" tone="quiet">
+                In Memories
+              </Txt>
+            )}
+          </View>
+          <IconButton
             label={newestFirst ? 'Newest first' : 'Oldest first'}
+            icon="swap-vertical"
             onPress={() =>
               changePreferences({newestFirst: !newestFirst}).catch(
                 announceError,
@@ -117,9 +61,19 @@ export default function ProjectHeading({
             }
           />
         </View>
-      ) : (
-        <Notice text="Take the first photo, or import the ones you have. It becomes the ghost that you line the next ones up on." />
       )}
+      {long ? (
+        <Tap aria-expanded={noteOpen} onPress={() => setNoteOpen(!noteOpen)}>
+          {noteText}
+          <Txt kind="tag" tone="link">
+            {noteOpen ? 'Show less' : 'Read more'}
+          </Txt>
+        </Tap>
+      ) : (
+        note !== '' && noteText
+      )}
+      <Notice alert text={error} />
+      <ReminderNotice project={project} />
     </View>
   );
 }

@@ -1,12 +1,13 @@
 import Constants from 'expo-constants';
 import type {ReactElement} from 'react';
+import {View} from 'react-native';
 
-import Group from '@/components/common/Group';
 import Notice from '@/components/common/Notice';
 import Txt from '@/components/common/Txt';
 import {APP_NAME} from '@/constants/wording';
 import {useLogSharing} from '@/hooks/shell/useLogSharing';
 
+import SettingsCard from './SettingsCard';
 import SettingsRow from './SettingsRow';
 
 const STATEMENTS = [
@@ -19,18 +20,20 @@ const STATEMENTS = [
 export default function About(): ReactElement {
   const log = useLogSharing();
   return (
-    <Group title="About">
+    <View className="gap-4">
+      <SettingsCard title="About">
+        <SettingsRow
+          label="Share the log"
+          detail="A list of what has failed, with no photo, name or note. It is never sent by itself."
+          onPress={log.share}
+        />
+      </SettingsCard>
+      <Notice alert text={log.error} />
       {STATEMENTS.map(statement => (
         <Txt key={statement} kind="detail" tone="quiet">
           {statement}
         </Txt>
       ))}
-      <SettingsRow
-        label="Share the log"
-        detail="A list of what has failed, with no photo, name or note. It is never sent by itself."
-        onPress={log.share}
-      />
-      <Notice alert text={log.error} />
-    </Group>
+    </View>
   );
 }

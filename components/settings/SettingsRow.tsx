@@ -13,18 +13,20 @@ export default function SettingsRow({
   onPress,
 }: Props): ReactElement {
   return (
-    <View>
-      <Tap
-        aria-label={label}
-        onPress={onPress}
-        className="flex-row items-center justify-between gap-2"
-      >
-        <Txt className="shrink">{label}</Txt>
-        <Icon name="chevron-forward" size={16} />
-      </Tap>
-      <Txt kind="hint" tone="quiet">
-        {detail}
-      </Txt>
-    </View>
+    <Tap
+      once
+      aria-label={label}
+      accessibilityHint={detail}
+      onPress={onPress}
+      className="flex-row items-center gap-3 border-t border-rule py-3"
+    >
+      <View className="flex-1">
+        <Txt>{label}</Txt>
+        <Txt kind="hint" tone="quiet">
+          {detail}
+        </Txt>
+      </View>
+      <Icon name="chevron-forward" size={16} />
+    </Tap>
   );
 }

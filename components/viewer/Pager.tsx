@@ -1,76 +1,99 @@
-import {type ReactElement, useEffect} from 'react';
+import {type ReactElement, useLayoutEffect, useRef, useState} from 'react';
 import {View} from 'react-native';
-import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import {useSharedValue, withTiming} from 'react-native-reanimated';
-import {scheduleOnRN} from 'react-native-worklets';
+import {GestureDetector} from 'react-native-gesture-handler';
 
-import {useSize} from '@/hooks/common/useSize';
-import {clamp} from '@/utils/numbers';
+import {usePagerGestures} from '@/hooks/viewer/usePagerGestures';
+import type {Viewer} from '@/hooks/viewer/useViewer';
+import {placeThrough, windowOn} from '@/rules/photo/geometry';
+import {zoomLimits} from '@/rules/viewer/zoom';
+import type {Rect, Size} from '@/types/geometry';
+import type {Photo} from '@/types/records';
 
 import PagerPage from './PagerPage';
 
 type Props = {
   projectId: string;
-  count: number;
-  index: number;
-  onIndex(index: number): void;
+  viewer: Viewer;
+  photo: Photo;
+  room: Size;
+  onTap(): void;
 };
 
-const SLIDE = {duration: 180};
-
-/** Holds three pages, however long the series is. */
+/** Holds a few pages, however long the series is. The zoom is shared by all of them. */
 export default function Pager({
   projectId,
-  count,
-  index,
-  onIndex,
+  viewer,
+  photo,
+  room,
+  onTap,
 }: Props): ReactElement {
-  const [size, measure] = useSize();
-  const position = useSharedValue(index);
-  const width = size?.width ?? 1;
+  const {index, count, placeOf, show} = viewer;
+  // While zoomed, every photo is seen through one window, so that a spot stays put.
+  const [held, setHeld] = useState<Rect | null>(null);
+  // It follows `index` once that page has a picture, so no frame is blank.
+  const [shown, setShown] = useState(index);
+  const drawn = useRef(new Set<number>());
+  const window = held ?? windowOn([photo]);
+  const {gesture, position, zoom, toggleZoom} = usePagerGestures({
+    index,
+    count,
+    onTap,
+    limits: zoomLimits(
+      photo,
+      placeThrough({...photo, transform: null}, window, room),
+      room,
+    ),
+    onZoomed: zoomed => setHeld(zoomed ? window : null),
+    onSwiped(next) {
+      setShown(next);
+      show(next);
+    },
+  });
 
-  useEffect(() => {
-    const near = Math.abs(position.get() - index) < 2;
-    position.set(near ? withTiming(index, SLIDE) : index);
-  }, [index, position]);
+  // A step cuts, where a swipe slides: change shows best between two still pictures.
+  const cutTo = (page: number): void => {
+    if (page !== index || page === shown) return;
+    position.set(page);
+    setShown(page);
+  };
+  useLayoutEffect(() => {
+    if (drawn.current.has(index)) cutTo(index);
+  });
 
-  const swipe = Gesture.Pan()
-    .withTestId('swipe')
-    .activeOffsetX([-8, 8])
-    .onUpdate(({translationX}) => {
-      position.set(clamp(index - translationX / width, -0.1, count - 0.9));
-    })
-    .onEnd(({translationX, velocityX}) => {
-      const push = (translationX + velocityX * 0.2) / width;
-      const next = clamp(
-        Math.abs(push) > 0.25 ? index - Math.sign(push) : index,
-        0,
-        count - 1,
-      );
-      position.set(withTiming(next, SLIDE));
-      scheduleOnRN(onIndex, next);
-    });
+  const pages = [...new Set([shown - 1, shown, shown + 1, index])]
+    .filter(page => page >= 0 && (page < count || page === shown))
+    .sort((a, b) => a - b);
 
   return (
-    <GestureDetector gesture={swipe}>
+    <GestureDetector gesture={gesture}>
       <View
         testID="pager"
         collapsable={false}
-        className="flex-1 overflow-hidden"
-        onLayout={measure}
+        accessible
+        role="img"
+        aria-label={held ? 'The photo, zoomed' : 'The photo'}
+        accessibilityActions={[{name: 'activate', label: 'Zoom'}]}
+        onAccessibilityAction={() => toggleZoom()}
+        className="absolute inset-0 overflow-hidden"
       >
-        {size &&
-          [index - 1, index, index + 1]
-            .filter(page => page >= 0 && page < count)
-            .map(page => (
-              <PagerPage
-                key={page}
-                projectId={projectId}
-                index={page}
-                size={size}
-                position={position}
-              />
-            ))}
+        {pages.map(page => (
+          <PagerPage
+            key={page}
+            projectId={projectId}
+            place={placeOf(page)}
+            page={page}
+            room={room}
+            held={held}
+            sharp={held !== null && page === shown}
+            position={position}
+            zoom={zoom}
+            onDrawn={() => {
+              drawn.current.add(page);
+              cutTo(page);
+            }}
+            onGone={() => drawn.current.delete(page)}
+          />
+        ))}
       </View>
     </GestureDetector>
   );

@@ -3,25 +3,27 @@ import {type ReactElement, useState} from 'react';
 import {View} from 'react-native';
 
 import IconButton from '@/components/common/IconButton';
-import Notice from '@/components/common/Notice';
-import Sheet from '@/components/common/Sheet';
-import SheetRow from '@/components/common/SheetRow';
 import DateSheet from '@/components/photo/DateSheet';
+import DeletePhotosSheet from '@/components/photo/DeletePhotosSheet';
 import {usePremiumGate} from '@/hooks/paywall/usePremiumGate';
 import type {Viewer} from '@/hooks/viewer/useViewer';
 import {wallTimeOf} from '@/rules/photo/days';
 import type {Photo, ProjectSummary} from '@/types/records';
 
-type Props = {project: ProjectSummary; viewer: Viewer};
+type Props = {project: ProjectSummary; viewer: Viewer; column: boolean};
 
-export default function PhotoTools({project, viewer}: Props): ReactElement {
+export default function PhotoTools({
+  project,
+  viewer,
+  column,
+}: Props): ReactElement {
   const [sheet, setSheet] = useState<{
     kind: 'date' | 'delete';
     photo: Photo;
   } | null>(null);
   const gate = usePremiumGate();
   const {photo, action} = viewer;
-  const isCover = project.coverPhotoId === photo?.id;
+
   const close = (): void => {
     setSheet(null);
     action.clearError();
@@ -29,20 +31,44 @@ export default function PhotoTools({project, viewer}: Props): ReactElement {
   const tool = (
     run: (photo: Photo) => void,
   ): {className: string; onPress(): void} => ({
-    className: 'flex-1',
+    className: 'grow',
     onPress: () => photo && run(photo),
   });
 
   return (
-    <View className="w-full max-w-[560px] gap-2 self-center px-2 py-3">
-      <Notice alert text={sheet ? null : action.error} />
-      <View className="flex-row">
+    <View
+      className={
+        column
+          ? 'w-16 flex-1 py-1'
+          : 'w-full max-w-[560px] self-center px-1 pb-2'
+      }
+    >
+      <View className={column ? 'flex-1' : 'flex-row'}>
         <IconButton
-          label={isCover ? 'Unset cover' : 'Set as cover'}
-          caption="Cover"
-          icon={isCover ? 'star' : 'star-outline'}
-          on={isCover}
-          {...tool(viewer.toggleCover)}
+          label="Compare with this"
+          caption="Compare"
+          icon="contrast-outline"
+          {...tool(({id}) =>
+            router.navigate(`/project/${project.id}/compare?a=${id}`),
+          )}
+        />
+        {project.status === 'active' && (
+          <IconButton
+            label="Use as ghost"
+            caption="Ghost"
+            icon="layers-outline"
+            on={
+              project.camera.ghost === 'chosen' &&
+              project.camera.ghostPhotoId === photo?.id
+            }
+            {...tool(viewer.makeGhost)}
+          />
+        )}
+        <IconButton
+          label="Rotate"
+          caption="Rotate"
+          icon="refresh-outline"
+          {...tool(viewer.turn)}
         />
         <IconButton
           label="Edit date"
@@ -54,17 +80,13 @@ export default function PhotoTools({project, viewer}: Props): ReactElement {
           label="Line up by hand"
           caption="Line up"
           icon="move-outline"
-          {...tool(({id}) =>
-            gate('alignment', () =>
-              router.navigate(`/project/${project.id}/align/${id}`),
-            ),
-          )}
-        />
-        <IconButton
-          label="Share"
-          caption="Share"
-          icon="share-outline"
-          {...tool(viewer.share)}
+          {...tool(({id, transform}) => {
+            const open = (): void =>
+              router.navigate(`/project/${project.id}/align/${id}`);
+            // Reset is free, so a photo that is lined up opens on any plan.
+            if (transform) open();
+            else gate('alignment', open);
+          })}
         />
         <IconButton
           label="Delete"
@@ -82,20 +104,11 @@ export default function PhotoTools({project, viewer}: Props): ReactElement {
         />
       )}
       {sheet?.kind === 'delete' && (
-        <Sheet
-          title="Delete this photo?"
-          message="You can undo this for five seconds."
+        <DeletePhotosSheet
+          count={1}
           onClose={close}
-        >
-          <SheetRow
-            label="Delete photo"
-            tone="danger"
-            onPress={() => {
-              close();
-              viewer.remove(sheet.photo);
-            }}
-          />
-        </Sheet>
+          onDelete={() => viewer.remove(sheet.photo)}
+        />
       )}
     </View>
   );

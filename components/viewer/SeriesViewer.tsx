@@ -1,69 +1,81 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {View} from 'react-native';
 
 import IconButton from '@/components/common/IconButton';
 import ToastSlot from '@/components/common/ToastSlot';
-import TopBar from '@/components/common/TopBar';
-import Txt from '@/components/common/Txt';
 import SeriesFailure from '@/components/photo/SeriesFailure';
-import {goBack} from '@/hooks/common/navigation';
+import {useSize} from '@/hooks/common/useSize';
 import {useViewer} from '@/hooks/viewer/useViewer';
-import {dayLabel, wallTimeOf} from '@/rules/photo/days';
+import {isLandscape} from '@/rules/photo/geometry';
 import type {ProjectSummary} from '@/types/records';
-import {dateTimeText} from '@/utils/dateText';
-import {grouped} from '@/utils/text';
 
+import Filmstrip from './Filmstrip';
 import Pager from './Pager';
 import PhotoTools from './PhotoTools';
+import ViewerBar from './ViewerBar';
 
 type Props = {project: ProjectSummary; start: number};
 
+const VEIL = 'bg-black/60';
+
+/** The picture has the whole screen. The controls lie over it, and a tap hides them. */
 export default function SeriesViewer({project, start}: Props): ReactElement {
   const viewer = useViewer(project, start);
-  const {index, photo, show} = viewer;
-  const count = project.photoCount;
+  const {index, count, photo, show} = viewer;
+  const [room, measure] = useSize();
+  const [bare, setBare] = useState(false);
+  const sideways = room !== null && isLandscape(room) && room.height < 600;
+  const tools = (
+    <PhotoTools project={project} viewer={viewer} column={sideways} />
+  );
+
   return (
-    <>
-      <TopBar onBack={() => goBack(`/project/${project.id}`)}>
-        <View aria-live="polite" className="flex-1 items-center">
-          <Txt kind="figure" role="heading">
-            {photo ? dayLabel(photo, project.first ?? photo) : '…'}
-          </Txt>
-          <Txt kind="hint" tone="quiet">
-            {photo ? dateTimeText(wallTimeOf(photo)) : ' '}
-          </Txt>
-        </View>
-        <View className="w-11" />
-      </TopBar>
-      <SeriesFailure projectId={project.id} />
-      <View className="flex-1">
+    <View className="flex-1 bg-black" onLayout={measure}>
+      {room && photo && (
         <Pager
           projectId={project.id}
-          count={count}
-          index={index}
-          onIndex={show}
+          viewer={viewer}
+          photo={photo}
+          room={room}
+          onTap={() => setBare(!bare)}
         />
-        <ToastSlot floating />
+      )}
+      <View pointerEvents="box-none" className="flex-1 flex-row">
+        <View pointerEvents="box-none" className="flex-1">
+          {!bare && (
+            <View className={VEIL}>
+              <ViewerBar project={project} viewer={viewer} />
+            </View>
+          )}
+          <View pointerEvents="box-none" className="flex-1">
+            <ToastSlot floating />
+          </View>
+          <View className="bg-ground">
+            <SeriesFailure projectId={project.id} />
+          </View>
+          {!bare && (
+            <View className={VEIL}>
+              <View className="flex-row items-center px-1 py-1.5">
+                <IconButton
+                  label="Previous photo"
+                  icon="chevron-back"
+                  disabled={index === 0}
+                  onPress={() => show(index - 1)}
+                />
+                <Filmstrip project={project} viewer={viewer} />
+                <IconButton
+                  label="Next photo"
+                  icon="chevron-forward"
+                  disabled={index >= count - 1}
+                  onPress={() => show(index + 1)}
+                />
+              </View>
+              {!sideways && tools}
+            </View>
+          )}
+        </View>
+        {sideways && !bare && <View className={VEIL}>{tools}</View>}
       </View>
-      <View className="flex-row items-center justify-center gap-4">
-        <IconButton
-          label="Previous photo"
-          icon="arrow-back"
-          disabled={index === 0}
-          onPress={() => show(index - 1)}
-        />
-        <Txt
-          kind="detail"
-          tone="quiet"
-        >{`${grouped(index + 1)} of ${grouped(count)}`}</Txt>
-        <IconButton
-          label="Next photo"
-          icon="arrow-forward"
-          disabled={index >= count - 1}
-          onPress={() => show(index + 1)}
-        />
-      </View>
-      <PhotoTools project={project} viewer={viewer} />
-    </>
+    </View>
   );
 }

@@ -4,7 +4,7 @@ import {useCallback, useSyncExternalStore} from 'react';
 import {type Read, useRead} from '@/hooks/common/useRead';
 import {services} from '@/services/device';
 import {reads} from '@/store/reads';
-import type {Photo} from '@/types/records';
+import type {Photo, ProjectSummary} from '@/types/records';
 import {describeError} from '@/utils/errors';
 
 const PAGE_PHOTOS = 48;
@@ -22,6 +22,14 @@ export function usePhotoAt(
     () => services.db.photos.page(projectId, start, PAGE_PHOTOS),
     {keepMs: KEEP_MS},
   ).value?.[slot];
+}
+
+/** Starts reading where a list will begin, so that it need not wait for its layout first. */
+export function useFirstPage(
+  {id, photoCount}: ProjectSummary,
+  newestFirst: boolean,
+): void {
+  usePhotoAt(id, newestFirst ? Math.max(0, photoCount - 1) : 0);
 }
 
 /** Whether any page on show has failed, so that a list can say so once. */

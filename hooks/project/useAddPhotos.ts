@@ -1,6 +1,6 @@
-import {router} from 'expo-router';
 import {useState} from 'react';
 
+import {openCamera} from '@/hooks/camera/openCamera';
 import {useImportStart} from '@/hooks/import/useImportStart';
 import type {ProjectSummary} from '@/types/records';
 
@@ -24,7 +24,7 @@ export function useAddPhotos(
   const whenActive = (go: () => void) => (): void =>
     project.status === 'active' ? go() : setWaiting({go});
   return {
-    camera: whenActive(() => router.navigate(`/project/${project.id}/camera`)),
+    camera: whenActive(() => openCamera(project)),
     import: whenActive(startImport),
     offer: waiting && {
       onClose,

@@ -1,30 +1,9 @@
 import {wallTimeOf} from '@/rules/photo/days';
 import type {PhotoRecords, Sql} from '@/types/database';
-import type {Photo} from '@/types/records';
 import {wallMs} from '@/utils/wallTime';
 
+import {photoTable} from './photoTable';
 import {seriesRecords} from './seriesRecords';
-import {defineTable} from './table';
-
-export const photoTable = defineTable<Photo>('photos', {
-  id: 'plain',
-  projectId: 'plain',
-  fileUri: 'plain',
-  width: 'plain',
-  height: 'plain',
-  takenAt: 'plain',
-  utcOffsetMin: 'plain',
-  dateSource: 'plain',
-  lens: 'plain',
-  transform: 'json',
-  quarterTurns: 'plain',
-  pose: 'json',
-  byteSize: 'plain',
-  sha256: 'plain',
-  crc32: 'plain',
-  sourceSha256: 'plain',
-  createdAt: 'plain',
-});
 
 // Spelled as in the seriesOrder index, or SQLite would sort the whole series.
 const WALL_TIME = 'takenAt + utcOffsetMin * 60000';

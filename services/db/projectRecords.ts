@@ -3,7 +3,8 @@ import {byHomeOrder} from '@/rules/project/projects';
 import type {ProjectRecords, Sql} from '@/types/database';
 import type {Photo, Project} from '@/types/records';
 
-import {photoTable, seriesOrder} from './photoRecords';
+import {seriesOrder} from './photoRecords';
+import {photoTable} from './photoTable';
 import {defineTable, type Row} from './table';
 
 const projectTable = defineTable<Project>('projects', {

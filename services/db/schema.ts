@@ -2,7 +2,7 @@ import {MAX_OFFSET_MIN, withFullYear} from '@/rules/photo/shortYears';
 import type {Sql} from '@/types/database';
 import {JournalError} from '@/utils/errors';
 
-import {photoTable} from './photoRecords';
+import {photoTable} from './photoTable';
 
 const monthOf = (row: string): string => {
   const part = (code: string): string =>

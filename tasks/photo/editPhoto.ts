@@ -5,6 +5,7 @@ import {requireExtras} from '@/tasks/paywall/entitlement';
 import type {Dated, Photo, Transform} from '@/types/records';
 import type {Services} from '@/types/services';
 import type {WallTime} from '@/types/time';
+import {JournalError} from '@/utils/errors';
 import {clamp} from '@/utils/numbers';
 
 /** What Undo needs to give a photo its date back. */
@@ -17,18 +18,16 @@ export function redatePhotos(
   change: DateChange,
 ): Promise<EarlierDate[]> {
   return db.transaction(async ({photos}) => {
-    const found: Photo[] = [];
-    for (const id of ids) {
-      const photo = await photos.get(id);
-      if (photo) found.push(photo);
-    }
+    const found = await photos.withIds(ids);
     const dates = changedDates(found, change, clock);
-    for (const [index, {id, takenAt, utcOffsetMin}] of found.entries()) {
-      const date = dates[index]!;
-      if (date.takenAt === takenAt && date.utcOffsetMin === utcOffsetMin)
-        continue;
-      await photos.update(id, {...date, dateSource: 'manual'});
-    }
+    await photos.setDates(
+      found.flatMap(({id, takenAt, utcOffsetMin}, index) => {
+        const date = dates[index]!;
+        return date.takenAt === takenAt && date.utcOffsetMin === utcOffsetMin
+          ? []
+          : {...date, id, dateSource: 'manual'};
+      }),
+    );
     return found;
   });
 }
@@ -45,11 +44,7 @@ export function undoRedating(
   {db}: Services,
   dates: EarlierDate[],
 ): Promise<void> {
-  return db.transaction(async ({photos}) => {
-    for (const {id, takenAt, utcOffsetMin, dateSource} of dates) {
-      await photos.update(id, {takenAt, utcOffsetMin, dateSource});
-    }
-  });
+  return db.photos.setDates(dates);
 }
 
 /** Stores how a photo is lined up. Clearing that is free, so a lapse traps nothing. */
@@ -72,5 +67,37 @@ export async function alignPhoto(
       dy: within('dy'),
       rotation: within('rotation'),
     },
+  });
+}
+
+/** A quarter turn clockwise. The original is untouched, and a line-up turns with it. */
+export function turnPhoto({db}: Services, id: string): Promise<void> {
+  return db.transaction(async ({photos}) => {
+    const photo = await photos.get(id);
+    if (!photo) throw new JournalError('photoGone');
+    const {width, height, quarterTurns, transform} = photo;
+    await photos.update(id, {
+      width: height,
+      height: width,
+      quarterTurns: (quarterTurns + 1) % 4,
+      transform: transform && {
+        ...transform,
+        dx: 0 - transform.dy,
+        dy: transform.dx,
+      },
+    });
+  });
+}
+
+/** All or none. Their files stay where they are, and triggers mend covers, counts and comparisons. */
+export function movePhotos(
+  {db}: Services,
+  ids: string[],
+  projectId: string,
+): Promise<void> {
+  return db.transaction(async ({projects, photos}) => {
+    if ((await projects.get(projectId))?.status !== 'active')
+      throw new JournalError('projectInactive');
+    await photos.moveTo(projectId, ids);
   });
 }
