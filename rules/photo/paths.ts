@@ -20,7 +20,7 @@ export function copyPath(path: string, kind: CopyKind): string {
   return `copies/${COPY_EDGE_PX[kind]}/${path}`;
 }
 
-/** Holds the copies of a turned photo. Like `copyPath`, it maps folders too. */
+/** Holds a photo's turned copies and outlines. Like `copyPath`, it maps folders too. */
 export function turnedCopies(path: string): string {
   return `copies/turned/${path}`;
 }
@@ -33,6 +33,13 @@ export function copyOf(
   return quarterTurns
     ? `${turnedCopies(fileUri)}/${COPY_EDGE_PX[kind]}-${quarterTurns}.jpg`
     : copyPath(fileUri, kind);
+}
+
+export function outlineOf({
+  fileUri,
+  quarterTurns,
+}: Pick<Photo, 'fileUri' | 'quarterTurns'>): string {
+  return `${turnedCopies(fileUri)}/outline-${quarterTurns}.png`;
 }
 
 export function tempPath(jobId: string, name: string): string {

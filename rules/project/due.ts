@@ -60,3 +60,8 @@ export function isPhotoDue(project: Scheduled, today: EpochDay): boolean {
   const kind = dueState(project, today)?.kind ?? 'upcoming';
   return project.frequency !== 'none' && kind !== 'upcoming';
 }
+
+/** The order of a round of photos, which Home's would reverse each day. */
+export function byCreation(a: Project, b: Project): number {
+  return a.createdAt - b.createdAt || (a.id < b.id ? -1 : Number(a.id > b.id));
+}
