@@ -1,4 +1,4 @@
-// Draws the icon and splash mark, and synthesises the timer's beep.
+// Draws the icons and the splash mark, and synthesises the timer's beep.
 import {writeFileSync} from 'node:fs';
 
 import sharp from 'sharp';
@@ -20,10 +20,10 @@ const mark = `
     <g transform="translate(-10 150)">${sprout(1.15, '#FFFFFF')}</g>
   </g>`;
 
-const draw = (name, body) =>
+const draw = (name, body, side = 1024) =>
   sharp(
     Buffer.from(
-      `<svg xmlns="http://www.w3.org/2000/svg" width="1024" height="1024">${body}</svg>`,
+      `<svg xmlns="http://www.w3.org/2000/svg" width="${side}" height="${side}">${body}</svg>`,
     ),
   )
     .png({palette: true})
@@ -31,6 +31,12 @@ const draw = (name, body) =>
 
 await draw('icon', `<rect width="1024" height="1024" fill="#D8E6E8"/>${mark}`);
 await draw('mark', `<g transform="translate(154 154) scale(.7)">${mark}</g>`);
+// Android keeps only a notification icon's outline, so it is white on nothing.
+await draw(
+  'notification',
+  `<g transform="translate(44 88)">${sprout(0.325, '#FFFFFF')}</g>`,
+  96,
+);
 
 const RATE_HZ = 22050;
 const samples = Int16Array.from({length: RATE_HZ * 0.12}, (_, i) => {
