@@ -2,12 +2,17 @@ import {useIsFocused, useLocalSearchParams} from 'expo-router';
 import {type ReactElement, useEffect} from 'react';
 
 import Offer from '@/components/paywall/Offer';
+import {PREMIUM_BENEFITS} from '@/constants/premiumWording';
 import {goBack} from '@/hooks/common/navigation';
 import {useTierAllows} from '@/hooks/paywall/useAllowance';
 import type {PremiumFeature} from '@/types/billing';
 
 export default function PaywallScreen(): ReactElement {
-  const {feature} = useLocalSearchParams<{feature?: PremiumFeature}>();
+  const params = useLocalSearchParams<{feature?: string}>();
+  // A link can carry any word.
+  const feature = (Object.keys(PREMIUM_BENEFITS) as PremiumFeature[]).find(
+    known => known === params.feature,
+  );
   const unblocked =
     useTierAllows(feature ?? 'fullExport') && feature !== undefined;
 

@@ -23,4 +23,6 @@ export const NO_ENTITLEMENT: Entitlement = {
   productId: null,
   expiresAt: null,
   lastCheckedAt: 0,
+  standing: null,
+  nextProductId: null,
 };

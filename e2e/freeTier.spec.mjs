@@ -22,7 +22,7 @@ test('check 2: a third project opens the Paywall, and a purchase carries on', as
   await expect(page.getByText(/charges nothing/)).toBeVisible();
   await expect(page.getByRole('radio', {checked: true})).toHaveCount(1);
   await expectAccessible(page);
-  await press(page, 'Subscribe');
+  await press(page, /^Subscribe/);
   await nameField(page).fill('Kitchen');
   await expect(page).toHaveURL(/project\/new$/);
   await press(page, 'Save');
@@ -61,7 +61,7 @@ test('the camera of a Memory offers Restore to active, which meets the limit', a
   await seed(page, [...TWO, {name: 'Old', status: 'memory'}]);
   await page.getByRole('tab', {name: 'Memories'}).click();
   await card(page, 'Old').click();
-  await press(page, 'Camera', 'Restore to active', 'Subscribe');
+  await press(page, 'Camera', 'Restore to active', /^Subscribe/);
   await expect(button(page, 'Shutter')).toBeEnabled();
 });
 
@@ -73,7 +73,7 @@ test('a lapse keeps every project usable, and blocks only new ones', async ({
   await press(page, 'Settings');
   await expectAccessible(page);
   await press(page, 'Premium', 'End demo subscription');
-  await expect(button(page, 'Subscribe')).toBeVisible();
+  await expect(button(page, /^Subscribe/)).toBeVisible();
   await press(page, 'Back', 'Back');
   await expect(page.getByText('3 of 2')).toBeVisible();
   await card(page, 'Kitchen').click();
@@ -95,10 +95,10 @@ test('a slow store gives a spinner and then Retry; a refusal changes nothing', a
   ).toBeVisible();
   await expect(page.getByRole('alert')).toContainText('Plans are unavailable');
   await configureStore(page, {answer: 'refused'});
-  await press(page, 'Retry', 'Subscribe');
+  await press(page, 'Retry', /^Subscribe/);
   await expect(page.getByRole('alert')).toContainText('refused');
   await configureStore(page, {answer: 'pending'});
-  await press(page, 'Subscribe');
+  await press(page, /^Subscribe/);
   await expect(page.getByRole('status')).toContainText('waiting for approval');
   await press(page, 'Back');
   await expect(page.getByText('2 of 2')).toBeVisible();

@@ -24,7 +24,7 @@ test('lining up moves the photo in the viewer and the video, never the original'
   const originals = await listFiles(page, 'photos/');
   await card(page, 'Beard').click();
   await cells(page).nth(2).click();
-  await press(page, 'Line up by hand', 'Subscribe');
+  await press(page, 'Line up by hand', /^Subscribe/);
   await page.getByTestId('align-frame').hover();
   await expectAccessible(page);
   await page.mouse.down();

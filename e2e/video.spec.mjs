@@ -174,7 +174,7 @@ test('the slider video opens the Paywall, then sweeps left to right', async ({
   page,
 }) => {
   await openProject(page, 9);
-  await press(page, 'Compare', 'Slider video', 'Subscribe');
+  await press(page, 'Compare', 'Slider video', /^Subscribe/);
   const {path} = await render(page);
   expect(probeVideo(path)).toMatchObject({
     width: 1080,

@@ -46,9 +46,8 @@ test('check 2: the Paywall opens at the limit, and a purchase carries on', async
   await storeProject({name: 'Fern'});
   await launch();
   await press('New project');
-  expect(screen.getByText('Weekly, €0.99 a week')).toBeOnTheScreen();
-  store.onRequest = () => store.emit(purchaseOf('premium_monthly'));
-  await press('Subscribe');
+  expect(screen.getByText('€0.99 a week')).toBeOnTheScreen();
+  await press(/^Subscribe/);
   await settle();
   expect(screen).toHavePathname('/project/new');
 });

@@ -3,7 +3,9 @@ import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('expo-sqlite', () => require('./libraries/sqlite'));
 jest.mock('expo-camera', () => require('./libraries/camera'));
-jest.mock('expo-iap', () => require('./libraries/iap'));
+jest.mock('../../node_modules/expo-iap/build/ExpoIapModule', () =>
+  require('./libraries/iap'),
+);
 jest.mock('expo-notifications', () =>
   require('./libraries/notifications').loadLibrary(),
 );

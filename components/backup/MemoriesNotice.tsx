@@ -1,17 +1,14 @@
 import type {ReactElement} from 'react';
 
-import Button from '@/components/common/Button';
 import Notice from '@/components/common/Notice';
+import RestorePurchases from '@/components/paywall/RestorePurchases';
 import {FREE_ACTIVE_PROJECTS} from '@/constants/limits';
-import {useAction} from '@/hooks/common/useAction';
-import {restorePurchases} from '@/hooks/paywall/usePaywall';
 import {nameList} from '@/rules/backup/backupText';
 import type {RestoreMode} from '@/types/backup';
 
 type Props = {moving: Record<RestoreMode, string[]>};
 
 export default function MemoriesNotice({moving}: Props): ReactElement | null {
-  const purchases = useAction();
   const merge = nameList(moving.merge);
   const replace = nameList(moving.replace);
   if (!merge && !replace) return null;
@@ -23,13 +20,7 @@ export default function MemoriesNotice({moving}: Props): ReactElement | null {
     <Notice
       text={`Every photo comes back, but the free plan keeps ${FREE_ACTIVE_PROJECTS} projects active. ${names}`}
     >
-      <Button
-        label="Restore purchases"
-        kind="link"
-        busy={purchases.busy}
-        onPress={() => purchases.run(restorePurchases)}
-      />
-      <Notice alert text={purchases.error} />
+      <RestorePurchases />
     </Notice>
   );
 }

@@ -1,88 +1,73 @@
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
 
-import Button from '@/components/common/Button';
 import Group from '@/components/common/Group';
 import Notice from '@/components/common/Notice';
 import Page from '@/components/common/Page';
-import Spinner from '@/components/common/Spinner';
 import Txt from '@/components/common/Txt';
-import {PAYWALL_REASONS} from '@/constants/premiumWording';
+import LegalLinks from '@/components/legal/LegalLinks';
+import {PREMIUM_BENEFITS, PURCHASE_PENDING} from '@/constants/premiumWording';
 import {goBack} from '@/hooks/common/navigation';
 import {usePaywall} from '@/hooks/paywall/usePaywall';
+import {usePlanSummary} from '@/hooks/paywall/usePlanSummary';
 import {usePremiumStore} from '@/store/premiumStore';
-import type {Plan, PremiumFeature} from '@/types/billing';
+import type {PremiumFeature} from '@/types/billing';
 
 import Benefits from './Benefits';
 import FreeWayOut from './FreeWayOut';
+import PaywallActions from './PaywallActions';
 import PlanRows from './PlanRows';
 
 type Props = {feature?: PremiumFeature};
 
+function reasonFor(feature?: PremiumFeature): string {
+  if (!feature) return 'You are on the free plan.';
+  const {reason} = PREMIUM_BENEFITS[feature];
+  return feature === 'projects'
+    ? `${reason} Subscribe, or make room for free below.`
+    : reason;
+}
+
 export default function Offer({feature}: Props): ReactElement {
   const premium = usePremiumStore(state => state.premium);
+  const pending = usePremiumStore(state => state.pending);
+  const summary = usePlanSummary();
   const paywall = usePaywall();
-  const {plans, action} = paywall;
-  const [picked, pick] = useState<Plan>();
-  const chosen =
-    plans.value?.find(({productId}) => productId === picked?.productId) ??
-    plans.value?.find(({period}) => period === 'month') ??
-    plans.value?.[0];
-  const reason = feature
-    ? PAYWALL_REASONS[feature]
-    : 'You are on the free plan.';
 
   return (
     <Page
       title="Premium"
-      subtitle={premium ? 'Your subscription is active.' : reason}
+      subtitle={premium ? 'Your subscription is active.' : reasonFor(feature)}
       onBack={goBack}
-      footer={
-        <>
-          <Notice alert text={action.error} />
-          {premium ? (
-            <Button
-              kind="second"
-              label={paywall.manageLabel}
-              busy={action.busy}
-              onPress={paywall.manage}
-            />
-          ) : (
-            <Button
-              label="Subscribe"
-              busy={action.busy}
-              disabled={!chosen}
-              onPress={() => chosen && paywall.subscribe(chosen.productId)}
-            />
-          )}
-          <Button
-            kind="link"
-            label="Restore purchases"
-            onPress={paywall.restore}
-          />
-        </>
-      }
+      footer={<PaywallActions paywall={paywall} />}
     >
-      {feature === 'projects' && <FreeWayOut />}
-      <Group title={premium ? 'Your plan' : 'Choose a plan'}>
-        {!premium && plans.value && (
-          <PlanRows plans={plans.value} chosen={chosen} onChoose={pick} />
+      <View className="gap-5">
+        <Notice text={pending ? PURCHASE_PENDING : null} />
+        {summary ? (
+          <Group title="Your plan">
+            <View className="gap-1 rounded-[14px] bg-card px-4 py-3.5">
+              <Txt kind="figure">{summary.name}</Txt>
+              <Txt tone="quiet">{summary.standing}</Txt>
+            </View>
+          </Group>
+        ) : (
+          <Benefits lead={feature} />
         )}
-        {!premium && plans.error && (
-          <Notice
-            alert
-            text="Plans are unavailable, because the store did not answer."
-          >
-            <Button kind="link" label="Retry" onPress={plans.retry} />
-          </Notice>
+        {!summary && <PlanRows paywall={paywall} />}
+        {premium && (
+          <Group title="Change plan">
+            <PlanRows paywall={paywall} />
+          </Group>
         )}
-        {!premium && !plans.value && !plans.error && (
-          <Spinner label="Loading plans" />
-        )}
-        <Txt kind="hint" tone="quiet">
-          {`${paywall.terms} If Premium ends, every project and photo stays yours.`}
-        </Txt>
-      </Group>
-      <Benefits />
+        {summary && <Benefits lead={feature} />}
+        <View>
+          <Txt kind="hint" tone="quiet">
+            {`${paywall.terms} If Premium ends, every project and photo stays yours.`}
+          </Txt>
+          <LegalLinks />
+        </View>
+        {feature === 'projects' && <FreeWayOut />}
+      </View>
     </Page>
   );
 }

@@ -4,7 +4,7 @@ import type {ReactElement} from 'react';
 import Button from '@/components/common/Button';
 import Notice from '@/components/common/Notice';
 import Page from '@/components/common/Page';
-import {PAYWALL_REASONS} from '@/constants/premiumWording';
+import {PREMIUM_BENEFITS} from '@/constants/premiumWording';
 import {goBack} from '@/hooks/common/navigation';
 import {useTierAllows} from '@/hooks/paywall/useAllowance';
 import type {PremiumFeature} from '@/types/billing';
@@ -20,7 +20,7 @@ export default function PremiumOnly({
   if (useTierAllows(feature)) return children;
   return (
     <Page title={title} onBack={goBack}>
-      <Notice text={PAYWALL_REASONS[feature]} />
+      <Notice text={PREMIUM_BENEFITS[feature].reason} />
       <Button
         label="See Premium"
         onPress={() =>

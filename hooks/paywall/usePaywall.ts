@@ -1,74 +1,77 @@
-import {STORE_TIMEOUT_MS} from '@/constants/limits';
-import {type Action, useAction} from '@/hooks/common/useAction';
-import {type Read, useRead} from '@/hooks/common/useRead';
+import {useState} from 'react';
+
+import {useRead} from '@/hooks/common/useRead';
 import {services} from '@/services/device';
-import {
-  acceptEntitlement,
-  syncPremium,
-  usePremiumStore,
-} from '@/store/premiumStore';
-import {announce} from '@/store/toastStore';
-import type {Plan} from '@/types/billing';
-import {withTimeout} from '@/utils/async';
-import {JournalError} from '@/utils/errors';
+import {usePremiumStore} from '@/store/premiumStore';
+import {buyPlan, manageSubscription, restorePurchases} from '@/store/purchases';
+import type {Billing, Plan} from '@/types/billing';
+
+import {useOverdue} from './useOverdue';
+import {type StoreCall, useStoreCall} from './useStoreCall';
 
 const {billing} = services;
+const NO_PLANS = 'Plans are unavailable, because the store did not answer.';
 
-function unreachable(cause: unknown): never {
-  throw new JournalError('storeUnreachable', {cause});
-}
-
-export async function restorePurchases(): Promise<void> {
-  const entitlement = await billing.restore().catch(unreachable);
-  await acceptEntitlement(entitlement);
-  announce(
-    entitlement.premium
-      ? 'Premium is restored'
-      : 'No subscription was found for this store account',
-  );
-}
-
-async function subscribe(productId: string): Promise<void> {
-  const result = await billing.purchase(productId).catch(unreachable);
-  if (result.outcome === 'purchased') {
-    await acceptEntitlement(result.entitlement);
-    announce('Premium is active');
-  } else if (result.outcome === 'pending') {
-    announce(
-      'The purchase is waiting for approval. Premium starts once it goes through.',
-    );
-  } else if (result.outcome === 'refused') {
-    throw new JournalError('purchaseRefused');
-  }
-}
-
-type Paywall = {
-  plans: Read<Plan[]>;
-  terms: string;
-  manageLabel: string;
-  action: Action;
-  subscribe(productId: string): void;
-  restore(): void;
-  manage(): void;
-};
+export type Paywall = Omit<StoreCall, 'run' | 'forget'> &
+  Pick<Billing, 'terms' | 'manageLabel'> & {
+    /** The account has a subscription, in force or suspended, so none is on sale. */
+    subscribed: boolean;
+    plans: Plan[] | 'loading' | 'unavailable';
+    /** The plan that the subscription will renew on. */
+    held: Plan | undefined;
+    chosen: Plan | undefined;
+    choose(plan: Plan): void;
+    buy(): void;
+    restore(): void;
+    manage(): void;
+  };
 
 export function usePaywall(): Paywall {
-  const action = useAction();
+  const premium = usePremiumStore(state => state.premium);
+  const entitlement = usePremiumStore(state => state.entitlement);
+  const subscribed = premium || entitlement.standing === 'suspended';
+  const call = useStoreCall();
+
+  const [attempt, setAttempt] = useState(0);
+  const {value: plans, error} = useRead(['once', 'plans', attempt], () =>
+    billing.getPlans(),
+  );
+  const slow = useOverdue(plans || error ? null : attempt);
+  const unavailable = slow || error !== undefined;
+
+  const [pickedId, pick] = useState<string>();
+  const withId = (id: string | null | undefined): Plan | undefined =>
+    plans?.find(({productId}) => productId === id);
+  const held = premium
+    ? withId(entitlement.nextProductId ?? entitlement.productId)
+    : undefined;
+  const suggested = premium
+    ? held
+    : (plans?.find(({period}) => period === 'month') ?? plans?.[0]);
+  const chosen = withId(pickedId) ?? suggested;
 
   return {
-    plans: useRead(['once', 'plans'], () =>
-      withTimeout(billing.getPlans(), STORE_TIMEOUT_MS),
-    ),
     terms: billing.terms,
     manageLabel: billing.manageLabel,
-    action,
-    subscribe: productId => action.run(() => subscribe(productId)),
-    restore: () => action.run(restorePurchases),
-    manage: () =>
-      action.run(async () => {
-        const {productId} = usePremiumStore.getState().entitlement;
-        await billing.manage(productId).catch(unreachable);
-        await syncPremium();
-      }),
+    subscribed,
+    plans: plans ?? (unavailable ? 'unavailable' : 'loading'),
+    held,
+    chosen,
+    waitingFor: call.waitingFor,
+    // One message and one Retry, whatever has failed.
+    problem: call.problem ?? (unavailable ? NO_PLANS : null),
+    retry() {
+      if (unavailable) setAttempt(attempt + 1);
+      call.retry();
+    },
+    choose(plan) {
+      // Retry would otherwise buy a plan that is no longer the chosen one.
+      if (plan !== chosen) call.forget();
+      pick(plan.productId);
+    },
+    buy: () =>
+      chosen && call.run('purchase', () => buyPlan(chosen.productId, premium)),
+    restore: () => call.run('restore', restorePurchases),
+    manage: () => call.run('manage', manageSubscription),
   };
 }

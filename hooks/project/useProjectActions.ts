@@ -1,7 +1,8 @@
 import {goHome} from '@/hooks/common/navigation';
 import {type Action, useAction} from '@/hooks/common/useAction';
 import {changeDetails, changeSeries} from '@/store/journalStore';
-import {announce} from '@/store/toastStore';
+import {announce, offerUndo} from '@/store/toastStore';
+import {moveToMemories, undoMoveToMemories} from '@/tasks/paywall/memories';
 import {
   changeProject,
   deleteProject,
@@ -27,8 +28,17 @@ export function useProjectActions(): ProjectActions {
       ),
     moveToMemories: ({id}) =>
       run(async () => {
-        await changeSeries([id], s => setProjectStatus(s, id, 'memory'));
-        announce('Moved to Memories');
+        const wereActive = await changeSeries([id], s => moveToMemories(s, id));
+        offerUndo({
+          kind: 'memories',
+          count: 1,
+          text: count =>
+            count === 1
+              ? 'Moved to Memories'
+              : `${count} projects moved to Memories`,
+          undo: () =>
+            changeSeries([id], s => undoMoveToMemories(s, id, wereActive)),
+        });
       }),
     restoreToActive: ({id}, then) =>
       run(async () => {

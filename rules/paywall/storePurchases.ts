@@ -1,6 +1,7 @@
+import {NO_ENTITLEMENT} from '@/constants/defaults';
 import {DAY_MS} from '@/constants/limits';
 import {addMonths} from '@/rules/photo/days';
-import type {Entitlement, PlanPeriod} from '@/types/billing';
+import type {Entitlement, PlanPeriod, Standing} from '@/types/billing';
 import type {Instant} from '@/types/time';
 
 /** The products to create in both stores. */
@@ -15,9 +16,14 @@ type StorePurchase = {
   productId: string;
   purchaseState: string;
   transactionDate: number;
+  isAutoRenewing: boolean;
   expirationDateIOS?: number | null;
   revocationDateIOS?: number | null;
-  renewalInfoIOS?: {gracePeriodExpirationDate?: number | null} | null;
+  isUpgradedIOS?: boolean | null;
+  renewalInfoIOS?: {
+    gracePeriodExpirationDate?: number | null;
+    pendingUpgradeProductId?: string | null;
+  } | null;
   isSuspendedAndroid?: boolean | null;
 };
 
@@ -44,6 +50,7 @@ function paidUntil(purchase: StorePurchase, now: Instant): Instant {
     !period ||
     purchase.purchaseState !== 'purchased' ||
     purchase.revocationDateIOS ||
+    purchase.isUpgradedIOS ||
     purchase.isSuspendedAndroid
   ) {
     return 0;
@@ -57,18 +64,37 @@ function paidUntil(purchase: StorePurchase, now: Instant): Instant {
     : firstRenewalAfter(now, purchase.transactionDate, period);
 }
 
+function standingOf(purchase: StorePurchase, now: Instant): Standing | null {
+  if (purchase.expirationDateIOS) {
+    if (purchase.expirationDateIOS <= now) return 'grace';
+    // The library then reports "not renewing", which may be untrue.
+    if (!purchase.renewalInfoIOS) return null;
+  }
+  return purchase.isAutoRenewing ? 'renews' : 'ends';
+}
+
 export function entitlementFrom(
   purchases: StorePurchase[],
   now: Instant,
 ): Entitlement {
+  const none = {...NO_ENTITLEMENT, lastCheckedAt: now};
   const [best] = purchases
     .map(purchase => ({purchase, until: paidUntil(purchase, now)}))
     .filter(({until}) => until > now)
     .sort((a, b) => b.until - a.until);
-  return {
-    premium: Boolean(best),
-    productId: best?.purchase.productId ?? null,
-    expiresAt: best?.until ?? null,
-    lastCheckedAt: now,
-  };
+  if (best) {
+    const {purchase, until} = best;
+    return {
+      ...none,
+      premium: true,
+      productId: purchase.productId,
+      expiresAt: until,
+      standing: standingOf(purchase, now),
+      nextProductId: purchase.renewalInfoIOS?.pendingUpgradeProductId ?? null,
+    };
+  }
+  const suspended = purchases.find(each => each.isSuspendedAndroid);
+  return suspended
+    ? {...none, productId: suspended.productId, standing: 'suspended'}
+    : none;
 }

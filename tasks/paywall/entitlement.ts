@@ -1,5 +1,4 @@
 import {NO_ENTITLEMENT} from '@/constants/defaults';
-import {STORE_TIMEOUT_MS} from '@/constants/limits';
 import {
   type Allowance,
   allowanceOf,
@@ -8,7 +7,6 @@ import {
 import {readValue, writeValue} from '@/tasks/settings/storedValues';
 import type {Entitlement, PremiumFeature} from '@/types/billing';
 import type {Services} from '@/types/services';
-import {withTimeout} from '@/utils/async';
 import {PremiumNeeded} from '@/utils/errors';
 
 const CACHE_KEY = 'entitlement';
@@ -24,19 +22,29 @@ export function cacheEntitlement(
   return writeValue(services, CACHE_KEY, entitlement);
 }
 
-/** Asks the store. While it is slow or unreachable, the cache stays in force. */
-export async function checkEntitlement(services: Services): Promise<void> {
+/** Caches the store's answer, however late, unless Premium was granted while it was on its way. */
+export async function cacheAnswer<Answer extends Entitlement | null>(
+  services: Services,
+  ask: () => Promise<Answer>,
+): Promise<Answer | Entitlement> {
   const before = await cachedEntitlement(services);
-  const answer = await withTimeout(
-    services.billing.getEntitlement(),
-    STORE_TIMEOUT_MS,
-  ).catch(services.log.catcher('store check'));
-  if (!answer) return;
-  // A purchase that finished meanwhile is newer than this answer.
+  const answer = await ask();
   const after = await cachedEntitlement(services);
   const overtaken =
-    after.premium && after.lastCheckedAt !== before.lastCheckedAt;
-  if (!overtaken) await cacheEntitlement(services, answer);
+    after.premium &&
+    (!before.premium || after.lastCheckedAt !== before.lastCheckedAt);
+  if (overtaken) return after;
+  if (answer) await cacheEntitlement(services, answer);
+  return answer;
+}
+
+/** Asks the store. While it is slow or unreachable, the cache stays in force. */
+export async function checkEntitlement(services: Services): Promise<void> {
+  await cacheAnswer(services, () =>
+    services.billing
+      .getEntitlement()
+      .catch(services.log.catcher('store check')),
+  );
 }
 
 export async function currentAllowance(services: Services): Promise<Allowance> {

@@ -1,0 +1,67 @@
+import {useEffect, useRef, useState} from 'react';
+
+import {useJob} from '@/hooks/common/useJob';
+import {usePremiumStore} from '@/store/premiumStore';
+import {announceError} from '@/store/toastStore';
+
+import {useOverdue} from './useOverdue';
+
+type Kind = 'purchase' | 'restore' | 'manage';
+type Call = {kind: Kind; work(): Promise<void>};
+
+const SLOW: Record<Kind, string> = {
+  purchase:
+    'The store has not answered yet. A late answer still counts, and Retry never buys twice.',
+  restore: 'The store has not answered yet. A late answer still counts.',
+  manage: 'The store has not opened yet.',
+};
+
+export type StoreCall = {
+  run(kind: Kind, work: () => Promise<void>): void;
+  /** The call whose button shows a spinner. No other starts meanwhile. */
+  waitingFor: Kind | null;
+  /** Words for a call that is slow or has failed. */
+  problem: string | null;
+  retry(): void;
+  /** Drops the words about a failure. A call that is still open is kept. */
+  forget(): void;
+};
+
+/**
+ * A call is never timed out, since a person may spend minutes in the store's own
+ * sheet. Once it is slow it only stops holding the buttons.
+ */
+export function useStoreCall(): StoreCall {
+  const job = useJob<void>({name: 'store'});
+  const [call, setCall] = useState<Call | null>(null);
+  const slow = useOverdue(job.busy ? call : null);
+  const waitingFor = job.busy && !slow && call ? call.kind : null;
+
+  const gone = useRef(false);
+  useEffect(() => {
+    gone.current = false;
+    return () => void (gone.current = true);
+  }, []);
+
+  // Words about an earlier call are stale once Premium has come or gone.
+  const premium = usePremiumStore(state => state.premium);
+  const {clear} = job;
+  useEffect(() => clear(), [clear, premium]);
+
+  const run: StoreCall['run'] = async (kind, work) => {
+    if (waitingFor) return;
+    if (slow) job.clear();
+    setCall({kind, work});
+    const ending = await job.run(work);
+    if (ending?.phase === 'failed' && gone.current) announceError(ending.error);
+  };
+
+  const problem = slow && call ? SLOW[call.kind] : job.error;
+  return {
+    run,
+    waitingFor,
+    problem,
+    retry: () => problem && call && run(call.kind, call.work),
+    forget: () => job.busy || clear(),
+  };
+}
