@@ -6,7 +6,6 @@ import blobUtil from 'react-native-blob-util';
 
 import {services} from '@/services/device';
 
-import {purchaseOf, store} from '../support/libraries/iap';
 import {storage} from '../support/libraries/sqlite';
 import {launch, press, settle, storeProject} from '../support/phoneApp';
 import {openSqlite} from '../support/sqlite';

@@ -4,6 +4,6 @@ export const PAYWALL_ERRORS = {
     'The store cannot be reached. Check your connection and try again.',
   purchaseRefused:
     'The store refused the purchase, and nothing has changed. Check your payment method in the store.',
-  placeTaken: ({name}: {name: string}) =>
+  placeTaken: ({name}: {name: string}): string =>
     `“${name}” stays in Memories, because another project has taken its place on the free plan.`,
 };

@@ -25,8 +25,8 @@ export function resetStore() {
     owned: [],
     finished: [],
     requests: [],
-    /** Runs before each native call, which waits for it. */
-    before(_call) {},
+    /** Given the name of each native call, which waits for it. */
+    before() {},
     /** The user in the store's sheet. Gives an error code, 'pending', or nothing to buy. */
     onRequest() {},
     cancelsSignIn: false,
