@@ -42,18 +42,20 @@ export default function DayTile({
           {new Date(day * DAY_MS).getUTCDate()}
         </Txt>
       </View>
-      <View
-        className="w-full overflow-hidden rounded-md"
-        style={{aspectRatio: shape}}
-      >
-        {photo && <PhotoImage photo={photo} size="thumb" contentFit="cover" />}
-        {photos.length > 1 && (
-          <PhotoTag
-            text={String(photos.length)}
-            className="absolute bottom-0 right-0"
-          />
-        )}
-      </View>
+      {photo && (
+        <View
+          className="w-full overflow-hidden rounded-md"
+          style={{aspectRatio: shape}}
+        >
+          <PhotoImage photo={photo} size="thumb" contentFit="cover" />
+          {photos.length > 1 && (
+            <PhotoTag
+              text={String(photos.length)}
+              className="absolute bottom-0 right-0"
+            />
+          )}
+        </View>
+      )}
     </View>
   );
   if (!photo) return face;

@@ -42,7 +42,7 @@ export default function MonthPage({project, month, days}: Props): ReactElement {
         ))}
       </View>
       {weeks.map((week, row) => (
-        <View key={row} className="flex-row border-t border-rule py-1">
+        <View key={row} className="min-h-12 flex-row border-t border-rule py-1">
           {week.map((day, column) => (
             <View key={column} className="flex-1">
               {day !== null && (

@@ -16,9 +16,13 @@ import {dateText} from '@/utils/dateText';
 
 import ProgressPair from './ProgressPair';
 
-type Props = {project: ProjectSummary};
+type Props = {
+  project: ProjectSummary;
+  /** On a low screen the words stand beside the photos. */
+  low: boolean;
+};
 
-export default memo(function ProjectCard({project}: Props): ReactElement {
+export default memo(function ProjectCard({project, low}: Props): ReactElement {
   const {id, name, pinned, first, latest} = project;
   const today = useTodayStore(state => state.today);
   const due = dueState(project, today);
@@ -34,18 +38,22 @@ export default memo(function ProjectCard({project}: Props): ReactElement {
 
   return (
     <View
-      className={`rounded-[14px] shadow-soft ${active ? 'bg-tint' : 'bg-card'}`}
+      className={`rounded-[14px] border border-rule shadow-soft ${active ? 'bg-tint' : 'bg-card'}`}
     >
       <Tap
         aria-label={[name, pinned && 'pinned', summary, dates, due?.text]
           .filter(Boolean)
           .join(', ')}
         onPress={() => router.navigate(`/project/${id}`)}
-        className="gap-[10px] px-4 py-[14px]"
+        className={`gap-[10px] px-4 py-[14px] ${low ? 'flex-row' : ''}`}
       >
-        {first && <ProgressPair project={project} first={first} />}
+        {first && (
+          <View className={low ? 'w-[250px]' : ''}>
+            <ProgressPair project={project} first={first} />
+          </View>
+        )}
         <View
-          className={`min-h-12 justify-center gap-0.5 ${active ? 'pr-14' : ''}`}
+          className={`min-h-12 justify-center gap-0.5 ${active ? 'pr-14' : ''} ${low ? 'flex-1 pl-2' : ''}`}
         >
           <View className="flex-row items-center gap-1">
             {pinned && <Icon name="pin" size={15} tone="link" />}

@@ -17,10 +17,13 @@ const EMPTY = {
     'When a series is finished, move it here from its menu. Memories keep every photo and do not count towards the free limit.',
 };
 const TWO_COLUMNS_PT = 560;
+const LOW_PT = 500;
 
 export default function ProjectList({status}: Props): ReactElement {
   const projects = useJournalStore(state => state.projects);
-  const wide = useWindowDimensions().width >= TWO_COLUMNS_PT;
+  const {width, height} = useWindowDimensions();
+  const low = width >= TWO_COLUMNS_PT && height < LOW_PT;
+  const wide = width >= TWO_COLUMNS_PT && !low;
   if (status === 'active' && projects.length === 0) return <Welcome />;
   return (
     <FlatList
@@ -32,7 +35,7 @@ export default function ProjectList({status}: Props): ReactElement {
       data={projects.filter(project => project.status === status)}
       renderItem={({item}) => (
         <View className={`p-[5px] ${wide ? 'w-1/2' : ''}`}>
-          <ProjectCard project={item} />
+          <ProjectCard project={item} low={low} />
         </View>
       )}
       ListEmptyComponent={

@@ -1,6 +1,6 @@
 import {router} from 'expo-router';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import Button from '@/components/common/Button';
 import IconButton from '@/components/common/IconButton';
@@ -46,7 +46,12 @@ export default function ProjectTools({
             onPress={() => router.navigate(`/project/${id}/timelapse`)}
           />
         </View>
-        <Button kind="pill" icon="camera" label="Camera" onPress={onCamera} />
+        <Button
+          kind="pill"
+          icon={useWindowDimensions().width < 360 ? undefined : 'camera'}
+          label="Camera"
+          onPress={onCamera}
+        />
       </View>
     </View>
   );
