@@ -142,7 +142,7 @@ test('Rotate turns the screen, the grid and the shared copy, and not the origina
   await page.mouse.dblclick(385, 280);
   await page.waitForTimeout(1000);
   const zoomed = await pixelsOf(
-    await page.screenshot({clip: {x: 350, y: 300, width: 1, height: 1}}),
+    await page.screenshot({clip: {x: 350, y: 80, width: 1, height: 1}}),
   );
   expect(colourGap([...zoomed.data], CORNERS.topLeft)).toBeLessThan(30);
   await press(page, 'Back');

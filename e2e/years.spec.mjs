@@ -74,7 +74,7 @@ test('any month of ten years is four taps away, and a day opens its photo', asyn
   await press(page, 'Calendar', 'December 2025, choose a month');
   await choice(page, '2016').click();
   await expectAccessible(page);
-  await press(page, 'February 2016, 1 photo');
+  await press(page, 'Feb 1 photo, 2016');
   await expect(button(page, 'Previous month')).toBeDisabled();
   await press(page, 'Day 1, 29 Feb 2016');
   await expect(page.getByText('1 of 3')).toBeVisible();

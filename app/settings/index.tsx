@@ -8,10 +8,10 @@ import PremiumSwitches from '@/components/settings/PremiumSwitches';
 import SettingsCard from '@/components/settings/SettingsCard';
 import SettingsRow from '@/components/settings/SettingsRow';
 import {goBack} from '@/hooks/common/navigation';
-import {usePremiumStore} from '@/store/premiumStore';
+import {usePlanSummary} from '@/hooks/paywall/usePlanSummary';
 
 export default function SettingsScreen(): ReactElement {
-  const premium = usePremiumStore(state => state.premium);
+  const plan = usePlanSummary();
   return (
     <Page title="Settings" onBack={goBack}>
       <SettingsCard title="Your photos">
@@ -20,7 +20,11 @@ export default function SettingsScreen(): ReactElement {
       <SettingsCard title="Your plan">
         <SettingsRow
           label="Premium"
-          detail={premium ? 'Active' : 'Not active: you are on the free plan'}
+          detail={
+            plan
+              ? `${plan.name}. ${plan.standing}`
+              : 'Not active: you are on the free plan'
+          }
           onPress={() => router.navigate('/paywall')}
         />
       </SettingsCard>

@@ -5,7 +5,7 @@ import Choices from '@/components/common/Choices';
 import Sheet from '@/components/common/Sheet';
 import Tap from '@/components/common/Tap';
 import Txt from '@/components/common/Txt';
-import {firstDayOf, monthName, runOf, yearOf} from '@/rules/photo/months';
+import {firstDayOf, runOf, yearOf} from '@/rules/photo/months';
 import type {Month, MonthCount} from '@/types/series';
 import {shortMonthText} from '@/utils/calendarText';
 import {counted, grouped} from '@/utils/text';
@@ -45,12 +45,13 @@ export default function MonthSheet({
         <View className="-mx-0.5 flex-row flex-wrap">
           {Array.from({length: 12}, (_, index) => year * 12 + index).map(
             each => {
+              const name = shortMonthText(midnightOf(firstDayOf(each)));
               const {count} = runOf(months, each);
               return (
                 <View key={each} className="w-1/4 p-0.5">
                   <Tap
                     once
-                    aria-label={`${monthName(each)}, ${counted(count, 'photo')}`}
+                    aria-label={`${name} ${counted(count, 'photo')}, ${year}`}
                     disabled={each < range.min || each > range.max}
                     className={`items-center rounded-[10px] border-2 bg-card py-1.5 ${each === month ? 'border-link' : 'border-transparent'}`}
                     onPress={() => {
@@ -59,10 +60,10 @@ export default function MonthSheet({
                     }}
                   >
                     <Txt kind="label" maxFontSizeMultiplier={1.5}>
-                      {shortMonthText(midnightOf(firstDayOf(each)))}
+                      {name}
                     </Txt>
                     <Txt kind="hint" tone="quiet" maxFontSizeMultiplier={1.5}>
-                      {count ? grouped(count) : '–'}
+                      {grouped(count)}
                     </Txt>
                   </Tap>
                 </View>

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {FlatList, useWindowDimensions, View} from 'react-native';
 
 import Notice from '@/components/common/Notice';
+import OverLimitNotice from '@/components/paywall/OverLimitNotice';
 import {useJournalStore} from '@/store/journalStore';
 import type {Project} from '@/types/records';
 
@@ -38,6 +39,7 @@ export default function ProjectList({status}: Props): ReactElement {
           <ProjectCard project={item} low={low} />
         </View>
       )}
+      ListHeaderComponent={status === 'active' ? <OverLimitNotice /> : null}
       ListEmptyComponent={
         <View className="p-2">
           <Notice text={EMPTY[status]} />

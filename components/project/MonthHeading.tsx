@@ -55,7 +55,7 @@ export default function MonthHeading({
           onPress={() => selection.toggleSection(section)}
         >
           <Txt kind="label" tone="link">
-            {whole ? 'Deselect' : 'Select all'}
+            {whole ? 'Deselect' : 'Select'}
           </Txt>
         </Tap>
       )}

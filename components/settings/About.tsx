@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import {router} from 'expo-router';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
@@ -22,6 +23,16 @@ export default function About(): ReactElement {
   return (
     <View className="gap-4">
       <SettingsCard title="About">
+        <SettingsRow
+          label="Privacy policy"
+          detail="What the app keeps, and where."
+          onPress={() => router.navigate('/privacy')}
+        />
+        <SettingsRow
+          label="Terms of use"
+          detail="How the subscription works."
+          onPress={() => router.navigate('/terms')}
+        />
         <SettingsRow
           label="Share the log"
           detail="A list of what has failed, with no photo, name or note. It is never sent by itself."
