@@ -1,16 +1,21 @@
-import {colourGap, solidJpeg} from './support/pictures.mjs';
-import {listFiles, seed, subscribe} from './support/seed.mjs';
+import {
+  colourGap,
+  CORNERS,
+  pixelsOf,
+  solidJpeg,
+  targetJpeg,
+} from './support/pictures.mjs';
+import {listFiles, putFile, seed, subscribe} from './support/seed.mjs';
 import {
   button,
   card,
   choice,
-  download,
   expect,
   expectAccessible,
   press,
   test,
 } from './support/test.mjs';
-import {frameAt, probeVideo} from './support/video.mjs';
+import {frameAt, probeVideo, render} from './support/video.mjs';
 
 const colourOf = number => [20, number * 17, 250 - number * 17];
 const numberIn = frame => Math.round(frame.at(0.5, 0.5)[1] / 17);
@@ -35,12 +40,6 @@ async function openProject(page, count) {
   await card(page, 'Beard').click();
 }
 
-async function render(page) {
-  await press(page, 'Render');
-  await expect(button(page, 'Share')).toBeVisible({timeout: 90_000});
-  return download(page, 'Save');
-}
-
 const framesOf = (path, count) =>
   Promise.all(
     Array.from({length: count}, (_, i) => frameAt(path, i * 0.5 + 0.15)),
@@ -52,7 +51,7 @@ test('check 7: the free timelapse has photos 1–5 and 10–14, at 720p with a w
   await openProject(page, 14);
   await press(page, 'Timelapse');
   await expect(page.getByText(/photos 1–5 and 10–14/)).toBeVisible();
-  await expect(page.getByText('10 photos, 5 s, 720p')).toBeVisible();
+  await expect(page.getByText('10 photos, 0:05, 720p')).toBeVisible();
   await expectAccessible(page);
   const {name, path} = await render(page);
   expect(name).toBe('Beard-timelapse.mp4');
@@ -155,7 +154,7 @@ test('a failure keeps the settings and offers Retry; Cancel leaves no file', asy
   );
   await press(page, 'Cancel');
   await expect(button(page, 'Render')).toBeVisible();
-  expect(await listFiles(page, 'tmp/')).toEqual([]);
+  await expect.poll(() => listFiles(page, 'tmp/')).toEqual([]);
 });
 
 test('one photo cannot be rendered, and low storage is warned of', async ({
@@ -170,24 +169,97 @@ test('one photo cannot be rendered, and low storage is warned of', async ({
   await expect(page.getByRole('alert')).toContainText('only 150 MB');
 });
 
-test('the slider video opens the Paywall, then sweeps left to right', async ({
+test('the format follows the photos until one is picked, and the still shows what Render makes', async ({
   page,
 }) => {
-  await openProject(page, 9);
-  await press(page, 'Compare', 'Slider video', /^Subscribe/);
-  const {path} = await render(page);
-  expect(probeVideo(path)).toMatchObject({
-    width: 1080,
-    height: 1920,
-    seconds: 5,
+  const jpeg = await targetJpeg(800, 600);
+  const [{id}] = await seed(page, [{photos: [{jpeg}, {jpeg}]}]);
+  await page.goto(`/project/${id}/timelapse`);
+  await expect(choice(page, '16:9')).toBeChecked();
+  await expect(page.getByText('The free plan adds a watermark.')).toBeVisible();
+  await expect(page.getByText(/every photo/i)).toHaveCount(0);
+  await expect(page.getByRole('heading', {name: 'Transition'})).toBeVisible();
+  for (const name of ['Fit', 'Green']) await choice(page, name).click();
+  const stored = () =>
+    page.evaluate(
+      key => JSON.parse(localStorage.getItem(key)),
+      `timelapse:${id}`,
+    );
+  await expect.poll(stored).toMatchObject({fit: 'fit', aspect: null});
+  await choice(page, '1:1').click();
+  await expect.poll(stored).toMatchObject({aspect: 'square'});
+
+  const marks = frame =>
+    Object.values(CORNERS).flatMap(colour => {
+      const box = frame.boxOf((...rgb) => colourGap(rgb, colour) < 40);
+      return [box?.left / frame.width, box?.top / frame.height];
+    });
+  const still = page.getByTestId('video-still');
+  await expect(still.locator('img')).toHaveJSProperty('naturalWidth', 800);
+  const shown = await pixelsOf(await still.screenshot());
+  const made = await frameAt((await render(page)).path, 0.1);
+  expect(colourGap(marks(shown), marks(made))).toBeLessThan(0.01);
+  expect(colourGap(shown.at(0.7, 0.05), made.at(0.7, 0.05))).toBeLessThan(12);
+});
+
+test('a damaged photo is named, and the video can go on without it', async ({
+  page,
+}) => {
+  const photos = await Promise.all(
+    [1, 2, 3, 4].map(async day => ({
+      jpeg: await solidJpeg(colourOf(day)),
+      takenAt: `2026-03-0${day}T09:00Z`,
+    })),
+  );
+  const [project] = await seed(page, [{photos}], {copies: true});
+  const damage = path => putFile(page, path, Buffer.from('not a picture'));
+  const [, second, third] = project.photos.map(photo => photo.fileUri);
+  // The third's copy alone is damaged, so its original still serves.
+  for (const path of [second, `copies/1920/${second}`, `copies/1920/${third}`])
+    await damage(path);
+  await page.goto(`/project/${project.id}/timelapse`);
+  await press(page, 'Render');
+  await expect(page.getByRole('alert')).toHaveText(
+    /^The photo of Day 2 \(2 Mar 2026, 0?9:00\) is damaged or missing/,
+  );
+  const {path} = await render(page, 'Go on without it');
+  await expect(page.getByText('Made without 1 damaged photo.')).toBeVisible();
+  expect(probeVideo(path).seconds).toBe(1.5);
+  expect((await framesOf(path, 3)).map(numberIn)).toEqual([1, 3, 4]);
+});
+
+test('Cancel holds during the last flush, and leaves no file', async ({
+  page,
+}) => {
+  await openProject(page, 2);
+  await press(page, 'Timelapse');
+  await page.evaluate(() => {
+    const {flush} = VideoEncoder.prototype;
+    VideoEncoder.prototype.flush = async function () {
+      await new Promise(resolve => (window.endFlush = resolve));
+      return flush.call(this);
+    };
   });
-  const sides = async seconds => {
-    const frame = await frameAt(path, seconds);
-    return [0.2, 0.8].map(x => Math.round(frame.at(x, 0.5)[1] / 17));
-  };
-  expect([await sides(0.5), await sides(2.5), await sides(4.5)]).toEqual([
-    [1, 1],
-    [9, 1],
-    [9, 9],
-  ]);
+  await press(page, 'Render');
+  await page.waitForFunction(() => window.endFlush);
+  await press(page, 'Cancel');
+  await expect(button(page, 'Render')).toBeVisible();
+  expect(await listFiles(page, 'tmp/')).toHaveLength(1);
+  await page.evaluate(() => window.endFlush());
+  await expect.poll(() => listFiles(page, 'tmp/')).toEqual([]);
+  await expect(button(page, 'Render')).toBeVisible();
+});
+
+test('Retry works after CanvasKit has once failed to load', async ({
+  page,
+  watchdog,
+}) => {
+  await openProject(page, 2);
+  await page.route(/canvaskit.*\.wasm/, route => route.abort());
+  await press(page, 'Timelapse', 'Render');
+  await expect(page.getByRole('alert')).toContainText('could not be loaded');
+  await page.unrouteAll();
+  // The browser and CanvasKit have each reported the failed load.
+  watchdog.length = 0;
+  expect(probeVideo((await render(page, 'Retry')).path).seconds).toBe(1);
 });

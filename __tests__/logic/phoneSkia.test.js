@@ -1,12 +1,11 @@
 // The phones' own Skia code, drawing real pixels on CanvasKit.
-import {readFileSync} from 'node:fs';
-
-import initCanvasKit from 'canvaskit-wasm/bin/full/canvaskit';
 import sharp from 'sharp';
 
 import {DEFAULT_TIMELAPSE} from '@/constants/video';
 import {allowanceOf} from '@/rules/paywall/tiers';
 import {planTimelapse} from '@/rules/video/videoPlan';
+
+import {loadLibrary} from '../support/libraries/skia';
 
 jest.mock('@/constants/fonts', () => ({
   FONTS: {
@@ -16,16 +15,8 @@ jest.mock('@/constants/fonts', () => ({
 }));
 
 beforeAll(async () => {
-  const {
-    JsiSkApi,
-  } = require('@shopify/react-native-skia/lib/commonjs/skia/web');
-  const Skia = JsiSkApi((global.CanvasKit = await initCanvasKit({})));
-  jest.doMock('@shopify/react-native-skia', () => ({
-    ...require('@shopify/react-native-skia/lib/commonjs/skia/types'),
-    Skia,
-    loadData: async (path, make) =>
-      make(Skia.Data.fromBytes(readFileSync(path))),
-  }));
+  const library = await loadLibrary();
+  jest.doMock('@shopify/react-native-skia', () => library);
 });
 
 const solid = (background, width, height) =>
@@ -60,37 +51,91 @@ test('a PNG becomes an upright JPEG, with its transparency on white', async () =
   ]);
 });
 
-test('the painter hands over JPEG frames: a still, half a crossfade, the next still', async () => {
+async function paintOne(jpeg, size, settings) {
   const {openPainter} = require('@/services/video/painter');
-  const photos = ['red', 'blue'].map(id => ({
-    id,
-    width: 60,
-    height: 80,
-    takenAt: 0,
-    utcOffsetMin: 0,
-  }));
+  const photo = {...size, takenAt: 0, utcOffsetMin: 0};
   const plan = planTimelapse(
-    photos,
-    {...DEFAULT_TIMELAPSE, transition: 'crossfade'},
+    [photo],
+    {first: photo, shapes: [{...size, count: 1}]},
+    {...DEFAULT_TIMELAPSE, ...settings},
     allowanceOf(false),
   );
-  const painter = await openPainter(plan, ({id}) =>
-    solid(id, 60, 80).jpeg().toBuffer(),
+  const painter = await openPainter(plan);
+  return Buffer.from(
+    await painter.paint(plan.stills[0], jpeg).finally(painter.close),
+    'base64',
   );
-  const colours = [];
-  for (const index of [0, 4, 8]) {
-    colours.push(
-      await colourAt(
-        Buffer.from(await painter.paint(plan.pictures[index]), 'base64'),
-        360,
-        640,
-      ),
+}
+
+test('the painter hands over a still as a JPEG, and refuses what is no picture', async () => {
+  const size = {width: 60, height: 80};
+  const still = await paintOne(
+    await solid('blue', 60, 80).jpeg().toBuffer(),
+    size,
+    {
+      fit: 'fit',
+      bgColor: '#FF0000',
+    },
+  );
+  expect([
+    await colourAt(still, 360, 640),
+    await colourAt(still, 360, 140),
+  ]).toEqual([
+    [0, 0, 255],
+    [255, 0, 0],
+  ]);
+  await expect(paintOne(Uint8Array.of(1, 2), size)).rejects.toMatchObject({
+    code: 'photoUnreadable',
+  });
+});
+
+describe('a Display P3 picture', () => {
+  const VIVID = [240, 20, 30];
+  // Larger than one of the tiles in which it is converted.
+  const size = {width: 600, height: 1100};
+  const inP3 = () => solid(`rgb(${VIVID})`, 600, 1100).withIccProfile('p3');
+
+  /** How far the worst pixel is from the colour, as a colour-managed viewer shows it. */
+  async function dullness(image, region) {
+    const whole = sharp(image).removeAlpha();
+    const pixels = await (region ? whole.extract(region) : whole)
+      .raw()
+      .toBuffer();
+    return pixels.reduce(
+      (worst, value, i) => Math.max(worst, Math.abs(value - VIVID[i % 3])),
+      0,
     );
   }
-  await painter.close();
-  expect(colours).toEqual([
-    [255, 0, 0],
-    [128, 0, 128],
-    [0, 0, 255],
-  ]);
+
+  test('is dulled by plain drawing, as on a phone', async () => {
+    const {decodeImage, makeSurface} = require('@/services/skia/skiaImages');
+    const surface = makeSurface(size);
+    surface
+      .getCanvas()
+      .drawImage(decodeImage(await inP3().png().toBuffer()), 0, 0);
+    expect(
+      await dullness(surface.makeImageSnapshot().encodeToBytes()),
+    ).toBeGreaterThan(25);
+  });
+
+  test.each(['png', 'webp'])(
+    'keeps its colour when a %s is imported',
+    async format => {
+      const {flattenToJpeg} = require('@/services/import/flattenToJpeg');
+      const bytes = await inP3().toFormat(format, {lossless: true}).toBuffer();
+      expect(
+        await dullness(flattenToJpeg({bytes, orientation: 6})),
+      ).toBeLessThan(8);
+    },
+  );
+
+  test('keeps its colour in a video', async () => {
+    const still = await paintOne(
+      await inP3().jpeg({quality: 100}).toBuffer(),
+      size,
+    );
+    expect(
+      await dullness(still, {left: 0, top: 200, width: 720, height: 900}),
+    ).toBeLessThan(8);
+  });
 });

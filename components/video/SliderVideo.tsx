@@ -1,28 +1,29 @@
 import type {ReactElement} from 'react';
 
-import Txt from '@/components/common/Txt';
+import ReadFailure from '@/components/common/ReadFailure';
 import PremiumOnly from '@/components/paywall/PremiumOnly';
 import {goBack} from '@/hooks/common/navigation';
-import {useSliderVideo} from '@/hooks/video/useVideos';
+import {useSliderVideo} from '@/hooks/video/useSliderVideo';
 import type {ProjectSummary} from '@/types/records';
 
+import PlanPreview from './PlanPreview';
 import VideoPage from './VideoPage';
 
 type Props = {project: ProjectSummary};
 
 export default function SliderVideo({project}: Props): ReactElement {
-  const job = useSliderVideo(project);
+  const {plan, ...job} = useSliderVideo(project);
   return (
     <PremiumOnly feature="sliderVideo" title="Slider video">
       <VideoPage
         {...job}
         title="Slider video"
+        subtitle="The divider sweeps from left to right in five seconds."
+        disabled={Boolean(plan.error)}
         onBack={() => goBack(`/project/${project.id}/compare`)}
       >
-        <Txt>
-          A five-second clip of your comparison. The divider sweeps from left to
-          right, uncovering the second photo.
-        </Txt>
+        <ReadFailure read={plan} />
+        {!plan.error && <PlanPreview plan={plan.value} share={0.58} />}
       </VideoPage>
     </PremiumOnly>
   );

@@ -4,6 +4,7 @@ import Choices from '@/components/common/Choices';
 import Group from '@/components/common/Group';
 import Slider from '@/components/common/Slider';
 import SwitchRow from '@/components/common/SwitchRow';
+import Txt from '@/components/common/Txt';
 import {SECONDS_PER_PHOTO} from '@/constants/limits';
 import type {TimelapseSettings} from '@/types/video';
 
@@ -27,6 +28,10 @@ const FRAMINGS = [
   ['fill', 'Fill'],
   ['fit', 'Fit'],
 ] as const;
+const FRAMING_HINTS = {
+  fill: 'Crops the edges. A photo that you lined up keeps its place, and any gap beside it is black.',
+  fit: 'Shows each photo whole, on this colour.',
+};
 
 export default function TimelapseOptions({
   settings,
@@ -34,21 +39,6 @@ export default function TimelapseOptions({
 }: Props): ReactElement {
   return (
     <>
-      <Group title="Seconds per photo">
-        <Slider
-          label="Seconds per photo"
-          range={SECONDS_PER_PHOTO}
-          value={settings.secondsPerPhoto}
-          format={value => `${value.toFixed(1)} s`}
-          onChange={secondsPerPhoto => change({secondsPerPhoto})}
-        />
-        <Choices
-          label="Transition"
-          options={TRANSITIONS}
-          value={settings.transition}
-          onChange={transition => change({transition})}
-        />
-      </Group>
       <Group title="Format">
         <Choices
           label="Format"
@@ -62,6 +52,9 @@ export default function TimelapseOptions({
           value={settings.fit}
           onChange={fit => change({fit})}
         />
+        <Txt kind="detail" tone="quiet">
+          {FRAMING_HINTS[settings.fit]}
+        </Txt>
         {settings.fit === 'fit' && (
           <ColorPicker
             value={settings.bgColor}
@@ -79,6 +72,23 @@ export default function TimelapseOptions({
         value={settings.labels}
         onChange={labels => change({labels})}
       />
+      <Group title="Seconds per photo">
+        <Slider
+          label="Seconds per photo"
+          range={SECONDS_PER_PHOTO}
+          value={settings.secondsPerPhoto}
+          format={value => `${value.toFixed(1)} s`}
+          onChange={secondsPerPhoto => change({secondsPerPhoto})}
+        />
+      </Group>
+      <Group title="Transition">
+        <Choices
+          label="Transition"
+          options={TRANSITIONS}
+          value={settings.transition}
+          onChange={transition => change({transition})}
+        />
+      </Group>
     </>
   );
 }

@@ -6,16 +6,22 @@ import Notice from '@/components/common/Notice';
 import Page from '@/components/common/Page';
 import ExportActions from '@/components/export/ExportActions';
 import JobGuard from '@/components/export/JobGuard';
-import type {VideoJob} from '@/hooks/video/useVideos';
+import type {Exporter} from '@/hooks/export/useExportJob';
 import {nameOf} from '@/rules/photo/paths';
 
 import EncoderHost from './EncoderHost';
 import VideoResult from './VideoResult';
 
-type Props = VideoJob & {
+type Props = {
+  exporter: Exporter;
+  render(): void;
   title: string;
   subtitle?: string;
+  /** Said above the finished video. */
+  note?: string;
   disabled?: boolean;
+  /** Offered beside a failure that one photo caused. */
+  onGoWithout?(): void;
   onBack(): void;
   /** The options. */
   children: ReactNode;
@@ -25,7 +31,9 @@ type Props = VideoJob & {
 export default function VideoPage({
   exporter,
   render,
+  note,
   disabled,
+  onGoWithout,
   children,
   ...page
 }: Props): ReactElement {
@@ -38,7 +46,11 @@ export default function VideoPage({
     />
   ) : (
     <>
-      <Notice alert text={error ?? exporter.lowStorage} />
+      <Notice alert text={error ?? exporter.lowStorage}>
+        {onGoWithout && (
+          <Button kind="link" label="Go on without it" onPress={onGoWithout} />
+        )}
+      </Notice>
       <Button
         label={busy ? 'Rendering' : error ? 'Retry' : 'Render'}
         disabled={disabled || busy}
@@ -54,7 +66,10 @@ export default function VideoPage({
       footer={footer}
     >
       {result ? (
-        <VideoResult path={result.path} onChange={exporter.clear} />
+        <>
+          <Notice text={note} />
+          <VideoResult path={result.path} onChange={exporter.clear} />
+        </>
       ) : busy ? (
         <>
           <JobProgress words="Rendering. Keep the app open." job={exporter} />

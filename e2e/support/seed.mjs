@@ -53,7 +53,7 @@ const writeFile = async ([path, base64]) => {
   await stream.close();
 };
 
-const putFile = (page, path, bytes) =>
+export const putFile = (page, path, bytes) =>
   page.evaluate(writeFile, [path, bytes.toString('base64')]);
 
 /** Every file of the journal under a folder, as {path, size, sha256}. */

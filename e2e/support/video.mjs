@@ -1,6 +1,14 @@
 import {execFileSync} from 'node:child_process';
 
 import {pixelsOf} from './pictures.mjs';
+import {button, download, expect, press} from './test.mjs';
+
+/** Starts a render, and gives the file that Save then downloads. */
+export async function render(page, start = 'Render') {
+  await press(page, start);
+  await expect(button(page, 'Share')).toBeVisible({timeout: 90_000});
+  return download(page, 'Save');
+}
 
 /** What ffprobe finds in a video: an independent reader of what the app wrote. */
 export function probeVideo(path) {

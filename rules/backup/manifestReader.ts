@@ -59,7 +59,7 @@ const timelapse = z
   .object({
     secondsPerPhoto: within(SECONDS_PER_PHOTO),
     transition: z.enum(['cut', 'crossfade']),
-    aspect: z.enum(['portrait', 'square', 'wide']),
+    aspect: z.enum(['portrait', 'square', 'wide']).nullable(),
     labels: z.boolean(),
     fit: z.enum(['fill', 'fit']),
     bgColor: z.string().regex(/^#[\da-f]{6}$/i),

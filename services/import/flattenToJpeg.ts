@@ -3,9 +3,10 @@ import {ImageFormat, Skia} from '@shopify/react-native-skia';
 import {ORIGINAL_QUALITY} from '@/constants/limits';
 import {orientedSize} from '@/rules/formats/jpegFacts';
 import {uprightMatrix} from '@/rules/formats/orientation';
+import {drawInSrgb} from '@/services/skia/srgb';
 import type {Conversion} from '@/types/import';
 
-/** A PNG or WebP, upright on white. The phones' manipulator has no background. */
+/** A PNG or WebP, upright on white and in sRGB. The phones' manipulator has no background. */
 export function flattenToJpeg({bytes, orientation}: Conversion): Uint8Array {
   const held: {dispose(): void}[] = [];
   const hold = <T extends {dispose(): void}>(object: T | null): T => {
@@ -23,7 +24,7 @@ export function flattenToJpeg({bytes, orientation}: Conversion): Uint8Array {
     const [a, b, c, d, e, f] = uprightMatrix(orientation, size);
     canvas.clear(Skia.Color('white'));
     canvas.concat([a, c, e, b, d, f, 0, 0, 1]);
-    canvas.drawImage(image, 0, 0);
+    drawInSrgb(canvas, image);
     return hold(surface.makeImageSnapshot()).encodeToBytes(
       ImageFormat.JPEG,
       ORIGINAL_QUALITY * 100,

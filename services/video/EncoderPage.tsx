@@ -14,7 +14,8 @@ type Props = EncoderBridge & {dom?: DOMProps};
 /** Hermes has no WebCodecs, so on phones the encoder runs in this unseen page. */
 export default function EncoderPage({
   spec,
-  nextFrame,
+  nextStill,
+  reached,
   write,
   finish,
   fail,
@@ -25,11 +26,12 @@ export default function EncoderPage({
     started.current = true;
     encodeVideo({
       spec,
-      nextFrame: () => nextFrame(),
+      nextStill,
+      reached,
       write: (bytes, position) => write(fromByteArray(bytes), position),
     }).then(finish, error =>
       fail(codeOf(error) as EncoderFault, String(error)),
     );
-  }, [spec, nextFrame, write, finish, fail]);
+  }, [spec, nextStill, reached, write, finish, fail]);
   return null;
 }

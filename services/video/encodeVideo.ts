@@ -16,35 +16,71 @@ import type {Bytes} from '@/types/services';
 import type {EncodeJob, FramePixels, VideoFormat} from '@/types/video';
 import {JournalError} from '@/utils/errors';
 
-const CHUNK_BYTES = 1024 * 1024;
+import {createMixer, type StillImage} from './mixer';
 
-async function sampleOf(
+const CHUNK_BYTES = 1024 * 1024;
+const REPORT_TICKS = 15;
+
+async function imageOf(
   pixels: FramePixels,
   {width, height}: Size,
-): Promise<VideoSample> {
-  if (typeof pixels !== 'string') {
-    const frame = new VideoFrame(pixels, {
-      format: 'RGBX',
-      codedWidth: width,
-      codedHeight: height,
-      timestamp: 0,
-    });
-    return new VideoSample(frame);
+): Promise<StillImage> {
+  return typeof pixels === 'string'
+    ? createImageBitmap(new Blob([toByteArray(pixels) as Bytes]))
+    : new VideoFrame(pixels, {
+        format: 'RGBX',
+        codedWidth: width,
+        codedHeight: height,
+        timestamp: 0,
+      });
+}
+
+async function addStills(
+  source: VideoSampleSource,
+  {spec, nextStill, reached}: EncodeJob,
+): Promise<void> {
+  const mix = createMixer(spec);
+  let tick = 0;
+  let reported = 0;
+
+  async function show(frame: VideoFrame, length: number): Promise<void> {
+    const sample = new VideoSample(frame);
+    try {
+      for (const end = tick + length; tick < end;) {
+        const ticks = Math.min(LONGEST_FRAME_TICKS, end - tick);
+        sample.setTimestamp(tick / TICKS_PER_SECOND);
+        sample.setDuration(ticks / TICKS_PER_SECOND);
+        await source.add(sample);
+        tick += ticks;
+      }
+    } finally {
+      sample.close();
+    }
+    if (tick - reported >= REPORT_TICKS) await reached((reported = tick));
   }
-  const bitmap = await createImageBitmap(
-    new Blob([toByteArray(pixels) as Bytes]),
-  );
-  const sample = new VideoSample(bitmap, {timestamp: 0});
-  bitmap.close();
-  return sample;
+
+  let under: StillImage | undefined;
+  let over: StillImage | undefined;
+  try {
+    for (let still; (still = await nextStill());) {
+      under?.close();
+      under = over;
+      over = await imageOf(still.pixels, spec);
+      if (under && still.entry) {
+        for (const step of still.entry.steps)
+          await show(mix(under, over, still.entry.effect, step), 1);
+      }
+      await show(new VideoFrame(over, {timestamp: 0}), still.ticks);
+    }
+  } finally {
+    under?.close();
+    over?.close();
+  }
 }
 
 /** The one encoder. It runs on WebCodecs: in the page, or in a phone's web view. */
-export async function encodeVideo({
-  spec,
-  nextFrame,
-  write,
-}: EncodeJob): Promise<VideoFormat> {
+export async function encodeVideo(job: EncodeJob): Promise<VideoFormat> {
+  const {spec, write} = job;
   if (!isSecureContext) {
     throw new JournalError('insecurePage');
   }
@@ -77,21 +113,7 @@ export async function encodeVideo({
 
   try {
     await output.start();
-    let tick = 0;
-    for (let frame; (frame = await nextFrame());) {
-      const sample = await sampleOf(frame.pixels, spec);
-      try {
-        for (const end = tick + frame.ticks; tick < end;) {
-          const ticks = Math.min(LONGEST_FRAME_TICKS, end - tick);
-          sample.setTimestamp(tick / TICKS_PER_SECOND);
-          sample.setDuration(ticks / TICKS_PER_SECOND);
-          await source.add(sample);
-          tick += ticks;
-        }
-      } finally {
-        sample.close();
-      }
-    }
+    await addStills(source, job);
     await output.finalize();
   } catch (error) {
     await output.cancel().catch(() => {});

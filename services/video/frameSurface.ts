@@ -4,7 +4,8 @@ import {
   type SkSurface,
 } from '@shopify/react-native-skia';
 
-import {decodeImage, makeSurface} from '@/services/skia/skiaImages';
+import {makeSurface} from '@/services/skia/skiaImages';
+import {decodeInSrgb} from '@/services/skia/srgb';
 import type {Size} from '@/types/geometry';
 import type {Bytes} from '@/types/services';
 import type {FramePixels} from '@/types/video';
@@ -17,9 +18,11 @@ export type FrameSurface = {
 
 const FRAME_QUALITY = 95;
 
-export async function decodePhoto(jpeg: Bytes): Promise<SkImage> {
-  return decodeImage(jpeg);
-}
+/** `wanted` is the size at which it will be drawn, which a decoder may give it. */
+export const decodePhoto: (
+  jpeg: Bytes,
+  wanted: Size,
+) => Promise<SkImage> = async jpeg => decodeInSrgb(jpeg);
 
 export function openFrameSurface(size: Size): FrameSurface {
   const surface = makeSurface(size);

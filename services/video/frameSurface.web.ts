@@ -12,12 +12,14 @@ import type {Bytes} from '@/types/services';
 
 import type {FrameSurface} from './frameSurface';
 
-/** The browser decodes several times faster than CanvasKit, and off this thread. */
-export async function decodePhoto(jpeg: Bytes): Promise<SkImage> {
+/** The browser decodes and shrinks several times faster than CanvasKit, and converts to sRGB. */
+export async function decodePhoto(jpeg: Bytes, wanted: Size): Promise<SkImage> {
   const bitmap = await createImageBitmap(new Blob([jpeg]));
-  const {width, height} = bitmap;
-  const context = canvasOf(bitmap);
-  context.drawImage(bitmap, 0, 0);
+  const {width, height} = wanted;
+  const context = canvasOf(wanted);
+  // Plain interpolation skips pixels, and so shimmers, beyond a halving.
+  context.imageSmoothingQuality = bitmap.width > width * 2 ? 'medium' : 'low';
+  context.drawImage(bitmap, 0, 0, width, height);
   bitmap.close();
   const {buffer} = context.getImageData(0, 0, width, height).data;
   context.canvas.width = 0;
@@ -33,7 +35,7 @@ export async function decodePhoto(jpeg: Bytes): Promise<SkImage> {
   )!;
 }
 
-/** Draws straight into memory that the encoder reads, premultiplied for Skia's fast paths. */
+/** Draws into memory that can be read in one copy, premultiplied for Skia's fast paths. */
 export function openFrameSurface({width, height}: Size): FrameSurface {
   const memory = CanvasKit.Malloc(Uint8Array, width * height * 4);
   const info = {
@@ -49,7 +51,7 @@ export function openFrameSurface({width, height}: Size): FrameSurface {
   );
   return {
     surface,
-    pixels: () => memory.toTypedArray() as Uint8Array,
+    pixels: () => memory.toTypedArray().slice() as Bytes,
     close() {
       surface.dispose();
       CanvasKit.Free(memory);

@@ -1,4 +1,5 @@
 import {
+  ClipOp,
   FilterMode,
   MipmapMode,
   type SkCanvas,
@@ -8,32 +9,27 @@ import {
 } from '@shopify/react-native-skia';
 
 import {OVER_PHOTO} from '@/constants/palette';
-import {WATERMARK_TEXT} from '@/constants/watermark';
-import {placePhoto} from '@/rules/photo/geometry';
-import type {Size} from '@/types/geometry';
-import type {Still, VideoPlan} from '@/types/video';
+import {VIDEO_TAG} from '@/constants/video';
+import type {Still, VideoPlan, VideoSpec, VideoTag} from '@/types/video';
 
-/** Text on a dark pill, in a corner. Sizes are fractions of the short side. */
 function drawTag(
   canvas: SkCanvas,
-  frame: Size,
+  {area, ...frame}: VideoSpec,
   font: SkFont,
-  text: string,
-  size: number,
-  corner: 'top-left' | 'bottom-right',
+  {text, em, side, edge}: VideoTag,
 ): void {
-  const unit = Math.min(frame.width, frame.height);
-  const em = Math.round(unit * size);
-  const margin = Math.round(unit * 0.04);
+  const margin = Math.round(
+    Math.min(frame.width, frame.height) * VIDEO_TAG.margin,
+  );
   font.setSize(em);
   const width =
     font
       .getGlyphWidths(font.getGlyphIDs(text))
       .reduce((sum, each) => sum + each, 0) +
-    em * 1.2;
-  const height = em * 1.7;
-  const x = corner === 'top-left' ? margin : frame.width - margin - width;
-  const y = corner === 'top-left' ? margin : frame.height - margin - height;
+    em * VIDEO_TAG.padding * 2;
+  const height = em * VIDEO_TAG.height;
+  const x = area.x + (side === 'left' ? margin : area.width - margin - width);
+  const y = area.y + (edge === 'top' ? margin : area.height - margin - height);
   const paint = Skia.Paint();
   paint.setAntiAlias(true);
   paint.setColor(Skia.Color(OVER_PHOTO.edge));
@@ -42,26 +38,23 @@ function drawTag(
     paint,
   );
   paint.setColor(Skia.Color(OVER_PHOTO.line));
-  canvas.drawText(text, x + em * 0.6, y + em * 1.21, paint, font);
+  canvas.drawText(text, x + em * VIDEO_TAG.padding, y + em * 1.21, paint, font);
   paint.dispose();
 }
 
 export function drawStill(
   canvas: SkCanvas,
-  plan: VideoPlan,
-  {photo, label}: Still,
+  {spec, background}: VideoPlan,
+  {place, tags}: Still,
   image: SkImage,
   font: SkFont,
 ): void {
-  const {x, y, width, height, rotation} = placePhoto(
-    photo,
-    plan.spec,
-    plan.framing,
-  );
+  const {x, y, width, height, rotation} = place;
   const paint = Skia.Paint();
   paint.setAntiAlias(rotation !== 0);
-  canvas.clear(Skia.Color(plan.background));
+  canvas.clear(Skia.Color(background));
   canvas.save();
+  canvas.clipRect(spec.area, ClipOp.Intersect, false);
   canvas.rotate(rotation, x + width / 2, y + height / 2);
   canvas.drawImageRectOptions(
     image,
@@ -74,7 +67,5 @@ export function drawStill(
   );
   canvas.restore();
   paint.dispose();
-  if (label) drawTag(canvas, plan.spec, font, label, 0.05, 'top-left');
-  if (plan.watermark)
-    drawTag(canvas, plan.spec, font, WATERMARK_TEXT, 0.03, 'bottom-right');
+  for (const tag of tags) drawTag(canvas, spec, font, tag);
 }

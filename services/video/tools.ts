@@ -4,7 +4,6 @@ import type {VideoTools} from '@/types/video';
 import {encode} from './encoder';
 
 export const video: VideoTools = {
-  openPainter: async (plan, read) =>
-    (await loadSkiaTools()).openPainter(plan, read),
+  openPainter: async plan => (await loadSkiaTools()).openPainter(plan),
   encode,
 };

@@ -1,20 +1,20 @@
-import {COPY_EDGE_PX} from '@/constants/limits';
-import {placePhoto, shrinkTo} from '@/rules/photo/geometry';
+import {TICKS_PER_SECOND} from '@/constants/limits';
+import type {Allowance} from '@/rules/paywall/tiers';
 import {folderOf, tempPath} from '@/rules/photo/paths';
 import {
-  planSeconds,
   planSliderVideo,
+  planTicks,
   planTimelapse,
   timelapseRuns,
 } from '@/rules/video/videoPlan';
 import {currentAllowance, requireExtras} from '@/tasks/paywall/entitlement';
-import {ensureCopy} from '@/tasks/photo/copies';
-import {requireSpace} from '@/tasks/shell/storage';
+import {discardTemp, requireSpace} from '@/tasks/shell/storage';
 import type {LabelStyle} from '@/types/compare';
 import type {Photo, ProjectSummary} from '@/types/records';
-import type {Bytes, JobControl, Services} from '@/types/services';
+import type {JobControl, Services} from '@/types/services';
 import type {
-  Frame,
+  EncodeJob,
+  ShapeCount,
   TimelapseSettings,
   VideoFormat,
   VideoPlan,
@@ -22,27 +22,7 @@ import type {
 import {JournalError, stopIfCancelled} from '@/utils/errors';
 import {safeFileName} from '@/utils/text';
 
-/** The 1920 px copy or, where that would be enlarged, a larger one from the original. */
-async function readForPlan(
-  services: Services,
-  plan: VideoPlan,
-  jobId: string,
-  photo: Photo,
-): Promise<Bytes> {
-  const {files, imaging} = services;
-  const {width, height} = placePhoto(photo, plan.spec, plan.framing);
-  const edge = Math.floor(Math.max(width, height));
-  if (
-    Math.min(edge, Math.max(photo.width, photo.height)) <= COPY_EDGE_PX.screen
-  ) {
-    return files.read(await ensureCopy(services, photo, 'screen'));
-  }
-  const path = tempPath(jobId, `${services.newId()}.jpg`);
-  await imaging.makeCopies({...photo, path: photo.fileUri}, [
-    {path, ...shrinkTo(photo, edge)},
-  ]);
-  return files.read(path).finally(() => files.remove(path));
-}
+import {openStills} from './stills';
 
 async function encodeTo(
   services: Services,
@@ -51,26 +31,22 @@ async function encodeTo(
   path: string,
   {signal, onProgress}: JobControl,
 ): Promise<VideoFormat> {
-  const painter = await services.video.openPainter(plan, photo =>
-    readForPlan(services, plan, jobId, photo),
-  );
+  const total = planTicks(plan);
   const writer = await services.files.openWriter(path);
-  let done = 0;
-  const nextFrame = async (): Promise<Frame | null> => {
-    stopIfCancelled(signal);
-    onProgress(done, plan.pictures.length);
-    const picture = plan.pictures[done++];
-    return picture
-      ? {pixels: await painter.paint(picture), ticks: picture.ticks}
-      : null;
-  };
   try {
-    return await services.video.encode(
-      {spec: plan.spec, nextFrame, write: writer.write},
-      signal,
-    );
+    const stills = await openStills(services, plan, jobId);
+    const job: EncodeJob = {
+      spec: plan.spec,
+      nextStill: stills.next,
+      write: writer.write,
+      async reached(ticks) {
+        stopIfCancelled(signal);
+        onProgress(ticks, total);
+      },
+    };
+    return await services.video.encode(job, signal).finally(stills.close);
   } finally {
-    await Promise.all([painter.close(), writer.close()]);
+    await writer.close();
   }
 }
 
@@ -81,66 +57,99 @@ async function render(
   nameFor: (format: VideoFormat) => string,
   control: JobControl,
 ): Promise<string> {
-  await requireSpace(services, (plan.spec.bitrate * planSeconds(plan)) / 8);
+  const seconds = planTicks(plan) / TICKS_PER_SECOND;
+  await requireSpace(services, (plan.spec.bitrate * seconds) / 8);
   const jobId = services.newId();
   const partial = tempPath(jobId, 'partial');
   try {
-    const path = tempPath(
-      jobId,
-      nameFor(await encodeTo(services, plan, jobId, partial, control)),
-    );
+    const format = await encodeTo(services, plan, jobId, partial, control);
+    // The encoder's last flush cannot be stopped.
+    stopIfCancelled(control.signal);
+    const path = tempPath(jobId, nameFor(format));
     await services.files.move(partial, path);
     return path;
   } catch (error) {
-    // What cannot be removed now goes with tmp/ at the next launch.
-    await services.files
-      .remove(folderOf(partial))
-      .catch(services.log.catcher('video clean-up'));
+    await discardTemp(services, folderOf(partial));
     throw error;
   }
 }
 
+async function timelapsePhotos(
+  services: Services,
+  {id, photoCount}: ProjectSummary,
+  allowance: Allowance,
+): Promise<Photo[]> {
+  const runs = timelapseRuns(photoCount, allowance);
+  return (
+    await Promise.all(runs.map(run => services.db.photos.page(id, ...run)))
+  ).flat();
+}
+
+/** The shapes of the photos that a timelapse uses, without reading a long series. */
+export async function timelapseShapes(
+  services: Services,
+  project: ProjectSummary,
+  allowance: Allowance,
+): Promise<ShapeCount[]> {
+  if (project.photoCount <= allowance.timelapsePhotos)
+    return services.db.photos.shapes(project.id);
+  return (await timelapsePhotos(services, project, allowance)).map(
+    ({width, height}) => ({width, height, count: 1}),
+  );
+}
+
+/** `leftOut` holds the ids of photos to go without. The rest keep their days and scale. */
 export async function renderTimelapse(
   services: Services,
   project: ProjectSummary,
   settings: TimelapseSettings,
+  leftOut: string[],
   control: JobControl,
 ): Promise<string> {
   const allowance = await currentAllowance(services);
-  const runs = await Promise.all(
-    timelapseRuns(project.photoCount, allowance).map(run =>
-      services.db.photos.page(project.id, ...run),
-    ),
-  );
-  const photos = runs.flat();
+  const all = await timelapsePhotos(services, project, allowance);
+  const photos = all.filter(({id}) => !leftOut.includes(id));
   if (photos.length < 2) throw new JournalError('tooFewPhotos');
+  const shapes = await timelapseShapes(services, project, allowance);
   return render(
     services,
-    planTimelapse(photos, settings, allowance),
+    planTimelapse(photos, {first: all[0]!, shapes}, settings, allowance),
     format => safeFileName(project.name, 'timelapse', format),
     control,
+  );
+}
+
+type SliderChoice = {photoIds: string[]; labelStyle: LabelStyle};
+
+/** The two photos may come in either order. */
+export async function readSliderPlan(
+  services: Services,
+  project: ProjectSummary,
+  {photoIds, labelStyle}: SliderChoice,
+): Promise<VideoPlan> {
+  const {photos} = services.db;
+  const [a, b] = await Promise.all(photoIds.map(id => photos.get(id)));
+  if (a?.projectId !== project.id || b?.projectId !== project.id)
+    throw new JournalError('photoGone');
+  const inOrder = (await photos.position(a)) < (await photos.position(b));
+  return planSliderVideo(
+    inOrder ? [a, b] : [b, a],
+    project.first ?? a,
+    labelStyle,
+    await currentAllowance(services),
   );
 }
 
 export async function renderSliderVideo(
   services: Services,
   project: ProjectSummary,
-  pair: {photoAId: string; photoBId: string; labelStyle: LabelStyle},
+  choice: SliderChoice,
   control: JobControl,
 ): Promise<string> {
   await requireExtras(services, 'sliderVideo');
-  const [a, b] = await Promise.all(
-    [pair.photoAId, pair.photoBId].map(id => services.db.photos.get(id)),
-  );
-  if (!a || !b) throw new JournalError('photoGone');
   return render(
     services,
-    planSliderVideo(
-      [a, b],
-      project.first ?? a,
-      pair.labelStyle,
-      await currentAllowance(services),
-    ),
+    await readSliderPlan(services, project, choice),
     format => safeFileName(project.name, 'slider', format),
     control,
   );
