@@ -25,8 +25,8 @@ export default function RootLayout(): ReactElement {
     <GestureHandlerRootView>
       <PaletteScope scheme={useColorScheme() === 'dark' ? 'dark' : 'light'}>
         <StatusBar style="auto" />
-        <View className="flex-1 bg-ground">
-          {status !== 'opening' && (
+        {status !== 'opening' && (
+          <View className="flex-1 bg-ground">
             <LockGate>
               <ToastContext value={<Toast />}>
                 <OverlayHost>
@@ -38,8 +38,8 @@ export default function RootLayout(): ReactElement {
                 </OverlayHost>
               </ToastContext>
             </LockGate>
-          )}
-        </View>
+          </View>
+        )}
       </PaletteScope>
     </GestureHandlerRootView>
   );

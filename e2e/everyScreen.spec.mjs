@@ -1,3 +1,4 @@
+import {doubleText} from './support/largeText.mjs';
 import {seed, subscribe} from './support/seed.mjs';
 import {
   button,
@@ -17,10 +18,13 @@ const routesOf = ({id, photos}) => [
   '/settings/restore',
   '/paywall',
   '/summary',
+  '/privacy',
+  '/terms',
   '/nowhere',
   ...[
     '',
     '/edit',
+    '/calendar',
     '/camera',
     '/compare',
     '/timelapse',
@@ -65,7 +69,7 @@ for (const [width, height, colorScheme] of [
   [320, 568, 'dark'],
   [1024, 768, 'light'],
 ]) {
-  test(`every screen at ${width} wide, ${colorScheme}: accessible, unclipped, and left by keyboard`, async ({
+  test(`every screen at ${width} wide, ${colorScheme}: accessible, unclipped also at 200% text, and left by keyboard`, async ({
     page,
   }) => {
     test.slow();
@@ -84,6 +88,8 @@ for (const [width, height, colorScheme] of [
         await button(page, 'Back').waitFor();
         await page.waitForTimeout(400);
         await expectAccessible(page);
+        expect(await clippedControls(page)).toEqual([]);
+        await doubleText(page);
         expect(await clippedControls(page)).toEqual([]);
         const here = page.url();
         await pressByKeyboard(page, button(page, 'Back'));

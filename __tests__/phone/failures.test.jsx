@@ -96,7 +96,7 @@ test('a review belongs to its project, whatever is imported meanwhile', async ()
 
 test('a grid page that fails says so, and Retry fills it', async () => {
   const id = await storeProject({photos: 2});
-  spy(services.db.photos, 'page').mockRejectedValueOnce(
+  const page = spy(services.db.photos, 'page').mockRejectedValue(
     new Error('Error finalizing statement'),
   );
   await launch(`/project/${id}`);
@@ -104,6 +104,7 @@ test('a grid page that fails says so, and Retry fills it', async () => {
     await screen.findByText(/^Some photos could not be read/),
   ).toBeOnTheScreen();
   expect(screen.queryByText(/finalizing/)).toBeNull();
+  page.mockRestore();
   await press('Retry');
   expect(screen.getAllByRole('button', {name: /^Day \d, /})).toHaveLength(2);
   expect(screen.queryByText(/could not be read/)).toBeNull();
@@ -147,7 +148,7 @@ test('a camera setting reads one project again, and plans no reminder', async ()
   const summaries = spy(services.db.projects, 'summaries');
   const pending = spy(services.notifier, 'pending');
   await press('Grid', 'radio');
-  expect(summaries.mock.calls).toEqual([[[id]]]);
+  expect(summaries.mock.calls).toEqual([[[id], expect.any(Number)]]);
   expect(pending).not.toHaveBeenCalled();
 });
 

@@ -39,7 +39,13 @@ export default function ProjectList({status}: Props): ReactElement {
           <ProjectCard project={item} low={low} />
         </View>
       )}
-      ListHeaderComponent={status === 'active' ? <OverLimitNotice /> : null}
+      ListHeaderComponent={
+        status === 'active' ? (
+          <View className="px-[5px]">
+            <OverLimitNotice />
+          </View>
+        ) : null
+      }
       ListEmptyComponent={
         <View className="p-2">
           <Notice text={EMPTY[status]} />
