@@ -1,19 +1,23 @@
 import {useLocalSearchParams} from 'expo-router';
 import type {ReactElement} from 'react';
+import {View} from 'react-native';
 
 import Notice from '@/components/common/Notice';
 import Page from '@/components/common/Page';
 import ReadFailure from '@/components/common/ReadFailure';
+import Txt from '@/components/common/Txt';
 import PremiumOnly from '@/components/paywall/PremiumOnly';
 import ProjectMonthCard from '@/components/summary/ProjectMonthCard';
 import {goBack} from '@/hooks/common/navigation';
 import {useMonthlySummary} from '@/hooks/summary/useMonthlySummary';
+import {scheduleText} from '@/rules/summary/schedule';
 import {monthText} from '@/utils/dateText';
 import {midnightOf} from '@/utils/wallTime';
 
 export default function SummaryScreen(): ReactElement {
   const {month} = useLocalSearchParams<{month?: string}>();
   const {value: months, firstDay, ...read} = useMonthlySummary(month);
+  const overall = scheduleText(months?.map(each => each.tally) ?? []);
   return (
     <PremiumOnly feature="summary" title="Summary">
       <Page
@@ -23,11 +27,14 @@ export default function SummaryScreen(): ReactElement {
       >
         <ReadFailure read={read} />
         {months?.length === 0 && (
-          <Notice text="No active project had a photo by the end of this month." />
+          <Notice text="There are no active projects to sum up. Start one on Home." />
         )}
-        {months?.map(each => (
-          <ProjectMonthCard key={each.project.id} month={each} />
-        ))}
+        <View className="gap-[10px]">
+          {overall && <Txt kind="action">{overall}</Txt>}
+          {months?.map(each => (
+            <ProjectMonthCard key={each.project.id} month={each} />
+          ))}
+        </View>
       </Page>
     </PremiumOnly>
   );

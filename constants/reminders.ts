@@ -9,6 +9,8 @@ export const LATE_DELIVERY_MS = 60 * MINUTE_MS;
 /** iOS rounds a date down to the second, and rejects it once it has passed. */
 export const MIN_LEAD_MS = 1000;
 
+export const TEST_DELAY_MS = 3000;
+
 export const SUMMARY_TIME = '10:00';
 export const BACKUP_TIME = '18:00';
 

@@ -67,6 +67,39 @@ test.describe('allowed', () => {
     await expect(button(page, 'Project menu')).toBeVisible();
   });
 
+  test('projects at one minute are one reminder, which opens the first camera', async ({
+    page,
+  }) => {
+    const due = {photos: YESTERDAY, reminderOn: true, reminderTime: '20:00'};
+    const [front] = await seed(page, [
+      {...due, name: 'Front', createdAt: 1},
+      {...due, name: 'Side', createdAt: 2},
+    ]);
+    await page.waitForFunction(() => localStorage.getItem('remindersArmed'));
+    await page.clock.fastForward('08:01:00');
+    await expect
+      .poll(() => shown(page))
+      .toEqual(['Front and Side: Time for 2 photos.']);
+    await page.evaluate(() =>
+      window.shown[0].dispatchEvent(new Event('click')),
+    );
+    await expect(page).toHaveURL(`/project/${front.id}/camera`);
+    await expect(button(page, 'Shutter')).toBeVisible();
+  });
+
+  test('a test reminder comes before the project is saved', async ({page}) => {
+    await page.goto('/project/new');
+    await choice(page, 'Every few days').click();
+    await toggle(page).click();
+    await press(page, 'Send a test reminder');
+    await expect(page.getByText(/^It comes in a few seconds/)).toBeVisible();
+    await page.clock.fastForward(4000);
+    await expect
+      .poll(() => shown(page))
+      .toEqual(['Test reminder: Reminders can reach you on this device.']);
+    await expectAccessible(page);
+  });
+
   test("none comes after the day's photo, and the next day's does", async ({
     page,
   }) => {

@@ -1,6 +1,7 @@
 import {create} from 'zustand';
 
 import {SCHEDULING_FAILED} from '@/constants/reminders';
+import type {Armed} from '@/rules/reminders/reminderTimes';
 import {services} from '@/services/device';
 import {syncReminders} from '@/tasks/reminders/syncReminders';
 import type {NotifyPermission} from '@/types/notifier';
@@ -15,12 +16,14 @@ type ReminderState = {
   failure: string | null;
   /** Whether every pending reminder has been set anew since launch. */
   renewed: boolean;
+  armed: Armed;
 };
 
 export const useReminderStore = create<ReminderState>(() => ({
   permission: null,
   failure: null,
   renewed: false,
+  armed: {},
 }));
 
 const inTurn = createQueue();
@@ -31,8 +34,9 @@ async function replan(): Promise<void> {
   try {
     const permission = await services.notifier.permission();
     useReminderStore.setState({permission});
-    await syncReminders(services, {renew: !renewed});
+    const armed = await syncReminders(services, {renew: !renewed});
     useReminderStore.setState({
+      armed,
       failure: null,
       renewed: permission === 'granted',
     });

@@ -4,9 +4,11 @@ import type {Instant} from './time';
 export type NotifyPermission = 'granted' | 'askable' | 'denied';
 
 export type ReminderTarget = {
-  kind: 'photo' | 'summary' | 'backup';
+  kind: 'photo' | 'summary' | 'backup' | 'test';
   /** The project's id, the summary's month as "YYYY-MM", or empty. */
   subject: string;
+  /** The other projects that are due at the same minute. */
+  others?: string[];
 };
 
 export type ReminderPayload = ReminderTarget & {title: string; body: string};

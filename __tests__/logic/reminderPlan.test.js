@@ -3,10 +3,16 @@ import fc from 'fast-check';
 import {DEFAULT_DRAFT, DEFAULT_SETTINGS} from '@/constants/defaults';
 import {DAY_MS} from '@/constants/limits';
 import {KEEP_GOING} from '@/constants/reminders';
-import {nextDueDay} from '@/rules/project/due';
+import {epochDayOf} from '@/rules/photo/days';
+import {addPeriods} from '@/rules/project/due';
 import {planReminders} from '@/rules/reminders/reminderPlan';
 import {nextReminderText} from '@/rules/reminders/reminderText';
-import {localDay, momentOf, photoSlots} from '@/rules/reminders/reminderTimes';
+import {
+  localDay,
+  momentOf,
+  photoCadence,
+  reminderSlots,
+} from '@/rules/reminders/reminderTimes';
 
 import {START} from '../support/testDevice';
 import {wallText, zonedClock} from '../support/zonedClock';
@@ -27,6 +33,7 @@ function projectOf({daysAgo = 0, ...fields} = {}, index = 0) {
     createdAt: START - 10 * DAY_MS,
     first: photo,
     latest: photo,
+    latestPast: photo,
     ...fields,
   };
 }
@@ -36,8 +43,11 @@ const plan = (projects, settings, extras = true, moment = momentIn('UTC')) =>
     projects,
     settings: {...DEFAULT_SETTINGS, ...settings},
     extras,
+    armed: {},
     moment,
   });
+
+const projectsIn = ({payload: {subject, others = []}}) => [subject, ...others];
 
 const journals = (count, overrides) =>
   fc.record({
@@ -65,6 +75,7 @@ const journals = (count, overrides) =>
       lastBackupAt: fc.constantFrom(null, START),
     }),
     extras: fc.boolean(),
+    armed: fc.constant({}),
     moment: fc
       .tuple(
         fc.constantFrom(
@@ -98,12 +109,16 @@ test('no plan holds the past, a finished project, a period already shot, or over
     const wrong = reminders.filter(({when, payload}) => {
       if (when <= moment.now) return true;
       if (payload.kind !== 'photo') return !extras;
-      const project = projects.find(({id}) => id === payload.subject);
-      return (
-        project.status !== 'active' ||
-        !project.reminderOn ||
-        localDay(when, moment) < nextDueDay(project) ||
-        payload.title.includes('Secret') === settings.appLock
+      if (payload.title.includes('Secret') === settings.appLock) return true;
+      const named = new Set(projectsIn({payload}));
+      return projects.some(
+        project =>
+          named.has(project.id) &&
+          (project.status !== 'active' ||
+            !project.reminderOn ||
+            (project.latest &&
+              localDay(when, moment) <
+                addPeriods(epochDayOf(project.latest), project))),
       );
     });
     expect(wrong).toEqual([]);
@@ -121,8 +136,14 @@ test('30 projects each have their next, and a warning comes before any is left o
     expect(warnings.at(-1)).toBe(reminders.at(-1));
     expect(warnings.length).toBeLessThanOrEqual(2);
     for (const project of inputs.projects) {
-      const own = reminders.filter(each => each.payload.subject === project.id);
-      const slots = photoSlots(project, inputs.moment);
+      const own = reminders
+        .filter(each => projectsIn(each).includes(project.id))
+        .filter(({when}, index) => index === 0 || when <= warnings[0].when);
+      const slots = reminderSlots(
+        photoCadence(project, inputs.moment),
+        {},
+        inputs.moment,
+      );
       expect(own.length).toBeGreaterThan(0);
       expect(own.map(each => each.when)).toEqual(
         own.map(() => slots.next().value.when),
@@ -151,15 +172,35 @@ test('the backup reminder counts from the last backup, else the oldest project, 
   const projects = [projectOf({createdAt: START}), projectOf({}, 1)];
   const backups = lastBackupAt =>
     firstOf(plan(projects, {backupReminderDays: 7, lastBackupAt}), 'backup', 2);
-  expect(backups(null)).toEqual(['2026-06-05 18:00', '2026-06-12 18:00']);
+  expect(backups(null)).toEqual(['2026-06-01 18:00', '2026-06-05 18:00']);
+  expect(backups(START + 400 * DAY_MS)).toEqual([
+    '2026-06-01 18:00',
+    '2026-06-08 18:00',
+  ]);
   expect(backups(START)).toEqual(['2026-06-08 18:00', '2026-06-15 18:00']);
   expect(plan([], {backupReminderDays: 7})).toEqual([]);
+});
+
+test.each([
+  [2, 'Secret 0 and Secret 1'],
+  [3, 'Secret 0, Secret 1 and Secret 2'],
+  [5, 'Secret 0, Secret 1 and 3 more'],
+])('%i projects at one minute are one notification, "%s"', (count, title) => {
+  const projects = Array.from({length: count}, (_, i) => projectOf({}, i));
+  const [first, second] = plan([...projects].reverse());
+  expect(first.payload).toMatchObject({
+    title,
+    body: `Time for ${count} photos.`,
+  });
+  expect(projectsIn(first)).toEqual(projects.map(({id}) => id));
+  expect(second.when - first.when).toBe(DAY_MS);
 });
 
 test.each([
   [{reminderTime: '20:00'}, undefined, /today at (20|8):00/],
   [{frequency: 'weekly'}, undefined, /tomorrow at 0?9:00/],
   [{frequency: 'weekly'}, projectOf(), /on Mon.*8.* at 0?9:00/],
+  [{frequency: 'monthly'}, projectOf({daysAgo: 40}), /tomorrow at 0?9:00/],
   [{}, projectOf({status: 'memory'}), /Memories/],
   [{frequency: 'none'}, undefined, /Choose how often/],
   [{frequency: 'everyNDays', frequencyDays: 0}, undefined, /Enter the days/],

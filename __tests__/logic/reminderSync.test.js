@@ -2,6 +2,7 @@ import {DAY_MS, MINUTE_MS} from '@/constants/limits';
 import {createLocalNotifier} from '@/services/memory/localNotifier';
 import {deleteProject, setProjectStatus} from '@/tasks/project/projects';
 import {syncReminders} from '@/tasks/reminders/syncReminders';
+import {sendTestReminder} from '@/tasks/reminders/testReminder';
 import {changeSettings} from '@/tasks/settings/storedValues';
 
 import {createTestDevice, START} from '../support/testDevice';
@@ -95,3 +96,26 @@ test('one on show is taken down by its photo, or by the lock', async () => {
   await sync();
   expect(await notifier.delivered()).toEqual([]);
 });
+
+test('a test reminder outlasts a new plan, and is cleared away later', async () => {
+  await sendTestReminder(device.services);
+  await sendTestReminder(device.services);
+  await sync();
+  expect(notifier.deliver((device.now += 5000))).toMatchObject([
+    {payload: {title: 'Test reminder'}},
+  ]);
+  await sync();
+  expect(await notifier.delivered()).toHaveLength(1);
+  device.now += 120 * MINUTE_MS;
+  await sync();
+  expect(await notifier.delivered()).toEqual([]);
+});
+
+test.each(['{"armed":{"', '{"armed":null}'])(
+  'reminders go on when what was kept of them reads %s',
+  async stored => {
+    device.values.set('remindersArmed', stored);
+    await sync();
+    expect(await subjects()).toEqual([beard, fern]);
+  },
+);

@@ -11,6 +11,7 @@ import {timeOfDay, wallTimeOn} from '@/rules/reminders/reminderTimes';
 import type {ProjectDraft, ProjectSummary} from '@/types/records';
 
 import PermissionNotice from './PermissionNotice';
+import TestReminder from './TestReminder';
 
 type Props = {
   draft: ProjectDraft;
@@ -56,6 +57,7 @@ export default function ReminderFields({
       )}
       <Notice alert text={problem} />
       {possible && <PermissionNotice access={access} on={on} />}
+      {on && !blocked && <TestReminder />}
       {on && <Notice text={access.caveat} />}
     </View>
   );

@@ -1,6 +1,7 @@
 import {DAY_MS} from '@/constants/limits';
 import {type Read, useRead} from '@/hooks/common/useRead';
 import {addMonths} from '@/rules/photo/days';
+import {firstOfMonth} from '@/rules/reminders/reminderTimes';
 import {services} from '@/services/device';
 import {useTodayStore} from '@/store/todayStore';
 import {
@@ -18,7 +19,7 @@ export function useMonthlySummary(
   const today = useTodayStore(state => state.today);
   const firstDay = /^\d{4}-(0[1-9]|1[0-2])$/.test(month)
     ? Date.parse(`${month}-01`) / DAY_MS
-    : addMonths(today - new Date(today * DAY_MS).getUTCDate() + 1, -1);
+    : addMonths(firstOfMonth(today), -1);
   const loaded = useRead(['journal', 'month', firstDay], () =>
     summariseMonth(services, firstDay),
   );

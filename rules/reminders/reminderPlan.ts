@@ -1,152 +1,108 @@
-import {DAY_MS} from '@/constants/limits';
 import {
-  BACKUP_TIME,
   KEEP_GOING,
+  LATE_DELIVERY_MS,
   MAX_PENDING,
-  SUMMARY_TIME,
   UNNAMED_TITLE,
 } from '@/constants/reminders';
-import {epochDayOf} from '@/rules/photo/days';
-import type {Reminder, ReminderPayload} from '@/types/notifier';
+import {byCreation} from '@/rules/project/due';
+import type {Reminder, ReminderPayload, ReminderTarget} from '@/types/notifier';
 import type {ProjectSummary, Settings} from '@/types/records';
-import type {EpochDay} from '@/types/time';
-import {monthText} from '@/utils/dateText';
 import {counted} from '@/utils/text';
-import {midnightOf} from '@/utils/wallTime';
 
 import {
-  localDay,
-  type Moment,
-  periodDays,
-  photoSlots,
-  remindedFrom,
-  type Slot,
-  slotsAhead,
-} from './reminderTimes';
-
-export type PlanInputs = {
-  projects: ProjectSummary[];
-  settings: Settings;
-  /** Whether the tier includes the summary and the backup reminder. */
-  extras: boolean;
-  moment: Moment;
-};
-
-/** The endless run of reminders about one thing. */
-type Series = {
-  name: string;
-  slots: Iterator<Slot>;
-  payloadOn(day: EpochDay): ReminderPayload;
-};
+  backupSeries,
+  photoSeries,
+  type PlanInputs,
+  type Series,
+  summarySeries,
+} from './reminderSeries';
+import {dueDayOf, localDay, photoCadence, type Slot} from './reminderTimes';
 
 type Entry = Slot & {series: Series};
 
-const isoDate = (day: EpochDay): string =>
-  new Date(day * DAY_MS).toISOString().slice(0, 10);
+/** One notification: all that is of one kind at one moment. */
+type Batch = [Entry, ...Entry[]];
 
-function photoSeries(
-  project: ProjectSummary,
-  {settings, moment}: PlanInputs,
-): Series {
-  const {id, name, first} = project;
-  return {
-    name: `photo-${id}`,
-    slots: photoSlots(project, moment),
-    payloadOn: day => ({
-      kind: 'photo',
-      subject: id,
-      title: settings.appLock ? UNNAMED_TITLE : name,
-      body: first
-        ? `Time for the Day ${day - epochDayOf(first) + 1} photo.`
-        : 'Time for the first photo, Day 1.',
-    }),
-  };
-}
+const NAMES_IN_TITLE = 3;
 
-function summarySeries({settings, extras, moment}: PlanInputs): Series[] {
-  if (!extras || !settings.summaryOn) return [];
-  const monthly = {frequency: 'monthly', frequencyDays: null} as const;
-  const today = localDay(moment.now, moment);
-  const firstOfMonth = today - new Date(today * DAY_MS).getUTCDate() + 1;
-  const days = periodDays(firstOfMonth, monthly, 0, today);
-  const payloadOn = (day: EpochDay): ReminderPayload => ({
-    kind: 'summary',
-    subject: isoDate(day - 1).slice(0, 7),
-    title: 'Your monthly summary',
-    body: `See what changed in ${monthText(midnightOf(day - 1))}.`,
-  });
-  const slots = slotsAhead(days, SUMMARY_TIME, moment);
-  return [{name: 'summary', slots, payloadOn}];
-}
-
-function backupSeries(inputs: PlanInputs): Series[] {
-  const {projects, settings, extras, moment} = inputs;
-  const {backupReminderDays: frequencyDays, lastBackupAt} = settings;
-  if (!extras || !frequencyDays || projects.length === 0) return [];
-  const since = localDay(
-    lastBackupAt ?? Math.min(...projects.map(each => each.createdAt)),
-    moment,
-  );
-  const rhythm = {frequency: 'everyNDays', frequencyDays} as const;
-  const days = periodDays(since, rhythm, 1, localDay(moment.now, moment));
-  const payloadOn = (day: EpochDay): ReminderPayload => ({
-    kind: 'backup',
-    subject: '',
-    title: 'Time to back up',
-    body:
-      lastBackupAt === null
-        ? 'Your photos have no backup yet.'
-        : `Your last backup was ${counted(day - since, 'day')} ago.`,
-  });
-  const slots = slotsAhead(days, BACKUP_TIME, moment);
-  return [{name: 'backup', slots, payloadOn}];
-}
+const idOf = ({series, when}: Entry): string => `${series.kind}-${when}`;
 
 function take(series: Series): Entry[] {
   const next = series.slots.next();
   return next.done ? [] : [{...next.value, series}];
 }
 
-// Ties go by name, so that pinning or renaming a project moves nothing.
-const soonestFirst = (a: Entry, b: Entry): number =>
-  a.when - b.when || (a.series.name < b.series.name ? -1 : 1);
+/** Every notification that these would ever make, soonest first. */
+function* batches(firsts: Entry[]): Generator<Batch> {
+  let heads = firsts;
+  while (heads.length > 0) {
+    const {when, series} = heads.reduce((a, b) => (b.when < a.when ? b : a));
+    const joins = (entry: Entry): boolean =>
+      entry.when === when && entry.series.kind === series.kind;
+    yield heads.filter(joins) as Batch;
+    heads = heads.flatMap(entry => (joins(entry) ? take(entry.series) : entry));
+  }
+}
+
+/** "Front, Side and Back", or "Front, Side and 3 more". */
+function namesText(names: string[]): string {
+  const shown = names.slice(0, Math.min(names.length, NAMES_IN_TITLE) - 1);
+  const rest = names.slice(shown.length);
+  return `${shown.join(', ')} and ${rest.length > 1 ? `${rest.length} more` : rest[0]}`;
+}
+
+function payloadOf(batch: Batch, {appLock}: Settings): ReminderPayload {
+  const all = batch.map(({series, day}) => series.payloadOn(day));
+  if (all.length === 1) return all[0]!;
+  return {
+    ...all[0]!,
+    others: all.slice(1).map(each => each.subject),
+    title: appLock ? UNNAMED_TITLE : namesText(all.map(each => each.title)),
+    body: `Time for ${counted(all.length, 'photo')}.`,
+  };
+}
 
 /**
  * Everything that should be pending, soonest first. Each series gets its next
  * reminder, and what room is left goes to the soonest of the rest.
  */
 export function planReminders(inputs: PlanInputs): Reminder[] {
-  const firsts = [
-    ...[...summarySeries(inputs), ...backupSeries(inputs)].flatMap(take),
-    ...inputs.projects
-      .flatMap(project => take(photoSeries(project, inputs)))
-      .sort(soonestFirst),
-  ];
-  const chosen = firsts.slice(0, MAX_PENDING);
-  const waiting = [
-    ...firsts.slice(MAX_PENDING),
-    ...chosen.flatMap(entry => take(entry.series)),
-  ].sort(soonestFirst);
-  while (chosen.length < MAX_PENDING) {
-    const entry = waiting.shift();
-    if (!entry) break;
-    chosen.push(entry);
-    waiting.push(...take(entry.series));
-    waiting.sort(soonestFirst);
+  const extras = [...summarySeries(inputs), ...backupSeries(inputs)].flatMap(
+    take,
+  );
+  const photos = photoSeries(inputs).flatMap(take);
+  const nexts = [...extras, ...[...photos].sort((a, b) => a.when - b.when)];
+  const places = new Set([...new Set(nexts.map(idOf))].slice(0, MAX_PENDING));
+
+  const plan: Reminder[] = [];
+  let lastBeforeGap: Reminder | undefined;
+  for (const batch of batches([...extras, ...photos])) {
+    const id = idOf(batch[0]);
+    if (places.size < MAX_PENDING) places.add(id);
+    if (places.has(id)) {
+      const payload = payloadOf(batch, inputs.settings);
+      plan.push({id, when: batch[0].when, payload});
+    } else {
+      lastBeforeGap ??= plan.at(-1);
+    }
+    if (plan.length === MAX_PENDING) break;
   }
-  chosen.sort(soonestFirst);
 
   // A monthly project's next reminder can lie weeks after the daily ones have
   // run out, so the last one before any is left out must ask too.
-  const [gap] = waiting;
-  const beforeGap = chosen.filter(entry => gap && soonestFirst(entry, gap) < 0);
-  const closing = [beforeGap.at(-1), chosen.at(-1)];
-  return chosen.map(entry => {
-    const {series, day, when} = entry;
-    const payload = series.payloadOn(day);
-    if (closing.includes(entry)) payload.body += ` ${KEEP_GOING}`;
-    return {id: `${series.name}-${isoDate(day)}`, when, payload};
-  });
+  for (const closing of new Set([lastBeforeGap, plan.at(-1)])) {
+    if (closing) closing.payload.body += ` ${KEEP_GOING}`;
+  }
+  return plan;
+}
+
+/** Those of a reminder's projects that still exist, in the order they are shot. */
+export function projectsOf(
+  {subject, others = []}: ReminderTarget,
+  projects: ProjectSummary[],
+): ProjectSummary[] {
+  const ids = new Set([subject, ...others]);
+  return projects.filter(({id}) => ids.has(id)).sort(byCreation);
 }
 
 /** Whether a reminder whose time has come still says something true. */
@@ -154,20 +110,35 @@ export function stillApplies(
   {when, payload}: Reminder,
   {projects, settings, moment}: PlanInputs,
 ): boolean {
-  if (payload.kind === 'summary') return settings.summaryOn;
-  if (payload.kind === 'backup') return (settings.lastBackupAt ?? 0) < when;
-  const project = projects.find(({id}) => id === payload.subject);
-  if (!project) return false;
-  if (settings.appLock && payload.title !== UNNAMED_TITLE) return false;
-  const due = remindedFrom(project, moment);
-  return due !== null && due <= localDay(when, moment);
+  switch (payload.kind) {
+    case 'test':
+      return moment.now - when < LATE_DELIVERY_MS;
+    case 'summary':
+      return settings.summaryOn;
+    case 'backup': {
+      const savedAt = settings.lastBackupAt ?? 0;
+      return savedAt < when || savedAt > moment.now;
+    }
+    case 'photo': {
+      if (settings.appLock && payload.title !== UNNAMED_TITLE) return false;
+      const day = localDay(when, moment);
+      return projectsOf(payload, projects).some(project => {
+        const cadence = photoCadence(project, moment);
+        return cadence && (dueDayOf(cadence) ?? day) <= day;
+      });
+    }
+  }
 }
 
 export function sameReminder(a: Reminder, b: Reminder): boolean {
-  return (
-    a.id === b.id &&
-    a.when === b.when &&
-    a.payload.title === b.payload.title &&
-    a.payload.body === b.payload.body
-  );
+  const facts = ({id, when, payload}: Reminder): string =>
+    JSON.stringify([
+      id,
+      when,
+      payload.title,
+      payload.body,
+      payload.subject,
+      payload.others ?? [],
+    ]);
+  return a.id === b.id && facts(a) === facts(b);
 }

@@ -1,15 +1,23 @@
-import {epochDayOf, wallTimeOf} from '@/rules/photo/days';
+import {wallTimeOf} from '@/rules/photo/days';
+import {nearDayText} from '@/rules/project/due';
 import {draftProblems} from '@/rules/project/projects';
 import type {ProjectDraft, ProjectSummary} from '@/types/records';
-import {clockText, weekdayText} from '@/utils/dateText';
+import {clockText} from '@/utils/dateText';
 
-import {localDay, type Moment, photoSlots} from './reminderTimes';
+import {
+  type Armed,
+  localDay,
+  type Moment,
+  photoCadence,
+  reminderSlots,
+} from './reminderTimes';
 
 /** The line under the editor's switch, for the draft as it would be saved. */
 export function nextReminderText(
   draft: ProjectDraft,
   project: ProjectSummary | undefined,
   moment: Moment,
+  armed: Armed = {},
 ): string {
   if (draft.frequency === 'none') {
     return 'Choose how often you take a photo to get reminders.';
@@ -21,21 +29,26 @@ export function nextReminderText(
   if (draftProblems(draft).frequencyDays)
     return 'Enter the days between photos to get reminders.';
 
-  const [next] = photoSlots(
+  const cadence = photoCadence(
     {
+      id: '',
       status: 'active',
-      createdAt: moment.now,
       latest: null,
+      latestPast: null,
       ...project,
       ...draft,
     },
     moment,
   );
+  const [next] = cadence ? reminderSlots(cadence, armed, moment) : [];
   if (!next) return 'Choose a time to get reminders.';
-  const {when} = next;
-  const dated = {takenAt: when, utcOffsetMin: moment.offsetAt(when)};
-  const daysAway = epochDayOf(dated) - localDay(moment.now, moment);
-  const time = wallTimeOf(dated);
-  const day = ['today', 'tomorrow'][daysAway] ?? `on ${weekdayText(time)}`;
+  const today = localDay(moment.now, moment);
+  const day =
+    ['today', 'tomorrow'][next.day - today] ??
+    `on ${nearDayText(next.day, today)}`;
+  const time = wallTimeOf({
+    takenAt: next.when,
+    utcOffsetMin: moment.offsetAt(next.when),
+  });
   return `Next reminder ${day} at ${clockText(time)}.`;
 }

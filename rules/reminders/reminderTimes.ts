@@ -1,6 +1,11 @@
 import {DAY_MS} from '@/constants/limits';
 import {epochDayOf} from '@/rules/photo/days';
-import {addPeriods, type Rhythm} from '@/rules/project/due';
+import {
+  addPeriods,
+  lastCounted,
+  type Rhythm,
+  type Scheduled,
+} from '@/rules/project/due';
 import type {ProjectSummary} from '@/types/records';
 import type {Clock} from '@/types/services';
 import type {EpochDay, Instant, WallTime} from '@/types/time';
@@ -11,11 +16,24 @@ export type Moment = Omit<Clock, 'now'> & {now: Instant};
 
 export type Slot = {day: EpochDay; when: Instant};
 
-type Remindable = Rhythm &
-  Pick<
-    ProjectSummary,
-    'status' | 'reminderOn' | 'reminderTime' | 'createdAt' | 'latest'
-  >;
+/** When one thing is reminded of. */
+export type Cadence = {
+  /** A project's id, or "backup". */
+  subject: string;
+  rhythm: Rhythm;
+  /** The day it was last done. Null if it is due at once. */
+  since: EpochDay | null;
+  /** "HH:mm" */
+  time: string;
+  /** Whether the first reminder is repeated the next day. */
+  repeatsNextDay: boolean;
+};
+
+/** When each cadence began to be reminded of, by `cadenceKey`. */
+export type Armed = Record<string, Instant>;
+
+export type Remindable = Scheduled &
+  Pick<ProjectSummary, 'id' | 'reminderOn' | 'reminderTime'>;
 
 const LONGEST_MONTH_DAYS = 31;
 
@@ -25,6 +43,10 @@ export function momentOf({now, offsetAt, instantOf}: Clock): Moment {
 
 export function localDay(takenAt: Instant, moment: Moment): EpochDay {
   return epochDayOf({takenAt, utcOffsetMin: moment.offsetAt(takenAt)});
+}
+
+export function firstOfMonth(day: EpochDay): EpochDay {
+  return day - new Date(day * DAY_MS).getUTCDate() + 1;
 }
 
 /** "HH:mm" on that day. NaN when the time is not one. */
@@ -72,41 +94,70 @@ export function* slotsAhead(
   }
 }
 
-/** The day of its first reminder, or null when the project gets none. */
-export function remindedFrom(
+/** Null when the project gets no reminders. */
+export function photoCadence(
   project: Remindable,
   moment: Moment,
-): EpochDay | null {
-  const {status, reminderOn, frequency, latest, createdAt} = project;
+): Cadence | null {
+  const {id, status, reminderOn, reminderTime, frequency} = project;
   if (status !== 'active' || !reminderOn || frequency === 'none') return null;
-  return latest
-    ? addPeriods(epochDayOf(latest), project)
-    : localDay(createdAt, moment);
+  const photo = lastCounted(project, localDay(moment.now, moment));
+  return {
+    subject: id,
+    rhythm: project,
+    since: photo ? epochDayOf(photo) : null,
+    time: reminderTime,
+    repeatsNextDay: true,
+  };
+}
+
+export function dueDayOf({since, rhythm}: Cadence): EpochDay | null {
+  return since === null ? null : addPeriods(since, rhythm);
+}
+
+/** Another due date or time counts as turning the reminder on anew. */
+export function cadenceKey(cadence: Cadence): string {
+  return [cadence.subject, dueDayOf(cadence), cadence.time].join(' ');
+}
+
+/** Now, for a cadence that is new or was armed under a clock set ahead. */
+export function armedAt(
+  cadence: Cadence,
+  armed: Armed,
+  {now}: Moment,
+): Instant {
+  const known = armed[cadenceKey(cadence)];
+  return known !== undefined && known < now ? known : now;
 }
 
 function* reminderDays(
-  project: Remindable,
+  cadence: Cadence,
+  from: Instant,
   moment: Moment,
 ): Generator<EpochDay> {
-  const due = remindedFrom(project, moment);
-  if (due === null) return;
-  yield due;
-  yield due + 1;
-  const start = project.latest ? epochDayOf(project.latest) : due;
+  const {since, rhythm, time, repeatsNextDay} = cadence;
+  const armedOn = localDay(from, moment);
+  const passed = moment.instantOf(wallTimeOn(armedOn, time)) <= from;
+  const earliest = passed ? armedOn + 1 : armedOn;
+  const first = Math.max(dueDayOf(cadence) ?? earliest, earliest);
+  yield first;
+  const last = repeatsNextDay ? first + 1 : first;
+  if (repeatsNextDay) yield last;
   const today = localDay(moment.now, moment);
-  for (const day of periodDays(start, project, 1, today)) {
-    if (day > due + 1) yield day;
+  for (const day of periodDays(since ?? first, rhythm, 1, today)) {
+    if (day > last) yield day;
   }
 }
 
-/** Without end: the due date, the day after, then one each period. */
-export function photoSlots(
-  project: Remindable,
+/**
+ * Without end: the due date, then one each period. What was due already when
+ * it was turned on starts at the next chosen time, not a period later.
+ */
+export function reminderSlots(
+  cadence: Cadence,
+  armed: Armed,
   moment: Moment,
 ): Generator<Slot> {
-  return slotsAhead(
-    reminderDays(project, moment),
-    project.reminderTime,
-    moment,
-  );
+  const days = reminderDays(cadence, armedAt(cadence, armed, moment), moment);
+  return slotsAhead(days, cadence.time, moment);
 }

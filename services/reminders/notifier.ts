@@ -59,9 +59,9 @@ async function permission(): Promise<NotifyPermission> {
 
 function reminderOf({identifier, content}: NotificationRequest): Reminder {
   // Android also lists the heading that it puts over a group, which has no data.
-  const {when, kind, subject} = (content.data ?? {}) as Data;
+  const {when, kind, subject, others} = (content.data ?? {}) as Data;
   const [title, body] = [content.title ?? '', content.body ?? ''];
-  return {id: identifier, when, payload: {kind, subject, title, body}};
+  return {id: identifier, when, payload: {kind, subject, others, title, body}};
 }
 
 export const notifier: Notifier = {
@@ -76,8 +76,8 @@ export const notifier: Notifier = {
     });
     return granted && open ? 'granted' : 'denied';
   },
-  async schedule(identifier, when, {title, body, kind, subject}) {
-    const data: Data = {when, kind, subject};
+  async schedule(identifier, when, {title, body, ...target}) {
+    const data: Data = {when, ...target};
     await scheduleNotificationAsync({
       identifier,
       content: {title, body, data, sound: true},

@@ -1,34 +1,50 @@
 import {LATE_DELIVERY_MS, MIN_LEAD_MS} from '@/constants/reminders';
 import {
-  type PlanInputs,
   planReminders,
   sameReminder,
   stillApplies,
 } from '@/rules/reminders/reminderPlan';
-import {momentOf} from '@/rules/reminders/reminderTimes';
+import {nowArmed, type PlanInputs} from '@/rules/reminders/reminderSeries';
+import {type Armed, momentOf} from '@/rules/reminders/reminderTimes';
 import {currentAllowance} from '@/tasks/paywall/entitlement';
-import {readSettings} from '@/tasks/settings/storedValues';
+import {
+  readSettings,
+  readValue,
+  writeValue,
+} from '@/tasks/settings/storedValues';
 import type {Reminder} from '@/types/notifier';
 import type {Services} from '@/types/services';
 import {createQueue} from '@/utils/async';
 
+const ARMED_KEY = 'remindersArmed';
+
 const inTurn = createQueue();
 
 async function readInputs(services: Services): Promise<PlanInputs> {
-  const [projects, settings, {extras}] = await Promise.all([
-    services.db.projects.summaries(),
+  const [projects, settings, {extras}, {armed}] = await Promise.all([
+    services.db.projects.summaries(undefined, services.clock.now()),
     readSettings(services),
     currentAllowance(services),
+    readValue(services, ARMED_KEY, {armed: {} as Armed}),
   ]);
-  return {projects, settings, extras, moment: momentOf(services.clock)};
+  return {
+    projects,
+    settings,
+    extras,
+    armed: armed ?? {},
+    moment: momentOf(services.clock),
+  };
 }
 
 function onItsWay(reminder: Reminder, inputs: PlanInputs): boolean {
   const late = inputs.moment.now - reminder.when;
-  return late >= 0 && late < LATE_DELIVERY_MS && stillApplies(reminder, inputs);
+  const outsidePlan = late >= 0 || reminder.payload.kind === 'test';
+  return (
+    outsidePlan && late < LATE_DELIVERY_MS && stillApplies(reminder, inputs)
+  );
 }
 
-async function applyPlan(services: Services, renew: boolean): Promise<void> {
+async function applyPlan(services: Services, renew: boolean): Promise<Armed> {
   const {notifier, clock} = services;
   const [permission, pending, delivered] = await Promise.all([
     notifier.permission(),
@@ -59,6 +75,13 @@ async function applyPlan(services: Services, renew: boolean): Promise<void> {
     await notifier.dismiss(shown.id).catch(note);
   }
   if (failures.length > 0) throw failures[0];
+
+  // Until its reminders are really set, a cadence stays new, and so catches up.
+  const armed = permission === 'granted' ? nowArmed(inputs) : {};
+  if (JSON.stringify(armed) !== JSON.stringify(inputs.armed)) {
+    await writeValue(services, ARMED_KEY, {armed});
+  }
+  return armed;
 }
 
 /**
@@ -69,6 +92,6 @@ async function applyPlan(services: Services, renew: boolean): Promise<void> {
 export function syncReminders(
   services: Services,
   {renew = false} = {},
-): Promise<void> {
+): Promise<Armed> {
   return inTurn(() => applyPlan(services, renew));
 }
