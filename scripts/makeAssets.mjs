@@ -31,6 +31,10 @@ const draw = (name, body, side = 1024) =>
 
 await draw('icon', `<rect width="1024" height="1024" fill="#D8E6E8"/>${mark}`);
 await draw('mark', `<g transform="translate(154 154) scale(.7)">${mark}</g>`);
+await sharp('assets/images/mark.png')
+  .resize(400)
+  .png({palette: true})
+  .toFile('public/mark.png');
 // Android keeps only a notification icon's outline, so it is white on nothing.
 await draw(
   'notification',
