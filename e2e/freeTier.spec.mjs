@@ -76,11 +76,39 @@ test('a lapse keeps every project usable, and blocks only new ones', async ({
   await expect(button(page, /^Subscribe/)).toBeVisible();
   await press(page, 'Back', 'Back');
   await expect(page.getByText('3 of 2')).toBeVisible();
+  await expect(
+    page.getByText(/Premium has ended, and all 3 projects keep working/),
+  ).toBeVisible();
   await card(page, 'Kitchen').click();
   await press(page, 'Camera', 'Shutter', 'Keep');
   await expect(cells(page)).toHaveCount(1);
   await press(page, 'Back', 'New project');
   await expect(page.getByText(/Move 2 projects to Memories/)).toBeVisible();
+});
+
+test('Undo after a lapse puts a project back, over the limit', async ({
+  page,
+}) => {
+  await seed(page, [...TWO, {name: 'Kitchen'}]);
+  await card(page, 'Fern').click();
+  await press(page, 'Project menu', 'Move to Memories', 'Undo', 'Back');
+  await expect(page.getByText('3 of 2')).toBeVisible();
+});
+
+test('Undo does not bring a project back beside the one that took its place', async ({
+  page,
+}) => {
+  await seed(page, TWO);
+  await page.goto('/project/new');
+  await nameField(page).fill('Kitchen');
+  await press(page, 'Save', 'Move to Memories: Fern');
+  await expect(page.getByRole('heading', {name: 'Kitchen'})).toBeVisible();
+  await press(page, 'Undo');
+  await expect(page.getByRole('alert')).toContainText(
+    '“Fern” stays in Memories',
+  );
+  await press(page, 'Back');
+  await expect(page.getByText('2 of 2')).toBeVisible();
 });
 
 test('a slow store gives a spinner and then Retry; a refusal changes nothing', async ({

@@ -28,11 +28,11 @@ export async function buyPlan(
   change: boolean,
 ): Promise<void> {
   const result = await billing.purchase(productId, {change}).catch(unreachable);
+  if (result.outcome === 'cancelled') return;
+  const waits = result.outcome === 'pending';
+  usePremiumStore.setState(({premium}) => ({pending: waits && !premium}));
+  if (waits) announce(PURCHASE_PENDING);
   if (result.outcome === 'refused') throw new JournalError('purchaseRefused');
-  if (result.outcome === 'pending') {
-    usePremiumStore.setState(({premium}) => ({pending: !premium}));
-    announce(PURCHASE_PENDING);
-  }
   if (result.outcome !== 'owned') return;
   const {entitlement} = result;
   await cacheEntitlement(services, entitlement);

@@ -71,10 +71,10 @@ describe('Undo of Move to Memories', () => {
 });
 
 test.each([
-  [{month: 2.99, year: 19.99}, 'Save 44% on monthly'],
-  [{week: 0.99, month: 7500, year: 39000}, 'Save 56% on monthly'],
-  [{month: 1.1, year: 6.6}, 'Save 50% on monthly'],
-  [{week: 1, year: 26}, 'Save 50% on weekly'],
+  [{month: 2.99, year: 19.99}, 'Save 44% vs monthly'],
+  [{week: 0.99, month: 7500, year: 39000}, 'Save 56% vs monthly'],
+  [{month: 1.1, year: 6.6}, 'Save 50% vs monthly'],
+  [{week: 1, year: 26}, 'Save 50% vs weekly'],
   [{month: 1, year: 12}, null],
   [{month: 1, year: 0}, null],
   [{year: 12}, null],

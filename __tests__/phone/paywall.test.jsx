@@ -54,7 +54,7 @@ describe('the plans', () => {
     await settle(LATE_MS);
     expectNoAlert();
     expect(button(SUBSCRIBE)).toBeEnabled();
-    expect(screen.getByText('Save 44% on monthly')).toBeOnTheScreen();
+    expect(screen.getByText('Save 44% vs monthly')).toBeOnTheScreen();
   });
 
   test('failing: one Retry mends all that failed, and leaves no stale words', async () => {

@@ -17,6 +17,7 @@ import Benefits from './Benefits';
 import FreeWayOut from './FreeWayOut';
 import PaywallActions from './PaywallActions';
 import PlanRows from './PlanRows';
+import YourPlan from './YourPlan';
 
 type Props = {feature?: PremiumFeature};
 
@@ -44,29 +45,26 @@ export default function Offer({feature}: Props): ReactElement {
       <View className="gap-5">
         <Notice text={pending ? PURCHASE_PENDING : null} />
         {summary ? (
-          <Group title="Your plan">
-            <View className="gap-1 rounded-[14px] bg-card px-4 py-3.5">
-              <Txt kind="figure">{summary.name}</Txt>
-              <Txt tone="quiet">{summary.standing}</Txt>
-            </View>
-          </Group>
+          <YourPlan {...summary} paywall={paywall} />
         ) : (
-          <Benefits lead={feature} />
+          <>
+            <Benefits lead={feature} />
+            <PlanRows paywall={paywall} />
+          </>
         )}
-        {!summary && <PlanRows paywall={paywall} />}
         {premium && (
           <Group title="Change plan">
             <PlanRows paywall={paywall} />
           </Group>
         )}
         {summary && <Benefits lead={feature} />}
+        {feature === 'projects' && <FreeWayOut />}
         <View>
           <Txt kind="hint" tone="quiet">
             {`${paywall.terms} If Premium ends, every project and photo stays yours.`}
           </Txt>
           <LegalLinks />
         </View>
-        {feature === 'projects' && <FreeWayOut />}
       </View>
     </Page>
   );

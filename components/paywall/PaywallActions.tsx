@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 
 import Button from '@/components/common/Button';
 import Txt from '@/components/common/Txt';
@@ -8,46 +8,40 @@ import {priceText} from '@/rules/paywall/planText';
 
 import StoreProblem from './StoreProblem';
 
+const VERBS = {subscribe: 'Subscribe for', change: 'Change to'};
+
 type Props = {paywall: Paywall};
 
 export default function PaywallActions({paywall}: Props): ReactElement {
-  const {subscribed, chosen, held, waitingFor} = paywall;
-  const stateOf = (
-    kind: typeof waitingFor,
-  ): {busy: boolean; disabled: boolean} => ({
-    busy: waitingFor === kind,
-    disabled: waitingFor !== null && waitingFor !== kind,
-  });
-  const selling = !subscribed || (held !== undefined && chosen !== held);
-  const verb = subscribed ? 'Change to' : 'Subscribe for';
+  const {offer, chosen, problem, buttonState} = paywall;
   return (
     <>
-      <StoreProblem problem={paywall.problem} onRetry={paywall.retry} />
+      {problem && (
+        // At twice the text size it would push the buttons off a small screen.
+        <ScrollView className="max-h-32">
+          <StoreProblem problem={problem} onRetry={paywall.retry} />
+        </ScrollView>
+      )}
       <View>
-        {selling && chosen && (
-          <Txt kind="hint" tone="quiet" className="pb-2 text-center">
-            {`Renews every ${chosen.period} until you cancel.`}
-          </Txt>
+        {offer && chosen && (
+          <>
+            <Txt kind="hint" tone="quiet" className="pb-2 text-center">
+              {`Renews every ${chosen.period} until you cancel.`}
+            </Txt>
+            <Button
+              label={`${VERBS[offer]} ${priceText(chosen)}`}
+              {...buttonState('purchase')}
+              onPress={paywall.buy}
+            />
+          </>
         )}
-        {selling ? (
-          <Button
-            label={chosen ? `${verb} ${priceText(chosen)}` : 'Subscribe'}
-            {...stateOf('purchase')}
-            {...(!chosen && {disabled: true})}
-            onPress={paywall.buy}
-          />
-        ) : (
-          <Button
-            kind="second"
-            label={paywall.manageLabel}
-            {...stateOf('manage')}
-            onPress={paywall.manage}
-          />
+        {offer && !chosen && (
+          <Button label="Subscribe" disabled onPress={paywall.buy} />
         )}
         <Button
           kind="link"
           label="Restore purchases"
-          {...stateOf('restore')}
+          {...buttonState('restore')}
           onPress={paywall.restore}
         />
       </View>

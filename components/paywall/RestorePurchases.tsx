@@ -14,7 +14,7 @@ export default function RestorePurchases(): ReactElement {
       <Button
         kind="link"
         label="Restore purchases"
-        busy={call.waitingFor !== null}
+        {...call.buttonState('restore')}
         onPress={() => call.run('restore', restorePurchases)}
       />
       <StoreProblem problem={call.problem} onRetry={call.retry} />

@@ -12,7 +12,7 @@ export default function StoreProblem({
 }: Props): ReactElement | null {
   if (!problem) return null;
   return (
-    <View className="flex-row items-center gap-3 self-stretch">
+    <View className="flex-row items-start gap-3 self-stretch">
       <View className="flex-1">
         <Notice alert text={problem} />
       </View>

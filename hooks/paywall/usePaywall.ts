@@ -14,11 +14,9 @@ const NO_PLANS = 'Plans are unavailable, because the store did not answer.';
 
 export type Paywall = Omit<StoreCall, 'run' | 'forget'> &
   Pick<Billing, 'terms' | 'manageLabel'> & {
-    /** The account has a subscription, in force or suspended, so none is on sale. */
-    subscribed: boolean;
+    /** What the main button does. A suspended subscriber is sold nothing. */
+    offer: 'subscribe' | 'change' | null;
     plans: Plan[] | 'loading' | 'unavailable';
-    /** The plan that the subscription will renew on. */
-    held: Plan | undefined;
     chosen: Plan | undefined;
     choose(plan: Plan): void;
     buy(): void;
@@ -29,7 +27,6 @@ export type Paywall = Omit<StoreCall, 'run' | 'forget'> &
 export function usePaywall(): Paywall {
   const premium = usePremiumStore(state => state.premium);
   const entitlement = usePremiumStore(state => state.entitlement);
-  const subscribed = premium || entitlement.standing === 'suspended';
   const call = useStoreCall();
 
   const [attempt, setAttempt] = useState(0);
@@ -50,14 +47,17 @@ export function usePaywall(): Paywall {
     : (plans?.find(({period}) => period === 'month') ?? plans?.[0]);
   const chosen = withId(pickedId) ?? suggested;
 
+  let offer: Paywall['offer'] = null;
+  if (premium && chosen !== held) offer = 'change';
+  if (!premium && entitlement.standing !== 'suspended') offer = 'subscribe';
+
   return {
     terms: billing.terms,
     manageLabel: billing.manageLabel,
-    subscribed,
+    offer,
     plans: plans ?? (unavailable ? 'unavailable' : 'loading'),
-    held,
     chosen,
-    waitingFor: call.waitingFor,
+    buttonState: call.buttonState,
     // One message and one Retry, whatever has failed.
     problem: call.problem ?? (unavailable ? NO_PLANS : null),
     retry() {

@@ -18,8 +18,8 @@ const SLOW: Record<Kind, string> = {
 
 export type StoreCall = {
   run(kind: Kind, work: () => Promise<void>): void;
-  /** The call whose button shows a spinner. No other starts meanwhile. */
-  waitingFor: Kind | null;
+  /** The spinner is on the button that was pressed, and the others wait for it. */
+  buttonState(kind: Kind): {busy: boolean; disabled: boolean};
   /** Words for a call that is slow or has failed. */
   problem: string | null;
   retry(): void;
@@ -59,7 +59,10 @@ export function useStoreCall(): StoreCall {
   const problem = slow && call ? SLOW[call.kind] : job.error;
   return {
     run,
-    waitingFor,
+    buttonState: kind => ({
+      busy: waitingFor === kind,
+      disabled: waitingFor !== null && waitingFor !== kind,
+    }),
     problem,
     retry: () => problem && call && run(call.kind, call.work),
     forget: () => job.busy || clear(),

@@ -24,7 +24,7 @@ export function yearlySaving(plans: Plan[]): string | null {
   const otherwise = shorter.amount * PERIODS_A_YEAR[shorter.period];
   const percent = Math.floor(100 - (100 * yearly.amount) / otherwise + 1e-9);
   return percent > 0
-    ? `Save ${percent}% on ${PLAN_NAMES[shorter.period].toLowerCase()}`
+    ? `Save ${percent}% vs ${PLAN_NAMES[shorter.period].toLowerCase()}`
     : null;
 }
 
