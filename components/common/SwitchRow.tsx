@@ -1,8 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import Tap from './Tap';
-import Txt from './Txt';
+import ExplainedRow from './ExplainedRow';
 
 type Props = {
   label: string;
@@ -21,28 +20,22 @@ export default function SwitchRow({
   disabled,
 }: Props): ReactElement {
   return (
-    <Tap
-      accessibilityHint={explanation}
+    <ExplainedRow
       role="switch"
-      aria-label={label}
+      label={label}
+      explanation={explanation}
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      className="flex-row items-center justify-between gap-4"
-    >
-      <View className="flex-1">
-        <Txt>{label}</Txt>
-        <Txt kind="hint" tone="quiet">
-          {explanation}
-        </Txt>
-      </View>
-      <View
-        className={`h-[30px] w-[50px] justify-center rounded-full border px-[3px] ${value ? 'items-end border-pill bg-pill' : 'items-start border-quiet bg-rule'}`}
-      >
+      mark={
         <View
-          className={`h-[22px] w-[22px] rounded-full ${value ? 'bg-on-pill' : 'bg-quiet'}`}
-        />
-      </View>
-    </Tap>
+          className={`h-[30px] w-[50px] justify-center rounded-full border px-[3px] ${value ? 'items-end border-pill bg-pill' : 'items-start border-quiet bg-rule'}`}
+        >
+          <View
+            className={`h-[22px] w-[22px] rounded-full ${value ? 'bg-on-pill' : 'bg-quiet'}`}
+          />
+        </View>
+      }
+    />
   );
 }

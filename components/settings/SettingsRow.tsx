@@ -1,9 +1,7 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 
+import ExplainedRow from '@/components/common/ExplainedRow';
 import Icon from '@/components/common/Icon';
-import Tap from '@/components/common/Tap';
-import Txt from '@/components/common/Txt';
 
 type Props = {label: string; detail: string; onPress(): void};
 
@@ -13,20 +11,13 @@ export default function SettingsRow({
   onPress,
 }: Props): ReactElement {
   return (
-    <Tap
+    <ExplainedRow
       once
-      aria-label={label}
-      accessibilityHint={detail}
+      label={label}
+      explanation={detail}
       onPress={onPress}
-      className="flex-row items-center gap-3 border-t border-rule py-3"
-    >
-      <View className="flex-1">
-        <Txt>{label}</Txt>
-        <Txt kind="hint" tone="quiet">
-          {detail}
-        </Txt>
-      </View>
-      <Icon name="chevron-forward" size={16} />
-    </Tap>
+      className="border-t border-rule py-3"
+      mark={<Icon name="chevron-forward" size={16} />}
+    />
   );
 }
