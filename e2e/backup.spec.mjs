@@ -3,6 +3,7 @@ import {readFileSync} from 'node:fs';
 
 import JSZip from 'jszip';
 
+import {backUp, hashes, pick, status} from './support/backup.mjs';
 import {targetJpeg} from './support/pictures.mjs';
 import {
   listFiles,
@@ -24,27 +25,6 @@ import {
 } from './support/test.mjs';
 
 const FIXTURE = '__tests__/fixtures/backup-v1.zip';
-
-async function pick(page, name, file) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    press(page, name),
-  ]);
-  await chooser.setFiles(
-    typeof file === 'string'
-      ? file
-      : {name: 'backup.zip', mimeType: 'application/zip', buffer: file},
-  );
-}
-
-const hashes = async (page, under) =>
-  (await listFiles(page, under)).map(file => file.sha256).sort();
-const status = (page, text) => page.getByRole('status').filter({hasText: text});
-
-async function backUp(page) {
-  await press(page, 'Settings', 'Back up');
-  return download(page, 'Save');
-}
 
 async function recordsIn({bytes}) {
   const zip = await JSZip.loadAsync(bytes);
@@ -100,7 +80,7 @@ test('check 10: two projects come back whole on an empty device', async ({
   await fresh.close();
 });
 
-test('check 11: a corrupt ZIP is refused and changes nothing', async ({
+test('check 11: a corrupt ZIP is refused and changes nothing, and its intact photos can be rescued', async ({
   page,
 }) => {
   await seed(page, [{photos: 2}], {copies: true});
@@ -117,6 +97,13 @@ test('check 11: a corrupt ZIP is refused and changes nothing', async ({
   );
   expect(await hashes(page)).toEqual(before);
   await openHome(page);
+  await expect(card(page, 'Beard')).toContainText('2 photos');
+
+  await press(page, 'Settings');
+  await pick(page, 'Restore', flipped);
+  await press(page, 'Rescue intact photos');
+  await expect(status(page, 'Left out 1 photo')).toBeVisible();
+  await expect(card(page, 'Fern')).toContainText('1 photo');
   await expect(card(page, 'Beard')).toContainText('2 photos');
 });
 
@@ -171,22 +158,49 @@ test('the preview names what goes to Memories, until purchases are restored', as
   await expect(status(page, /^Restored 5 projects$/)).toBeVisible();
 });
 
-test('a journal that does not open gives up its photos, and is set aside by Restore', async ({
+test('a journal from a newer version gives up its photos, and is left alone', async ({
   page,
 }) => {
   await seed(page, [{photos: 2}]);
-  const originals = await hashes(page, 'photos/');
   await runSql(page, 'PRAGMA user_version = 99');
   await page.goto('/');
+  await expect(page.getByRole('button')).toHaveText([
+    'Retry',
+    'Save my photos',
+  ]);
+  await expect(page.getByText(/not a backup/)).toBeVisible();
   await press(page, 'Save my photos');
   const saved = await JSZip.loadAsync((await download(page, 'Save')).bytes);
   expect(Object.keys(saved.files)).toHaveLength(2);
-  await pick(page, 'Restore', FIXTURE);
-  await press(page, 'Replace');
-  await expect(card(page, 'Fern')).toBeVisible();
-  expect(await hashes(page, 'aside/')).toEqual(originals);
+});
+
+test('the free plan’s two places go to the projects that the user picks', async ({
+  page,
+}) => {
+  test.skip(!hasShared);
   await openHome(page);
-  await expect(card(page, 'Fern')).toBeVisible();
+  await pick(page, 'Restore a backup', `${SHARED}/backups/five-active.zip`);
+  const last = page.getByRole('checkbox').last();
+  const name = await last.getAttribute('aria-label');
+  await last.click();
+  await expect(page.getByRole('checkbox', {checked: true})).toHaveCount(2);
+  await expectAccessible(page);
+  await press(page, 'Replace');
+  await expect(card(page, name)).toBeVisible();
+  await expect(page.getByText('2 of 2')).toBeVisible();
+});
+
+test('Home says how many photos are in no backup, until one is saved', async ({
+  page,
+}) => {
+  await seed(page, [{photos: 3}]);
+  await press(page, '3 photos are in no backup');
+  await expect(page.getByText(/place where they were taken/)).toBeVisible();
+  await download(page, 'Save');
+  await expect(status(page, 'Backup saved')).toBeVisible();
+  await press(page, 'Back');
+  await expect(card(page, 'Beard')).toBeVisible();
+  await expect(page.getByText(/in no backup/)).toBeHidden();
 });
 
 test('a second tab is offered no rescue', async ({page, context}) => {

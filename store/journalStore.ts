@@ -6,9 +6,16 @@ import {services} from '@/services/device';
 import {openJournal} from '@/tasks/shell/openJournal';
 import type {ProjectSummary} from '@/types/records';
 import type {Services} from '@/types/services';
-import {codeOf, describeError, type ErrorCode} from '@/utils/errors';
+import {
+  codeOf,
+  describeError,
+  type ErrorCode,
+  JournalError,
+} from '@/utils/errors';
 
 import {outdate, reads} from './reads';
+import {announceError} from './toastStore';
+import {copySoon, startUpkeep, stopUpkeep} from './upkeep';
 
 type JournalState = {
   status: 'opening' | 'ready' | 'failed';
@@ -28,33 +35,45 @@ export const useJournalStore = create<JournalState>(() => ({
 /** Closes the app's screens. A failed read never becomes an empty journal. */
 export function failJournal(error: unknown): void {
   services.log.note('journal', error);
+  stopUpkeep();
   useJournalStore.setState({
     status: 'failed',
     failure: {code: codeOf(error), text: describeError(error)},
   });
 }
 
+services.db.onDamage(failJournal);
+
 /** Reads these projects again, or all of them. */
-async function loadProjects(ids?: string[]): Promise<void> {
+async function loadProjects(ids?: string[]): Promise<ProjectSummary[]> {
   const fresh = await services.db.projects.summaries(ids, services.clock.now());
   useJournalStore.setState(({projects}) => {
     const known = new Map(projects.map(project => [project.id, project]));
     return {
-      status: 'ready',
-      failure: null,
       projects: [
         ...fresh.map(each => replaceEqualDeep(known.get(each.id), each)),
         ...projects.filter(({id}) => ids && !ids.includes(id)),
       ].sort(byHomeOrder),
     };
   });
+  return fresh;
 }
 
-export function startJournal(): Promise<void> {
+export async function startJournal(): Promise<void> {
+  stopUpkeep();
   reads.clear();
-  return openJournal(services)
-    .then(() => loadProjects())
-    .catch(failJournal);
+  try {
+    const {interrupted, cleanedUp} = await openJournal(services);
+    // After a failure, Home must not show for a moment and go again.
+    if (useJournalStore.getState().failure)
+      await services.db.verify('thorough');
+    await loadProjects();
+    useJournalStore.setState({status: 'ready', failure: null});
+    startUpkeep(cleanedUp);
+    if (interrupted) announceError(new JournalError('restoreInterrupted'));
+  } catch (error) {
+    failJournal(error);
+  }
 }
 
 /** Runs a task that writes, then shows what is stored, even if it failed midway. */
@@ -66,7 +85,7 @@ async function change<T>(
   try {
     return await task(services);
   } finally {
-    await loadProjects(ids).catch(failJournal);
+    await loadProjects(ids).then(copySoon, failJournal);
     for (const key of outdated) void outdate(key);
   }
 }

@@ -1,17 +1,19 @@
-import {restoredText} from '@/rules/backup/restorePlan';
+import {RESTORE_UNDER_WAY} from '@/constants/backup';
+import {restoredText} from '@/rules/backup/backupText';
 import {pickBackupFile} from '@/services/backup/backupFile';
 import {services} from '@/services/device';
-import {restoreOverBadJournal} from '@/tasks/backup/rescue';
 import {restore} from '@/tasks/backup/restore';
-import {unpackBackup} from '@/tasks/backup/unpackBackup';
+import {BadPhotos, unpackBackup} from '@/tasks/backup/unpackBackup';
+import {rebuild} from '@/tasks/repair/rebuild';
 import {discardTemp} from '@/tasks/shell/storage';
 import type {RestoreMode, UnpackedBackup} from '@/types/backup';
 import type {FileReader} from '@/types/files';
-import type {JobControl} from '@/types/services';
 
-import {createJob, isRunning} from './jobs';
-import {changeJournal} from './journalStore';
+import {createJob, isRunning, type JobState} from './jobs';
+import {useJournalStore} from './journalStore';
+import {changePreferences} from './preferencesStore';
 import {syncPremium} from './premiumStore';
+import {repairJournal} from './repairStore';
 import {announce, announceError} from './toastStore';
 
 /** Unpacks a chosen backup. The unpacked files last as long as its result. */
@@ -22,28 +24,49 @@ export const checkJob = createJob<UnpackedBackup>({
 });
 export const restoreJob = createJob<void>({name: 'restore', long: true});
 
+/** The picked file stays open after a refusal, for a rescue. */
+let picked: FileReader | null = null;
+
 const restoring = (): boolean => isRunning(restoreJob.state.getState());
+
+function closePicked(): void {
+  void picked?.close().catch(services.log.catcher('close backup'));
+  picked = null;
+}
+
+/** Lets the next launch tell that a restore was cut short. */
+function noteUnderWay(underWay: boolean): void {
+  if (useJournalStore.getState().status !== 'ready') return;
+  const {addRemovals, dropRemovals} = services.db.pending;
+  void (underWay ? addRemovals : dropRemovals)([RESTORE_UNDER_WAY]).catch(
+    services.log.catcher('restore note'),
+  );
+}
+
+const inHand = (state: JobState<UnpackedBackup>): boolean =>
+  isRunning(state) || state.result !== undefined;
+
+checkJob.state.subscribe((now, before) => {
+  if (inHand(now) !== inHand(before)) noteUnderWay(inHand(now));
+});
 
 /** Stops a check and frees its files. A restore that has begun runs to its end. */
 export function abandonRestore(): void {
   if (restoring()) return;
   checkJob.clear();
   restoreJob.clear();
+  closePicked();
 }
 
-async function check(
-  file: FileReader,
-  control: JobControl,
-): Promise<UnpackedBackup> {
-  // A subscriber's new phone has no cache, and the tier decides what stays active.
-  const storeAsked = syncPremium().catch(announceError);
-  try {
-    const backup = await unpackBackup(services, file, control);
+async function check(file: FileReader, rescuing: boolean): Promise<void> {
+  const ending = await checkJob.run(async control => {
+    // A subscriber's new phone has no cache, and the tier decides what stays active.
+    const storeAsked = syncPremium().catch(announceError);
+    const backup = await unpackBackup(services, file, control, rescuing);
     await storeAsked;
     return backup;
-  } finally {
-    await file.close().catch(services.log.catcher('close backup'));
-  }
+  });
+  if (ending && !(ending.error instanceof BadPhotos)) closePicked();
 }
 
 /** Opens the picker at once: a browser allows that only during the tap. */
@@ -53,25 +76,35 @@ export function chooseBackup(onChosen?: () => void): void {
     .then(file => {
       if (!file) return;
       abandonRestore();
-      void checkJob.run(control => check(file, control));
+      void check((picked = file), false);
       onChosen?.();
     })
     .catch(announceError);
 }
 
-/** Resolves to whether the backup is now in the journal. */
+/** Resolves to whether the backup is now in the journal. One that did not open is rebuilt first. */
 export async function applyRestore(
-  mode: RestoreMode | 'rescue',
+  mode: RestoreMode,
+  keepActive?: string[],
 ): Promise<boolean> {
   const backup = checkJob.state.getState().result;
   if (!backup) return false;
-  const ending = await restoreJob.run(async () => {
-    const result = await (
-      mode === 'rescue'
-        ? restoreOverBadJournal(services, backup)
-        : changeJournal(() => restore(services, backup, mode))
-    ).finally(checkJob.clear);
-    announce(restoredText(result));
+  const broken = useJournalStore.getState().status !== 'ready';
+  const ending = await restoreJob.run(async ({onProgress}) => {
+    const result = await repairJournal(async () => {
+      if (broken) await rebuild(services, {onProgress}, backup);
+      return restore(services, backup, mode, {keepActive, onProgress});
+    }).finally(checkJob.clear);
+    // The restore has changed the stored settings.
+    await changePreferences({}).catch(announceError);
+    announce(restoredText({...result, rebuilt: broken}));
   });
   return ending?.phase === 'done';
+}
+
+/** Merges what is intact in a backup that was refused for some of its photos. */
+export async function rescueIntactPhotos(): Promise<boolean> {
+  if (!picked) return false;
+  await check(picked, true);
+  return applyRestore('merge');
 }

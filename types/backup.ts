@@ -1,6 +1,6 @@
 import type {Comparison} from './compare';
 import type {FileReader} from './files';
-import type {Photo, Project} from './records';
+import type {Photo, Project, Settings} from './records';
 import type {Bytes} from './services';
 import type {Instant} from './time';
 import type {TimelapseSettings} from './video';
@@ -28,11 +28,15 @@ export type ZipLibrary = {
 
 export type BackupProject = Project & {timelapse?: TimelapseSettings};
 
-export type BackupContents<P = Photo> = {
-  exportedAt: Instant;
+export type JournalRecords<P = Photo> = {
   projects: BackupProject[];
   photos: P[];
   comparisons: Comparison[];
+};
+
+export type BackupContents<P = Photo> = JournalRecords<P> & {
+  exportedAt: Instant;
+  settings?: Partial<Settings>;
 };
 
 type Measured = 'byteSize' | 'sha256' | 'crc32' | 'sourceSha256';
@@ -42,7 +46,11 @@ export type ListedPhoto = Omit<Photo, Measured> &
   Partial<Pick<Photo, Measured>>;
 
 /** Checked and unpacked: each `fileUri` is in `folder`, under tmp/. */
-export type UnpackedBackup = BackupContents & {folder: string};
+export type UnpackedBackup = BackupContents & {
+  folder: string;
+  /** How many bad photos a rescue passed over. */
+  leftOut: number;
+};
 
 export type RestoreMode = 'merge' | 'replace';
 
@@ -50,12 +58,16 @@ export type RestoreResult = {
   projects: number;
   addedProjects: number;
   addedPhotos: number;
+  mended: number;
+  leftOut: number;
   toMemories: number;
 };
 
 export type MadeZip = {
   path: string;
   byteSize: number;
+  /** It holds the journal as it was then. */
+  madeAt: Instant;
   photos: number;
   /** Names of the photos that were left out. */
   damaged: string[];
@@ -69,6 +81,27 @@ export type RestorePreview = {
   /** What is only here, and Replace would remove. */
   lostProjects: string[];
   lostPhotos: number;
-  /** Names of the projects that the free tier would put in Memories. */
-  toMemories: Record<RestoreMode, string[]>;
+  room: Record<RestoreMode, ActiveRoom>;
+};
+
+/** `candidates` would be newly active, in Home's order, and the tier has room for `slots` of them. */
+export type ActiveRoom = {
+  slots: number;
+  candidates: {id: string; name: string}[];
+};
+
+/** The first two count the whole journal. `guessed` photos had no record anywhere. */
+export type RebuildResult = {
+  projects: number;
+  photos: number;
+  guessed: number;
+  toMemories: number;
+};
+
+/** The lists hold names. `strays` are originals that the journal does not list. */
+export type PhotoCheck = {
+  checked: number;
+  damaged: string[];
+  missing: string[];
+  strays: number;
 };

@@ -15,9 +15,13 @@ export type Sql = {
 export type Connection = Sql & {close(): Promise<void>};
 
 export type Connector = {
-  connect(spare: boolean): Promise<Connection>;
-  adoptSpare(): Promise<void>;
+  connect(): Promise<Connection>;
+  /** Deletes the database's file, which must be closed. */
+  erase(): Promise<void>;
 };
+
+/** Only the thorough check compares the indexes with their tables. */
+export type CheckDepth = 'quick' | 'thorough';
 
 export type ProjectRecords = {
   /** In Home's order: these projects, or all. Without `now`, no photo counts as future. */
@@ -81,12 +85,14 @@ export type Records = {
 export type Database = Records & {
   /** Opens and migrates. Until this succeeds, every other call rejects. */
   open(): Promise<void>;
-  /**
-   * Opens another database in place of one that cannot be read. Launches go on
-   * opening the old one until `adoptSpare`, and its file is never touched.
-   */
-  openSpare(): Promise<void>;
-  adoptSpare(): Promise<void>;
+  /** Gives up a damaged database for an empty one. */
+  reset(): Promise<void>;
+  /** Rejects with `journalDamaged` unless SQLite's own check passes. */
+  verify(depth: CheckDepth): Promise<void>;
+  /** Hears of damage that any call meets. There is one listener. */
+  onDamage(listener: (error: unknown) => void): void;
+  /** Reads no other table, which may be the damaged one. */
+  projectIds(): Promise<string[]>;
   close(): Promise<void>;
   /** Runs alone. Use only `tx` inside: the outer records would wait for it. */
   transaction<T>(work: (tx: Records) => Promise<T>): Promise<T>;

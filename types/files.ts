@@ -1,4 +1,5 @@
 import type {Bytes} from './services';
+import type {Instant} from './time';
 
 export type FileReader = {
   size: number;
@@ -22,6 +23,8 @@ export type Files = {
   openWriter(path: string): Promise<FileWriter>;
   /** Zero when there is no such file. */
   size(path: string): Promise<number>;
+  /** Null where the platform does not say. */
+  modifiedAt(path: string): Promise<Instant | null>;
   /** Every file under a folder, at any depth. */
   list(folder: string): Promise<string[]>;
   /** Moves a file to a path that is free. */

@@ -48,9 +48,9 @@ const CAUSES = {
   'path-outside.zip': /leaves the photos folder/,
 };
 
-test('jszip serves up to 128 MB, and zip.js above', async () => {
-  expect(await zipFor(128e6)).toBe(LIBRARIES[0][1]);
-  expect(await zipFor(128e6 + 1)).toBe(LIBRARIES[1][1]);
+test('jszip serves up to 32 MB, and zip.js above', async () => {
+  expect(await zipFor(32e6)).toBe(LIBRARIES[0][1]);
+  expect(await zipFor(32e6 + 1)).toBe(LIBRARIES[1][1]);
 });
 
 describe.each(LIBRARIES)('with %s', (_, library) => {

@@ -5,10 +5,12 @@ import {DEFAULT_TIMELAPSE} from '@/constants/video';
 import {timelapseKey} from '@/rules/photo/paths';
 import {inMemoryZip} from '@/services/backup/inMemoryZip';
 import {streamedZip} from '@/services/backup/streamedZip';
-import {backUp, snapshot} from '@/tasks/backup/backUp';
+import {backUp} from '@/tasks/backup/backUp';
+import {snapshot} from '@/tasks/backup/snapshot';
 import {restore} from '@/tasks/backup/restore';
 import {unpackBackup} from '@/tasks/backup/unpackBackup';
 import {makeCopies} from '@/tasks/photo/copies';
+import {copyRecords, uncopiedProjects} from '@/tasks/repair/recordCopies';
 
 import {createTestDevice, sha256} from '../support/testDevice';
 
@@ -89,7 +91,7 @@ export async function zipOf(device, task = backUp) {
   return bytes;
 }
 
-export const unpack = (device, bytes, job = control()) =>
+export const unpack = (device, bytes, job = control(), rescuing = false) =>
   unpackBackup(
     device.services,
     {
@@ -98,6 +100,7 @@ export const unpack = (device, bytes, job = control()) =>
         Uint8Array.from(bytes.subarray(at, at + length)),
     },
     job,
+    rescuing,
   );
 
 export const restoreZip = async (device, bytes, mode = 'replace') =>
@@ -109,4 +112,10 @@ export async function withManifest(bytes, change) {
   change(manifest, zip);
   zip.file('manifest.json', JSON.stringify(manifest));
   return zip.generateAsync({type: 'uint8array', compression: 'DEFLATE'});
+}
+
+/** What the app does by itself a moment after each change. */
+export async function copyAllRecords({services}) {
+  for (const id of await uncopiedProjects(services))
+    await copyRecords(services, id);
 }

@@ -21,7 +21,7 @@ test('the log keeps codes and causes, and no name, note or path', async () => {
   const cause = new Error('ENOENT file:///tmp/1/Secret-day-1.png: open failed');
   log.note(
     'restore',
-    new JournalError('backupPhotoDamaged', {photo: 'Secret', cause}),
+    new JournalError('zipNotSaved', {name: 'Secret', cause}),
   );
   log.note(
     'read',
@@ -35,7 +35,7 @@ test('the log keeps codes and causes, and no name, note or path', async () => {
   const text = await log.text();
   expect(text).not.toMatch(/Secret|mole|render/);
   expect(text.split('\n')[0]).toBe(
-    '2026-06-01T12:00:00.000Z restore: backupPhotoDamaged < Error: ENOENT … open failed',
+    '2026-06-01T12:00:00.000Z restore: zipNotSaved < Error: ENOENT … open failed',
   );
 });
 

@@ -96,7 +96,7 @@ test('a damaged database gives Retry, never an empty journal', async () => {
   const good = storage.sqlite;
   storage.sqlite = openSqlite(Buffer.alloc(4096, 7));
   await launch();
-  expect(screen.getByText('The journal did not open')).toBeOnTheScreen();
+  expect(screen.getByText('Your journal needs repair')).toBeOnTheScreen();
   storage.sqlite = good;
   await press('Retry');
   expect(screen.getByRole('button', {name: /^Beard/})).toBeOnTheScreen();

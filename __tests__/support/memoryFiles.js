@@ -34,6 +34,7 @@ export function memoryFiles(disk) {
       };
     },
     size: async path => disk.get(path)?.length ?? 0,
+    modifiedAt: async path => disk.get(path).modifiedAt ?? null,
     list: async folder => under(folder),
     async move(from, to) {
       if (disk.has(to)) throw new Error(`Already exists: ${to}`);

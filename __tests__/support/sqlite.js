@@ -19,3 +19,13 @@ export const connectionTo = sqlite => ({
   all: (source, values = []) => call(() => sqlite.prepare(source).all(values)),
   close: async () => {},
 });
+
+/** The same database with one page of a table or index zeroed. */
+export function withPageZeroed(sqlite, name, index = 0) {
+  const pages = sqlite
+    .prepare(`SELECT pageno FROM dbstat WHERE name = ? AND pagetype = 'leaf'`)
+    .pluck()
+    .all(name);
+  const start = (pages.at(index) - 1) * 4096;
+  return openSqlite(sqlite.serialize().fill(0, start, start + 4096));
+}

@@ -32,7 +32,6 @@ export async function createTestDevice(overrides = {}, sqlite = openSqlite()) {
     disk: new Map(),
     values: new Map(),
     sqlite,
-    spare: openSqlite(),
     now: START,
     log: null,
   };
@@ -43,9 +42,7 @@ export async function createTestDevice(overrides = {}, sqlite = openSqlite()) {
   };
 
   device.restart = async () => {
-    for (const each of [device.sqlite, device.spare]) {
-      if (each.inTransaction) each.exec('ROLLBACK');
-    }
+    if (device.sqlite.inTransaction) device.sqlite.exec('ROLLBACK');
     const faults = (device.faults = createFaults());
     const files = faultyFiles(memoryFiles(device.disk), faults);
     const keyValues = {
@@ -57,14 +54,9 @@ export async function createTestDevice(overrides = {}, sqlite = openSqlite()) {
     };
     device.services = {
       db: createDatabase({
-        connect: async spare =>
-          faultyConnection(
-            connectionTo(spare ? device.spare : device.sqlite),
-            faults,
-          ),
-        adoptSpare: faults.guard(async () => {
-          [device.sqlite, device.spare] = [device.spare, openSqlite()];
-        }),
+        connect: async () =>
+          faultyConnection(connectionTo(device.sqlite), faults),
+        erase: faults.guard(async () => void (device.sqlite = openSqlite())),
       }),
       files,
       imaging: {
@@ -90,7 +82,9 @@ export async function createTestDevice(overrides = {}, sqlite = openSqlite()) {
       newId,
       ...overrides,
     };
-    await openJournal(device.services);
+    const opened = await openJournal(device.services);
+    await opened.cleanedUp;
+    return opened;
   };
 
   device.setPremium = async on => {
@@ -131,6 +125,7 @@ export async function createTestDevice(overrides = {}, sqlite = openSqlite()) {
     ).toEqual(rows.map(row => `${row.fileUri} ${row.sha256}`).sort());
     expect(
       files
+        .filter(([path]) => !/^(records\/|reserve$)/.test(path))
         .map(([path]) => path.replace(/^copies\/\d+\//, ''))
         .filter(path => !rows.some(row => row.fileUri === path)),
     ).toEqual([]);
@@ -144,7 +139,10 @@ export async function createTestDevice(overrides = {}, sqlite = openSqlite()) {
  * Runs `act` on a fresh device once for each of its writes, with the fault at
  * that write, then restarts and calls `check`. Returns how many were tried.
  */
-export async function atEveryStep(kind, {prepare, act, check}) {
+export async function atEveryStep(
+  kind,
+  {prepare, act, check, relaunch = device => device.restart()},
+) {
   for (let step = 0; ; step++) {
     const {device, ...context} = await prepare();
     const {faults} = device;
@@ -157,7 +155,7 @@ export async function atEveryStep(kind, {prepare, act, check}) {
       if (failure) throw failure;
       return step;
     }
-    await device.restart();
+    await relaunch(device);
     device.expectConsistent();
     await check(device, context, failure);
   }

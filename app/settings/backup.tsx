@@ -42,7 +42,7 @@ export default function BackupScreen(): ReactElement {
         Uninstalling the app or clearing its data removes your photos. Keep a
         backup somewhere other than this device.
       </Txt>
-      <Notice text="A backup is not encrypted: anyone who has the file can see your photos." />
+      <Notice text="A backup is not encrypted: anyone who has the file can see your photos, and the originals may carry the place where they were taken." />
       <JobGuard
         thing="backup"
         running={job.busy}

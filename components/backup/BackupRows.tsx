@@ -18,6 +18,11 @@ export default function BackupRows(): ReactElement {
         detail="From a backup ZIP. You see what is in it first."
         onPress={() => chooseBackup(() => router.navigate('/settings/restore'))}
       />
+      <SettingsRow
+        label="Check my photos"
+        detail="Finds any that are damaged or missing."
+        onPress={() => router.navigate('/settings/check')}
+      />
     </>
   );
 }

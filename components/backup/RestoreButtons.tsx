@@ -14,13 +14,23 @@ export default function RestoreButtons({
 }: Props): ReactElement {
   const [confirming, setConfirming] = useState(false);
   const replace = (): void => onChoose('replace');
+  const merge = (): void => onChoose('merge');
+  // The two are equal here, and Replace is the word that people expect.
+  if (preview.emptyHere) {
+    return (
+      <>
+        <Button label="Replace" onPress={replace} />
+        <Button label="Merge" kind="second" onPress={merge} />
+      </>
+    );
+  }
   return (
     <>
-      <Button label="Merge" onPress={() => onChoose('merge')} />
+      <Button label="Merge" onPress={merge} />
       <Button
         label="Replace"
-        kind={preview.emptyHere ? 'second' : 'danger'}
-        onPress={preview.emptyHere ? replace : () => setConfirming(true)}
+        kind="danger"
+        onPress={() => setConfirming(true)}
       />
       {confirming && (
         <Sheet

@@ -5,15 +5,12 @@ import Txt from '@/components/common/Txt';
 import {mergeText, replaceText} from '@/rules/backup/backupText';
 import type {RestorePreview} from '@/types/backup';
 
-import MemoriesNotice from './MemoriesNotice';
-
 type Props = {preview: RestorePreview};
 
 export default function RestoreChoices({preview}: Props): ReactElement {
   const loses = preview.lostPhotos + preview.lostProjects.length > 0;
   return (
     <>
-      <MemoriesNotice moving={preview.toMemories} />
       {preview.emptyHere ? (
         <Txt tone="quiet">
           This device has no projects yet, so both choices bring back everything

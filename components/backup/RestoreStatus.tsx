@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 
 import JobProgress from '@/components/common/JobProgress';
 import Notice from '@/components/common/Notice';
-import Spinner from '@/components/common/Spinner';
 import Txt from '@/components/common/Txt';
 import type {Restore} from '@/hooks/backup/useRestore';
 import {dateTimeText} from '@/utils/dateText';
@@ -10,14 +9,29 @@ import {localWallTime} from '@/utils/localTime';
 import {counted} from '@/utils/text';
 
 import FactsCard from './FactsCard';
+import Working from './Working';
 
 type Props = {restore: Restore};
 
 export default function RestoreStatus({
-  restore: {check, restoring, error},
+  restore: {check, applying, error, rescuable},
 }: Props): ReactElement {
-  if (restoring) return <Spinner label="Restoring" />;
-  if (error) return <Notice alert text={error} />;
+  if (applying.busy)
+    return (
+      <Working
+        words="Restoring your photos. Keep the app open."
+        job={applying}
+      />
+    );
+  if (error)
+    return (
+      <>
+        <Notice alert text={error} />
+        {rescuable > 0 && (
+          <Txt tone="quiet">{`You can still rescue ${counted(rescuable, 'intact photo')}. That only adds to your journal, and removes nothing.`}</Txt>
+        )}
+      </>
+    );
   if (check.busy)
     return <JobProgress words="Checking the backup" noun="photo" job={check} />;
   if (!check.result)

@@ -3,8 +3,8 @@ import type {ReactElement} from 'react';
 import JobProgress from '@/components/common/JobProgress';
 import Notice from '@/components/common/Notice';
 import type {ZipExport} from '@/hooks/backup/useZipExport';
-import {nameList} from '@/rules/backup/backupText';
 import {nameOf} from '@/rules/photo/paths';
+import {nameList} from '@/utils/nameList';
 import {counted, sizeText} from '@/utils/text';
 
 import FactsCard from './FactsCard';

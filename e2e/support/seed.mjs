@@ -56,7 +56,7 @@ const writeFile = async ([path, base64]) => {
 export const putFile = (page, path, bytes) =>
   page.evaluate(writeFile, [path, bytes.toString('base64')]);
 
-/** Every file of the journal under a folder, as {path, size, sha256}. */
+/** Every file under a folder, as {path, size, sha256}. The reserve and the records' copy, which come by themselves, only if asked for. */
 export const listFiles = (page, under = '') =>
   page.evaluate(async prefix => {
     const found = [];
@@ -65,6 +65,7 @@ export const listFiles = (page, under = '') =>
         if (entry.kind === 'directory') await walk(entry, `${path}${name}/`);
         else if (
           (path + name).startsWith(prefix) &&
+          (prefix || !/^(records\/|reserve$)/.test(path + name)) &&
           !name.endsWith('.crswap')
         ) {
           const bytes = await (await entry.getFile()).arrayBuffer();

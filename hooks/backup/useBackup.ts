@@ -1,11 +1,14 @@
 import {useEffect, useRef, useState} from 'react';
 
+import {services} from '@/services/device';
 import {clock} from '@/services/shell/clock';
 import {useJournalStore} from '@/store/journalStore';
 import {changePreferences, usePreferencesStore} from '@/store/preferencesStore';
 import {announce, announceError} from '@/store/toastStore';
 import {backUp} from '@/tasks/backup/backUp';
-import {zipOriginals} from '@/tasks/backup/rescue';
+import {noteBackedUp} from '@/tasks/backup/coverage';
+import {zipOriginals} from '@/tasks/repair/zipOriginals';
+import type {MadeZip} from '@/types/backup';
 import {dateText} from '@/utils/dateText';
 import {localWallTime} from '@/utils/localTime';
 
@@ -21,7 +24,8 @@ type Backup = {
   answer(saved: boolean): void;
 };
 
-async function noteSaved(): Promise<void> {
+async function noteSaved(zip: MadeZip): Promise<void> {
+  await noteBackedUp(services, zip.madeAt);
   await changePreferences({lastBackupAt: clock.now()});
   announce('Backup saved');
 }
@@ -44,11 +48,11 @@ export function useBackup(): Backup {
     job,
     empty,
     asking,
-    save: way => job.send(way, noteSaved),
+    save: way => job.send(way, () => noteSaved(job.result!)),
     share: () => job.send('share', () => setAsking(true)),
     answer(saved) {
       setAsking(false);
-      if (saved) noteSaved().catch(announceError);
+      if (saved && job.result) noteSaved(job.result).catch(announceError);
     },
   };
 }

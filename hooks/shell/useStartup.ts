@@ -6,7 +6,7 @@ import {Platform} from 'react-native';
 import {FONTS} from '@/constants/fonts';
 import {services} from '@/services/device';
 import {keepOutOfCloud} from '@/services/files/cloudExclusion';
-import {onForeground} from '@/services/shell/appState';
+import {onBackground, onForeground} from '@/services/shell/appState';
 import {logCrashes} from '@/services/shell/crashes';
 import {startJournal, useJournalStore} from '@/store/journalStore';
 import {loadPreferences} from '@/store/preferencesStore';
@@ -17,6 +17,7 @@ import {
 } from '@/store/premiumStore';
 import {announceError} from '@/store/toastStore';
 import {followToday} from '@/store/todayStore';
+import {copyWaiting} from '@/store/upkeep';
 import {describeError} from '@/utils/errors';
 
 void preventAutoHideAsync();
@@ -55,6 +56,7 @@ export function useStartup(): Startup {
         entitlement => void acceptEntitlement(entitlement).catch(announceError),
       ),
       onForeground(askStore),
+      onBackground(copyWaiting),
       followToday(),
       logCrashes(),
     ];

@@ -1,19 +1,22 @@
-import type {RestorePreview} from '@/types/backup';
-import {counted, grouped} from '@/utils/text';
+import type {
+  RebuildResult,
+  RestorePreview,
+  RestoreResult,
+} from '@/types/backup';
+import {nameList} from '@/utils/nameList';
+import {counted} from '@/utils/text';
 
-const NAMED = 10;
-
-/** "Beard; Kitchen; and 3 more". Names may hold commas. */
-export function nameList(names: string[]): string {
-  const more = names.length - NAMED;
-  const named = names.slice(0, NAMED).join('; ');
-  return more > 0 ? `${named}; and ${grouped(more)} more` : named;
-}
+const sentences = (...parts: (string | false)[]): string => {
+  const [headline, ...rest] = parts.filter(Boolean);
+  return rest.length > 0 ? `${headline}. ${rest.join(' ')}` : String(headline);
+};
 
 export function mergeText({newProjects, newPhotos}: RestorePreview): string {
-  return newProjects + newPhotos === 0
-    ? 'Nothing changes: all of this backup is already here.'
-    : `Adds ${counted(newProjects, 'project')} and ${counted(newPhotos, 'photo')}. What is here stays as it is.`;
+  const adds =
+    newProjects + newPhotos === 0
+      ? 'Adds nothing: all of this backup is already here.'
+      : `Adds ${counted(newProjects, 'project')} and ${counted(newPhotos, 'photo')}.`;
+  return `${adds} What is here stays, and a photo that is damaged here is mended.`;
 }
 
 export function replaceText({
@@ -25,7 +28,50 @@ export function replaceText({
     lostProjects.length > 0 &&
       `${counted(lostProjects.length, 'project')} (${nameList(lostProjects)})`,
   ].filter(Boolean);
-  return lost.length > 0
-    ? `Removes what is not in this backup: ${lost.join(' and ')}.`
-    : 'No photo is removed. Names, notes and dates go back to what the backup has.';
+  const removes =
+    lost.length > 0
+      ? `Removes what is not in this backup: ${lost.join(' and ')}.`
+      : 'No photo is removed.';
+  return `${removes} Names, notes and dates go back to what the backup has.`;
+}
+
+const noRoomText = (count: number): string | false =>
+  count > 0 && `The free plan has no room for ${count} of them: see Memories.`;
+
+export function restoredText(
+  result: RestoreResult & {rebuilt?: boolean},
+): string {
+  const {projects, addedProjects, addedPhotos, mended, leftOut} = result;
+  return sentences(
+    `Restored ${counted(projects, 'project')}`,
+    noRoomText(result.toMemories),
+    mended > 0 && `Mended ${counted(mended, 'photo')}.`,
+    leftOut > 0 &&
+      `Left out ${counted(leftOut, 'photo')} that the backup could not give.`,
+    result.rebuilt
+      ? 'The photos that were on this device are in the journal too.'
+      : projects > 0 &&
+          addedProjects + addedPhotos + mended + leftOut === 0 &&
+          'Everything was already here.',
+  );
+}
+
+export function rebuiltText({
+  projects,
+  photos,
+  guessed,
+  toMemories,
+}: RebuildResult): string {
+  return sentences(
+    `Rebuilt your journal: ${counted(projects, 'project')}, ${counted(photos, 'photo')}`,
+    guessed > 0 &&
+      `${counted(guessed, 'photo')} had no record, and took the date in the file.`,
+    toMemories > 0 &&
+      `The free plan has no room for ${counted(toMemories, 'project')}: see Memories.`,
+  );
+}
+
+/** "86 photos are in no backup" */
+export function atRiskText(count: number): string {
+  return `${counted(count, 'photo')} ${count === 1 ? 'is' : 'are'} in no backup`;
 }

@@ -8,6 +8,13 @@ export const COPY_KINDS: CopyKind[] = ['screen', 'thumb'];
 
 export const PHOTOS_FOLDER = 'photos';
 
+/** Holds a second copy of the records. */
+export const RECORDS_FOLDER = 'records';
+
+export function recordsFolder(projectId: string): string {
+  return `${RECORDS_FOLDER}/${projectId}`;
+}
+
 /** Emptied at each launch. */
 export const TEMP_FOLDER = 'tmp';
 

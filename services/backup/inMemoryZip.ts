@@ -5,10 +5,13 @@ import type {ZipLibrary} from '@/types/backup';
 import type {Bytes} from '@/types/services';
 import {pause} from '@/utils/async';
 import {joinBytes} from '@/utils/bytes';
+import {JournalError} from '@/utils/errors';
 
 import {entryBuffer} from './entryBuffer';
 
 const WRITE_BYTES = 4 * MB;
+/** The last of the format's methods. */
+const AES_METHOD = 99;
 
 type Chunks = JSZip.JSZipStreamHelper<Uint8Array>;
 
@@ -67,9 +70,21 @@ function drain(
   });
 }
 
+function refuse(cause: Error): never {
+  if (/encrypted/i.test(cause.message)) throw new JournalError('zipLocked');
+  // Only methods that the ZIP format lists: any other number is damage.
+  const [, method] =
+    /compression \\x(\w\w)\\x00 unknown/.exec(cause.message) ?? [];
+  throw method && parseInt(method, 16) < AES_METHOD
+    ? new JournalError('zipMethod')
+    : cause;
+}
+
 export const inMemoryZip: ZipLibrary = {
   async list(file) {
-    const zip = await JSZip.loadAsync(await file.read(0, file.size));
+    const zip = await JSZip.loadAsync(await file.read(0, file.size)).catch(
+      refuse,
+    );
     return (Object.values(zip.files) as LoadedEntry[])
       .filter(entry => !entry.dir)
       .map(entry => {

@@ -3,6 +3,7 @@
 import {
   configure,
   ERR_INVALID_UNCOMPRESSED_SIZE,
+  ERR_UNSUPPORTED_COMPRESSION,
   type FileEntry,
   Reader,
   Writer,
@@ -39,6 +40,8 @@ async function read(entry: FileEntry): Promise<Bytes> {
   const stored = entry.compressionMethod === STORED;
   configure({chunkSize: stored ? STORED_CHUNK_BYTES : DEFLATED_CHUNK_BYTES});
   await entry.getData(writerFor(buffer.append)).catch((error: Error) => {
+    if (error.message === ERR_UNSUPPORTED_COMPRESSION)
+      throw new JournalError('zipMethod');
     throw error.message === ERR_INVALID_UNCOMPRESSED_SIZE
       ? new JournalError('zipEntrySize')
       : error;
@@ -52,7 +55,8 @@ export const streamedZip: ZipLibrary = {
     const entries = await new ZipReader(readerFor(file)).getEntries({
       filenameValidation: 'tolerant',
     });
-    if (entries.some(entry => entry.encrypted)) throw new Error('Encrypted');
+    if (entries.some(entry => entry.encrypted))
+      throw new JournalError('zipLocked');
     return entries
       .filter((entry): entry is FileEntry => !entry.directory)
       .map(entry => ({

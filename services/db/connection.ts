@@ -1,24 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {openDatabaseAsync} from 'expo-sqlite';
+import {deleteDatabaseAsync, openDatabaseAsync} from 'expo-sqlite';
 
 import type {Connector} from '@/types/database';
 
 import {claimJournal} from './claimJournal';
 
-/** Counts the databases set aside. Each keeps its file; the next has a new name. */
-const GENERATION_KEY = 'databaseGeneration';
-
-async function generation(): Promise<number> {
-  return Number(await AsyncStorage.getItem(GENERATION_KEY));
+/** Release 1.0.0 went on in a numbered database after restoring over a damaged one. */
+async function databaseName(): Promise<string> {
+  const number = Number(await AsyncStorage.getItem('databaseGeneration'));
+  return number ? `journal-${number}.db` : 'journal.db';
 }
 
 export const connector: Connector = {
-  async connect(spare) {
+  async connect() {
     await claimJournal();
-    const number = (await generation()) + Number(spare);
-    const db = await openDatabaseAsync(
-      number ? `journal-${number}.db` : 'journal.db',
-    );
+    const db = await openDatabaseAsync(await databaseName());
     return {
       script: source => db.execAsync(source),
       run: async (source, values = []) =>
@@ -27,6 +23,5 @@ export const connector: Connector = {
       close: () => db.closeAsync(),
     };
   },
-  adoptSpare: async () =>
-    AsyncStorage.setItem(GENERATION_KEY, String((await generation()) + 1)),
+  erase: async () => deleteDatabaseAsync(await databaseName()),
 };

@@ -9,6 +9,7 @@ import {createQueue} from '@/utils/async';
 import {JournalError} from '@/utils/errors';
 
 import {comparisonRecords} from './comparisonRecords';
+import {passesCheck, showsDamage} from './health';
 import {pendingRecords} from './pendingRecords';
 import {photoRecords} from './photoRecords';
 import {projectRecords} from './projectRecords';
@@ -44,27 +45,45 @@ export function createDatabase(connector: Connector): Database {
   const inTurn = createQueue();
   let connection: Connection | null = null;
 
+  let damaged = false;
+  let listener: ((error: unknown) => void) | undefined;
+
+  const diagnosed = async (sql: Sql, cause: unknown): Promise<unknown> => {
+    damaged ||= await showsDamage(sql, cause);
+    return damaged ? new JournalError('journalDamaged', {cause}) : cause;
+  };
+
   const withSql = <T>(work: (sql: Sql) => Promise<T>): Promise<T> =>
     inTurn(async () => {
       if (!connection) throw new JournalError('journalClosed');
-      return work(connection);
+      try {
+        return await work(connection);
+      } catch (cause) {
+        const known = damaged;
+        const error = await diagnosed(connection, cause);
+        if (damaged && !known) listener?.(error);
+        throw error;
+      }
     });
 
-  const open = async (spare: boolean): Promise<void> => {
-    const opened = await connector.connect(spare);
+  const close = async (): Promise<void> => {
+    const closing = connection;
+    connection = null;
+    await closing?.close();
+  };
+
+  const open = async (): Promise<void> => {
+    damaged = false;
+    const opened = await connector.connect();
     try {
       await opened.script('PRAGMA foreign_keys = ON');
       await atomically(opened, () => migrate(opened));
-    } catch (error) {
+    } catch (cause) {
+      const error = await diagnosed(opened, cause);
       await opened.close();
       throw error;
     }
     connection = opened;
-  };
-
-  const close = async (): Promise<void> => {
-    await connection?.close();
-    connection = null;
   };
 
   return {
@@ -75,9 +94,24 @@ export function createDatabase(connector: Connector): Database {
     }),
     transaction: work =>
       withSql(sql => atomically(sql, () => work(recordsOn(sql)))),
-    open: () => inTurn(async () => void (connection ?? (await open(false)))),
-    openSpare: () => inTurn(() => close().then(() => open(true))),
-    adoptSpare: connector.adoptSpare,
+    open: () =>
+      inTurn(async () => {
+        if (damaged) await close();
+        if (!connection) await open();
+      }),
+    reset: () => inTurn(() => close().then(connector.erase).then(open)),
+    verify: depth =>
+      withSql(async sql => {
+        if (!(await passesCheck(sql, depth)))
+          throw new JournalError('journalDamaged');
+      }),
+    onDamage: next => void (listener = next),
+    projectIds: () =>
+      withSql(async sql =>
+        (await sql.all<{id: string}>('SELECT id FROM projects')).map(
+          ({id}) => id,
+        ),
+      ),
     close: () => inTurn(close),
   };
 }

@@ -2,9 +2,15 @@ import {Directory, FileMode, Paths} from 'expo-file-system';
 import {getFreeDiskStorageAsync} from 'expo-file-system/legacy';
 import {Platform} from 'react-native';
 
-import type {Files} from '@/types/files';
+import type {Files, FileWriter} from '@/types/files';
 
-import {journalFile, journalFolder, placeFor, readerOf} from './phoneFiles';
+import {
+  journalFile,
+  journalFolder,
+  PIECE_BYTES,
+  placeFor,
+  readerOf,
+} from './phoneFiles';
 
 function filesUnder(path: string): string[] {
   return journalFolder(path)
@@ -21,31 +27,49 @@ function requireWhole(reached: number | null, expected: number): void {
   if (reached !== expected) throw new Error('ENOSPC: the write was cut short');
 }
 
+function writerFor(path: string): FileWriter {
+  const file = placeFor(path);
+  file.create({overwrite: true});
+  const handle = file.open(FileMode.ReadWrite);
+  let end = 0;
+  return {
+    async write(bytes, position = end) {
+      handle.offset = position;
+      for (let at = 0; at < bytes.length; at += PIECE_BYTES) {
+        handle.writeBytes(
+          bytes.length > PIECE_BYTES
+            ? bytes.slice(at, at + PIECE_BYTES)
+            : bytes,
+        );
+      }
+      requireWhole(handle.offset, position + bytes.length);
+      end = Math.max(end, position + bytes.length);
+    },
+    close: async () => handle.close(),
+  };
+}
+
 export const files: Files = {
   prepare: async () =>
     journalFolder('').create({intermediates: true, idempotent: true}),
-  read: path => journalFile(path).bytes(),
+  async read(path) {
+    const file = journalFile(path);
+    if (file.size <= PIECE_BYTES) return file.bytes();
+    const reader = readerOf(file);
+    return reader.read(0, reader.size).finally(reader.close);
+  },
   async write(path, bytes) {
+    if (bytes.length > PIECE_BYTES) {
+      const writer = writerFor(path);
+      return writer.write(bytes).finally(writer.close);
+    }
     const file = placeFor(path);
     file.write(bytes);
     requireWhole(file.size, bytes.length);
   },
   openReader: async path => readerOf(journalFile(path)),
-  async openWriter(path) {
-    const file = placeFor(path);
-    file.create({overwrite: true});
-    const handle = file.open(FileMode.ReadWrite);
-    let end = 0;
-    return {
-      async write(bytes, position = end) {
-        handle.offset = position;
-        handle.writeBytes(bytes);
-        requireWhole(handle.offset, position + bytes.length);
-        end = Math.max(end, position + bytes.length);
-      },
-      close: async () => handle.close(),
-    };
-  },
+  openWriter: async path => writerFor(path),
+  modifiedAt: async path => journalFile(path).modificationTime,
   async size(path) {
     const file = journalFile(path);
     return file.exists ? file.size : 0;

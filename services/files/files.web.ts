@@ -8,6 +8,9 @@ import {
 } from '@/services/browser/privateFiles';
 import type {Files} from '@/types/files';
 
+/** Chromium writes a file beside its place under this ending, and a kill leaves it there. */
+const SWAP = '.crswap';
+
 type Movable = {
   move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
 };
@@ -22,6 +25,7 @@ function whenAbsent<T>(value: T): (error: Error) => T {
 async function filesUnder(path: string): Promise<string[]> {
   let found: string[] = [];
   for await (const [name, entry] of await folderHandle(path)) {
+    if (name.endsWith(SWAP)) continue;
     if (entry.kind === 'file') found.push(`${path}/${name}`);
     else found = found.concat(await filesUnder(`${path}/${name}`));
   }
@@ -49,15 +53,22 @@ export const files: Files = {
     };
   },
   size: path => fileAt(path).then(file => file.size, whenAbsent(0)),
+  modifiedAt: async path => (await fileAt(path)).lastModified,
   list: folder => filesUnder(folder).catch(whenAbsent([])),
   async move(from, to) {
     const file = (await fileHandle(from)) as unknown as Movable;
     await file.move(await folderHandle(folderOf(to), true), nameOf(to));
   },
-  remove: path =>
-    folderHandle(folderOf(path))
-      .then(folder => folder.removeEntry(nameOf(path), {recursive: true}))
-      .catch(whenAbsent(undefined)),
+  async remove(path) {
+    const folder = await folderHandle(folderOf(path)).catch(whenAbsent(null));
+    await Promise.all(
+      [nameOf(path), nameOf(path) + SWAP].map(name =>
+        folder
+          ?.removeEntry(name, {recursive: true})
+          .catch(whenAbsent(undefined)),
+      ),
+    );
+  },
   uri: async path => URL.createObjectURL(await fileAt(path)),
   // A view that is fading out may still be loading it.
   releaseUri: uri => void setTimeout(() => URL.revokeObjectURL(uri), 2000),

@@ -7,3 +7,10 @@ export function onForeground(listener: () => void): () => void {
   });
   return () => subscription.remove();
 }
+
+export function onBackground(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', state => {
+    if (state === 'background') listener();
+  });
+  return () => subscription.remove();
+}

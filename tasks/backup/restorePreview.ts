@@ -1,30 +1,29 @@
-import {boundForMemories} from '@/rules/backup/restorePlan';
+import {roomForActive, twinsHere} from '@/rules/backup/restorePlan';
 import {currentAllowance} from '@/tasks/paywall/entitlement';
-import type {BackupContents, RestoreMode, RestorePreview} from '@/types/backup';
+import type {BackupContents, RestorePreview} from '@/types/backup';
 import type {Services} from '@/types/services';
 
-import {photoOwners} from './restore';
+import {photosOf} from './snapshot';
 
-/** `readable` is false when the database cannot be opened. */
 export async function previewRestore(
   services: Services,
   backup: BackupContents,
-  readable = true,
 ): Promise<RestorePreview> {
-  const here = readable ? await services.db.projects.summaries() : [];
-  const photosHere = await photoOwners(services.db, here);
+  const here = await services.db.projects.summaries();
+  const photosHere = await photosOf(services.db, here);
   const allowance = await currentAllowance(services);
   const listed = new Set(backup.projects.map(({id}) => id));
   const lost = here.filter(({id}) => !listed.has(id));
-  const shared = backup.photos.filter(({id}) => photosHere.has(id)).length;
-  const moving = (mode: RestoreMode): string[] =>
-    boundForMemories(backup, here, mode, allowance).map(({name}) => name);
+  const twins = twinsHere(backup.photos, photosHere);
   return {
     emptyHere: here.length === 0,
     newProjects: listed.size - (here.length - lost.length),
-    newPhotos: backup.photos.length - shared,
+    newPhotos: backup.photos.length - twins.size,
     lostProjects: lost.map(({name}) => name),
-    lostPhotos: photosHere.size - shared,
-    toMemories: {merge: moving('merge'), replace: moving('replace')},
+    lostPhotos: photosHere.length - new Set(twins.values()).size,
+    room: {
+      merge: roomForActive(backup, here, 'merge', allowance),
+      replace: roomForActive(backup, here, 'replace', allowance),
+    },
   };
 }

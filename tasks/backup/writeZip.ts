@@ -1,17 +1,24 @@
 import {OVERHEAD_PER_PHOTO_BYTES} from '@/constants/backup';
-import {zipName} from '@/rules/backup/manifest';
+import {stampOf} from '@/rules/backup/manifest';
 import {wallTimeOf} from '@/rules/photo/days';
-import {folderOf, tempPath} from '@/rules/photo/paths';
+import {folderOf, TEMP_FOLDER} from '@/rules/photo/paths';
 import {discardTemp, requireSpace} from '@/tasks/shell/storage';
-import type {ZipBuilder, ZipLibrary} from '@/types/backup';
+import type {ZipBuilder, ZipEntry} from '@/types/backup';
 import type {JobControl, Services} from '@/types/services';
 import {JournalError, stopIfCancelled} from '@/utils/errors';
+
+import {listEntries} from './openBackup';
 
 type Job = {
   kind: 'backup' | 'photos';
   sources: {byteSize: number}[];
   fill(add: ZipBuilder['add']): Promise<void>;
+  /** Asked last, of the directory as it reads back. */
+  restores?(directory: ZipEntry[]): Promise<boolean>;
 };
+
+/** A ZIP that was handed over stays, since another app may be reading it, until the next is made. */
+const ZIPS_FOLDER = `${TEMP_FOLDER}/zips`;
 
 export function roomFor(sources: {byteSize: number}[]): number {
   return sources.reduce(
@@ -23,42 +30,51 @@ export function roomFor(sources: {byteSize: number}[]): number {
 const signature = (name: string, size: number, crc32: number): string =>
   `${name} ${size} ${crc32}`;
 
+/** Reads it as a restore would, and returns its size. */
 async function readBack(
-  {files, log}: Services,
-  library: ZipLibrary,
+  services: Services,
   path: string,
   added: Set<string>,
+  restores: Job['restores'],
 ): Promise<number> {
-  const file = await files.openReader(path);
-  const entries = await library.list(file).catch(log.catcher('read ZIP back'));
-  await file.close();
-  if (
-    entries?.length !== added.size ||
-    !entries.every(each =>
-      added.has(signature(each.name, each.size, each.crc32)),
+  const file = await services.files.openReader(path);
+  const whole = await listEntries(services, file)
+    .then(
+      entries =>
+        entries.length === added.size &&
+        entries.every(each =>
+          added.has(signature(each.name, each.size, each.crc32)),
+        ) &&
+        (restores?.(entries) ?? true),
     )
-  ) {
-    throw new JournalError('zipNotReadBack');
-  }
+    .catch(services.log.catcher('read ZIP back'));
+  await file.close();
+  if (!whole) throw new JournalError('zipNotReadBack');
   return file.size;
 }
 
 /** Writes a ZIP in a folder of its own under tmp/, whole or not at all. */
 export async function writeZip(
   services: Services,
-  {kind, sources, fill}: Job,
+  {kind, sources, fill, restores}: Job,
   {signal, onProgress}: JobControl,
 ): Promise<{path: string; byteSize: number}> {
   const {files, clock} = services;
   const total = roomFor(sources);
-  await requireSpace(services, total);
+  const older = new Set((await files.list(ZIPS_FOLDER)).map(folderOf));
+  const discardOlder = async (): Promise<void> => {
+    for (const folder of older) await discardTemp(services, folder);
+  };
+  await requireSpace(services, total).catch(async () => {
+    await discardOlder();
+    await requireSpace(services, total);
+  });
   const library = await services.zipFor(total);
   const now = clock.now();
-  const name = zipName(
-    kind,
+  const stamp = stampOf(
     wallTimeOf({takenAt: now, utcOffsetMin: clock.offsetAt(now)}),
   );
-  const path = tempPath(services.newId(), name);
+  const path = `${ZIPS_FOLDER}/${services.newId()}/progress-${kind}-${stamp}.zip`;
   const added = new Set<string>();
 
   const write = async (): Promise<void> => {
@@ -86,8 +102,9 @@ export async function writeZip(
 
   try {
     await write();
-    const byteSize = await readBack(services, library, path, added);
+    const byteSize = await readBack(services, path, added, restores);
     stopIfCancelled(signal);
+    await discardOlder();
     return {path, byteSize};
   } catch (error) {
     await discardTemp(services, folderOf(path));

@@ -4,6 +4,7 @@ import {
   folderOf,
   isJobFolder,
   PHOTOS_FOLDER,
+  recordsFolder,
   TEMP_FOLDER,
   timelapseKey,
 } from '@/rules/photo/paths';
@@ -85,7 +86,11 @@ export async function dropProjectRecords(
   tx: Records,
   id: string,
 ): Promise<string[]> {
-  const paths = [...(await tx.photos.fileUris(id)), `${PHOTOS_FOLDER}/${id}/`];
+  const paths = [
+    ...(await tx.photos.fileUris(id)),
+    `${PHOTOS_FOLDER}/${id}/`,
+    recordsFolder(id),
+  ];
   await tx.projects.remove(id);
   await tx.pending.addRemovals(paths);
   await tx.pending.addValue(timelapseKey(id), null);

@@ -6,6 +6,7 @@ import {
   PHOTOS_FOLDER,
   turnedCopies,
 } from '@/rules/photo/paths';
+import {changeSettings} from '@/tasks/settings/storedValues';
 import type {Services} from '@/types/services';
 
 export async function removeCopies(
@@ -84,12 +85,17 @@ export async function takeBack(
   );
 }
 
+/** Its pending value holds only the fields that change, so that it cannot undo a later setting. */
+export const SETTINGS_CHANGES_KEY = 'settingsChanges';
+
 /** Writes what `pending.addValue` has recorded to the key-value store. */
-export async function finishValues({db, keyValues}: Services): Promise<void> {
+export async function finishValues(services: Services): Promise<void> {
+  const {db, keyValues} = services;
   for (const {key, value} of await db.pending.values()) {
-    await (value === null
-      ? keyValues.removeItem(key)
-      : keyValues.setItem(key, value));
+    if (value === null) await keyValues.removeItem(key);
+    else if (key === SETTINGS_CHANGES_KEY)
+      await changeSettings(services, JSON.parse(value));
+    else await keyValues.setItem(key, value);
     await db.pending.dropValue(key);
   }
 }

@@ -1,15 +1,36 @@
 import {
   BACKUP_MAX_PHOTOS,
+  BACKUP_MAX_PROJECTS,
   MANIFEST_MAX_BYTES,
   MANIFEST_NAME,
 } from '@/constants/backup';
 import {FILE_MAX_BYTES, JPEG_MAX_MEGAPIXELS} from '@/constants/importLimits';
+import {nameList} from '@/utils/nameList';
 import {grouped, sizeText} from '@/utils/text';
 
-type Named = {photo: string};
+const PHOTO_FAULTS = {
+  missing: 'missing',
+  damaged: 'damaged',
+  size: 'damaged, and not of the declared size',
+  tooLarge: `over the limit of ${sizeText(FILE_MAX_BYTES)} or ${JPEG_MAX_MEGAPIXELS} megapixels`,
+};
 
-const inBackup = ({photo}: Named): string =>
-  `A photo in this backup (${photo})`;
+export type PhotoFault = keyof typeof PHOTO_FAULTS;
+export type PhotoFaults = {fault: PhotoFault; name: string}[];
+
+function faultsText({faults}: {faults: PhotoFaults}): string {
+  return Object.entries(PHOTO_FAULTS)
+    .flatMap(([kind, words]) => {
+      const names = faults
+        .filter(({fault}) => fault === kind)
+        .map(({name}) => name);
+      if (names.length === 0) return [];
+      return names.length === 1
+        ? `A photo in this backup (${names[0]}) is ${words}.`
+        : `${grouped(names.length)} photos in this backup (${nameList(names)}) are ${words}.`;
+    })
+    .join(' ');
+}
 
 const MANIFEST_FAULTS = {
   bytes: 'its bytes do not match the ZIP’s record of them',
@@ -38,15 +59,16 @@ export const BACKUP_ERRORS = {
   manifestValue: ({path}: {path: string}): string =>
     `This backup’s ${MANIFEST_NAME} is damaged: the value at ${path} is missing or not valid.`,
   manifestTooLarge: `A backup’s ${MANIFEST_NAME} has a limit of ${sizeText(MANIFEST_MAX_BYTES)}, and this one is over the limit.`,
-  tooManyPhotos: `This is over the limit of ${grouped(BACKUP_MAX_PHOTOS)} photos in a backup.`,
-  backupPhotoMissing: (facts: Named): string =>
-    `${inBackup(facts)} is missing.`,
-  backupPhotoDamaged: (facts: Named): string =>
-    `${inBackup(facts)} is damaged.`,
-  backupPhotoSize: (facts: Named): string =>
-    `${inBackup(facts)} is damaged: it does not unpack to its declared size.`,
-  backupPhotoTooLarge: (facts: Named): string =>
-    `${inBackup(facts)} is over the limit of ${sizeText(FILE_MAX_BYTES)} or ${JPEG_MAX_MEGAPIXELS} megapixels.`,
+  tooManyRecords: `This is over the limit of ${grouped(BACKUP_MAX_PHOTOS)} photos or ${grouped(BACKUP_MAX_PROJECTS)} projects in a backup.`,
+  backupPhotos: faultsText,
+  zipMethod:
+    'This ZIP uses a compression method that the app does not read. Unpack it, and zip it again with the usual one, Deflate.',
+  zipUnreadable:
+    'This file could not be read from where it is. Copy it onto this device and choose it again.',
+  restoreInterrupted:
+    'A restore was interrupted, and nothing was changed. Choose the backup again to restore it.',
+  journalLost:
+    'The journal’s records are missing, but its files are still on this device.',
   zipNotReadBack:
     'The ZIP did not read back as it was written, so it was discarded. Try again.',
   zipNotSaved: ({name}: {name: string}): string =>

@@ -12,3 +12,7 @@ export async function openDatabaseAsync() {
     closeAsync: async () => {},
   };
 }
+
+export async function deleteDatabaseAsync() {
+  storage.sqlite = openSqlite();
+}
