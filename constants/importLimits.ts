@@ -9,3 +9,6 @@ export const CONVERTED_MAX_MEGAPIXELS = 64;
 export const HEAVY_FILE_BYTES = 30 * MB;
 /** About what a photo's two smaller copies take. */
 export const COPIES_BYTES = 0.7 * MB;
+
+/** How many of the latest photos the progress screen shows. */
+export const ARRIVALS_SHOWN = 12;

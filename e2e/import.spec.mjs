@@ -60,14 +60,14 @@ test('one review settles duplicates, guessed dates and bad files', async ({
   ]);
   await expect(page.getByRole('alert')).toHaveText([
     'empty.jpg: It is empty.',
-    'notes.txt: It is not a JPEG, HEIC, PNG or WebP photo.',
+    'notes.txt: It is not a photo that this device can read.',
     'cut.jpg: It is cut off or damaged.',
   ]);
-  await expect(choice(page, 'Skip').first()).toBeChecked();
-  await expect(choice(page, 'Keep').last()).toBeChecked();
+  await expect(button(page, '1 exact copy is skipped')).toBeVisible();
+  await expect(choice(page, 'Keep')).toBeChecked();
   await expectAccessible(page);
 
-  await page.getByRole('button', {name: /^Set date, scan.*dated now/}).click();
+  await page.getByRole('button', {name: /^Set date.*dated now, scan/}).click();
   await page.getByLabel('Date and time').fill('2999-01-01T08:00');
   await press(page, 'Save');
   await expect(page.getByText('cannot be dated in the future')).toBeVisible();

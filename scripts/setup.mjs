@@ -29,6 +29,7 @@ if (bench || process.argv.includes('--tools')) {
     ...(bench && {
       zip: findProgram('zip'),
       imagemagick: findProgram('montage'),
+      'libheif-examples': findProgram('heif-convert'),
     }),
   })
     .filter(([, path]) => !path)

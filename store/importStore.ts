@@ -1,105 +1,146 @@
 import {createStore, type StoreApi} from 'zustand';
 
+import {ARRIVALS_SHOWN} from '@/constants/importLimits';
+import {filesToRetry, needsReview, tallyOf} from '@/rules/import/importReview';
 import {services} from '@/services/device';
+import type {ImportControl} from '@/tasks/import/eachFile';
 import {discardCandidates} from '@/tasks/import/importCandidate';
 import {
   importPicked,
   importReviewed,
   NOTHING_IMPORTED,
 } from '@/tasks/import/importPhotos';
-import type {ImportOutcome, PickedFile, ReviewItem} from '@/types/import';
-import type {JobControl} from '@/types/services';
+import type {
+  ImportOutcome,
+  Match,
+  PickedFile,
+  ReviewItem,
+} from '@/types/import';
 import {describeError} from '@/utils/errors';
 
+import {createPicking, type Picking} from './importPicking';
 import {createJob, isRunning, type Job} from './jobs';
 import {changeSeries} from './journalStore';
 
+type Revision = Partial<Pick<ReviewItem, 'keep' | 'date'>>;
+
 /** One project's import. Each project has its own, so photos never cross over. */
 export type ImportSession = {
+  picking: Picking;
   job: Job<void>;
+  /** The latest photos that the running job has reached, oldest first. */
+  arrivals: StoreApi<{latest: Match[]; count: number}>;
   /** What awaits the user. Null when no review is open. */
   review: StoreApi<{outcome: ImportOutcome | null}>;
   /** During a review, the files join that import. */
-  add(files: PickedFile[], whenOver: (added: number) => void): void;
+  add(files: PickedFile[], whenOver: (outcome: ImportOutcome) => void): void;
+  /** Takes up the files that Cancel held up. */
+  resume(): void;
   confirm(): void;
   /** Keeps what is in, and drops what still waits. */
   stop(): void;
-  revise(
-    ids: string[],
-    change: Partial<Pick<ReviewItem, 'keep' | 'date'>>,
-  ): void;
+  revise(changes: [id: string, change: Revision][]): void;
 };
 
+type Step = (
+  earlier: ImportOutcome,
+  control: ImportControl,
+) => Promise<ImportOutcome>;
+
+const release = (files: PickedFile[]): void =>
+  files.forEach(file => file.release());
+
 function createImport(projectId: string): ImportSession {
+  const picking = createPicking();
   const job = createJob<void>({name: 'import', long: true, partial: true});
+  const arrivals = createStore(() => ({latest: [] as Match[], count: 0}));
   const review = createStore<{outcome: ImportOutcome | null}>(() => ({
     outcome: null,
   }));
-  let onEnd: (added: number) => void;
+  const soFar = (): ImportOutcome =>
+    review.getState().outcome ?? NOTHING_IMPORTED;
+  const busy = (): boolean => isRunning(job.state.getState());
+  let onEnd: (outcome: ImportOutcome) => void;
+  let stopped = false;
 
-  const end = ({added, held}: ImportOutcome): void => {
-    void discardCandidates(services, held);
+  const end = (outcome: ImportOutcome): void => {
+    release(outcome.unreached);
+    void discardCandidates(services, outcome.held);
     review.setState({outcome: null});
-    onEnd(added);
+    onEnd(outcome);
   };
 
-  const run = (
-    total: number,
-    work: (
-      earlier: ImportOutcome,
-      control: JobControl,
-    ) => Promise<ImportOutcome>,
-  ): void =>
+  const onArrive = (photo: Match): void =>
+    arrivals.setState(({latest, count}) => ({
+      latest: [...latest, photo].slice(-ARRIVALS_SHOWN),
+      count: count + 1,
+    }));
+
+  const run = (total: number, step: Step): void =>
     void job.run(async control => {
-      const earlier = review.getState().outcome ?? NOTHING_IMPORTED;
+      stopped = false;
+      arrivals.setState({latest: [], count: 0});
       control.onProgress(0, total);
       const outcome = await changeSeries([projectId], () =>
-        work(earlier, control),
-      ).catch(error => {
-        services.log.note('import', error);
-        return {...earlier, error: describeError(error)};
-      });
-      const {held, unread, error} = outcome;
-      if (control.signal.aborted || !(held.length || unread.length || error))
-        end(outcome);
-      else review.setState({outcome});
+        step(soFar(), {...control, onArrive}),
+      );
+      if (!stopped && needsReview(outcome, control.signal.aborted)) {
+        review.setState({outcome});
+      } else end(outcome);
     });
 
+  /** A batch that is refused whole, as for want of room, waits for another try. */
+  const taking =
+    (files: PickedFile[]): Step =>
+    (earlier, control) =>
+      importPicked(services, projectId, files, control, earlier).catch(
+        error => {
+          services.log.note('import', error);
+          return {...earlier, unreached: files, error: describeError(error)};
+        },
+      );
+
   return {
+    picking,
     job,
+    arrivals,
     review,
-    add(files, whenOver) {
-      const release = (): void => files.forEach(file => file.release());
-      if (isRunning(job.state.getState())) return release();
+    add(picked, whenOver) {
+      if (busy()) return release(picked);
       onEnd = whenOver;
-      run(files.length, (earlier, control) =>
-        importPicked(services, projectId, files, control, earlier).catch(
-          error => {
-            release();
-            throw error;
-          },
-        ),
-      );
+      const again = filesToRetry(soFar());
+      if (again.length === 0) release(soFar().unreached);
+      run(again.length + picked.length, taking([...again, ...picked]));
     },
+    resume: () => run(soFar().unreached.length, taking(soFar().unreached)),
     confirm() {
-      const {outcome} = review.getState();
-      if (!outcome) return;
-      run(outcome.held.filter(({keep}) => keep).length, (earlier, control) =>
-        importReviewed(services, projectId, earlier, control),
-      );
+      if (!review.getState().outcome) return;
+      run(tallyOf(soFar()).waiting, async (earlier, control) => {
+        const again = filesToRetry(earlier);
+        const outcome = await importReviewed(
+          services,
+          projectId,
+          earlier,
+          control,
+        );
+        const goOn =
+          again.length > 0 && !outcome.error && !control.signal.aborted;
+        return goOn ? taking(again)(outcome, control) : outcome;
+      });
     },
     stop() {
-      const {outcome} = review.getState();
-      if (isRunning(job.state.getState())) job.cancel();
-      else if (outcome) end(outcome);
+      stopped = true;
+      picking.abandon();
+      if (busy()) job.cancel();
+      else if (review.getState().outcome) end(soFar());
     },
-    revise(ids, change) {
-      const chosen = new Set(ids);
+    revise(changes) {
+      const byId = new Map(changes);
       review.setState(({outcome}) => ({
         outcome: outcome && {
           ...outcome,
           held: outcome.held.map(each =>
-            chosen.has(each.id) ? {...each, ...change} : each,
+            byId.has(each.id) ? {...each, ...byId.get(each.id)} : each,
           ),
         },
       }));

@@ -16,7 +16,7 @@ type Toast = {
   actions?: ToastAction[];
 };
 
-type Undoable = {
+type Undoable = Pick<Toast, 'onlyAt'> & {
   /** Undos of one kind that overlap become one. */
   kind: string;
   count: number;
@@ -104,6 +104,7 @@ export function offerUndo(change: Undoable): void {
       id,
       kind,
       changes,
+      onlyAt: change.onlyAt,
       role: 'status',
       text: change.text(changes.reduce((sum, {count}) => sum + count, 0)),
       actions: [

@@ -1,4 +1,8 @@
+import sharp from 'sharp';
+
+import {reviewSections, tallyOf} from '@/rules/import/importReview';
 import {importPicked, importReviewed} from '@/tasks/import/importPhotos';
+import {readPictureTags} from '@/tasks/import/pictureTags';
 import {pause} from '@/utils/async';
 
 import {pictureWith, takenOn} from '../support/importFixtures';
@@ -7,13 +11,16 @@ import {atEveryStep, createTestDevice} from '../support/testDevice';
 const control = {signal: new AbortController().signal, onProgress() {}};
 
 async function prepare() {
-  const device = await createTestDevice({picker: {lanes: 2}});
+  const toJpeg = async ({bytes}) =>
+    fileOf(Uint8Array.from(await sharp(bytes).jpeg().toBuffer()));
+  const device = await createTestDevice({picker: {lanes: 2, toJpeg}});
   const id = await device.addProject();
   const fileOf = (bytes, changes) => ({
     name: 'photo.jpg',
     size: bytes.length,
     modifiedAt: null,
     read: async () => bytes,
+    readStart: async length => bytes.slice(0, length),
     async makeCopies(copies) {
       for (const {path} of copies)
         await device.services.files.write(path, bytes);
@@ -21,8 +28,8 @@ async function prepare() {
     release() {},
     ...changes,
   });
-  const pick = (files, job = control) =>
-    importPicked(device.services, id, files, job);
+  const pick = (files, job = control, earlier) =>
+    importPicked(device.services, id, files, job, earlier);
   const confirm = outcome =>
     importReviewed(device.services, id, outcome, control);
   const series = () => device.services.db.photos.series(id);
@@ -50,7 +57,7 @@ test('the later of two alike is the duplicate, and only the same file is skipped
       duplicate: {kind: 'sameFile', match: {photo}},
     },
   ]);
-  expect((await confirm(outcome)).added).toBe(2);
+  expect((await confirm(outcome)).added).toHaveLength(2);
   device.expectConsistent();
 });
 
@@ -87,7 +94,7 @@ test('a file that cannot be opened or decoded stops no other', async () => {
     fileOf(await takenOn(12), {name: 'garbled', makeCopies: fail}),
     fileOf(await takenOn(13)),
   ]);
-  expect(added).toBe(1);
+  expect(added).toHaveLength(1);
   expect(unread).toEqual([
     {name: 'gone', cause: 'It could not be opened.'},
     {name: 'garbled', cause: 'Its picture could not be decoded.'},
@@ -138,3 +145,140 @@ test.each(['kill', 'full'])(
     expect(steps).toBeGreaterThan(20);
   },
 );
+
+const shot = time => pictureWith({DateTimeOriginal: time});
+const doubts = ({held}) =>
+  reviewSections(held).map(({doubt, items}) => [doubt, items.length]);
+
+test('what needs a decision comes first, and exact copies last', async () => {
+  const {fileOf, pick} = await prepare();
+  const old = [];
+  for (let day = 10; day < 20; day++) old.push(fileOf(await takenOn(day)));
+  await pick(old);
+  const outcome = await pick([
+    ...old,
+    fileOf(await pictureWith(), {name: 'IMG-20240321-WA0001.jpg'}),
+    fileOf(await pictureWith(), {name: '03-04-2024.jpg'}),
+    fileOf(await pictureWith()),
+    fileOf(await takenOn(25)),
+    fileOf(await takenOn(11)),
+  ]);
+  expect(doubts(outcome)).toEqual([
+    ['sameMoment', 1],
+    ['eitherWay', 1],
+    ['undated', 1],
+    ['guessed', 1],
+    ['sameFile', 10],
+  ]);
+  expect(tallyOf(outcome)).toEqual({
+    fresh: 5,
+    waiting: 4,
+    skipped: 0,
+    copies: 10,
+  });
+});
+
+test.each([true, false])(
+  'a wrong clock renumbers nothing (series already in: %s)',
+  async stored => {
+    const {fileOf, pick, series} = await prepare();
+    const right = [];
+    const wrong = [];
+    for (let day = 10; day < 18; day++) right.push(fileOf(await takenOn(day)));
+    for (let day = 20; day < 26; day++)
+      wrong.push(fileOf(await shot(`2018:03:${day} 09:00:00`)));
+    if (stored) await pick(right);
+    const outcome = await pick(stored ? wrong : [...wrong, ...right]);
+    expect(doubts(outcome)).toEqual([['before', 6]]);
+    expect(await series()).toHaveLength(8);
+  },
+);
+
+test('a full disk leaves the rest for another try', async () => {
+  const {device, fileOf, pick, series} = await prepare();
+  const {files} = device.services;
+  const {write} = files;
+  let room = 3;
+  files.write = async (path, bytes) => {
+    if (path.startsWith('photos/') && room-- <= 0) throw new Error('ENOSPC');
+    return write(path, bytes);
+  };
+  const released = [];
+  const picked = [];
+  for (let day = 10; day < 22; day++) {
+    picked.push(
+      fileOf(await takenOn(day), {release: () => released.push(day)}),
+    );
+  }
+  const outcome = await pick(picked);
+  expect(tallyOf(outcome)).toMatchObject({fresh: 12, waiting: 9});
+  expect(new Set(released).size).toBe(3);
+  device.expectConsistent();
+  room = Infinity;
+  expect((await pick(outcome.unreached, control, outcome)).added).toHaveLength(
+    12,
+  );
+  expect(await series()).toHaveLength(12);
+});
+
+test('Cancel while the review is added keeps the rest in it', async () => {
+  const {device, fileOf, pick, confirm, series} = await prepare();
+  const files = [];
+  for (let n = 0; n < 8; n++) files.push(fileOf(await pictureWith()));
+  const stop = new AbortController();
+  const [{id}] = await device.services.db.projects.summaries();
+  const outcome = await importReviewed(device.services, id, await pick(files), {
+    signal: stop.signal,
+    onProgress: done => done && stop.abort(),
+  });
+  expect([outcome.added.length, outcome.held.length]).toEqual([2, 6]);
+  await confirm(outcome);
+  expect(await series()).toHaveLength(8);
+  device.expectConsistent();
+});
+
+test.each([
+  ['jpeg', 'missing'],
+  ['jpeg', 'damaged'],
+  ['png', 'damaged'],
+])('the same %s again mends a %s original', async (format, harm) => {
+  const {device, fileOf, pick, series} = await prepare();
+  const file = fileOf(
+    await pictureWith({DateTimeOriginal: '2024:03:11 09:00:00'}, format),
+  );
+  await pick([file]);
+  const [photo] = await series();
+  const good = device.disk.get(photo.fileUri);
+  if (harm === 'missing') device.disk.delete(photo.fileUri);
+  else device.disk.set(photo.fileUri, good.with(200, good[200] ^ 1));
+  expect(await pick([file])).toMatchObject({mended: 1, added: [], held: []});
+  expect(await series()).toMatchObject([{id: photo.id, sha256: photo.sha256}]);
+  device.expectConsistent();
+});
+
+test('a converted photo carries its date', async () => {
+  const {device, fileOf, pick, confirm, series} = await prepare();
+  await confirm(
+    await pick([
+      fileOf(await pictureWith({}, 'png'), {name: '20240315_102233.png'}),
+    ]),
+  );
+  const [photo] = await series();
+  const {captured} = await readPictureTags(device.disk.get(photo.fileUri));
+  expect(captured[0]).toEqual({text: '2024:03:15 10:22:33', offset: '+00:00'});
+  device.expectConsistent();
+});
+
+test('a photo that was turned is still matched', async () => {
+  const {device, fileOf, pick, series} = await prepare();
+  await pick([fileOf(await takenOn(11))]);
+  const [{id}] = await series();
+  await device.services.db.photos.update(id, {
+    quarterTurns: 1,
+    width: 40,
+    height: 30,
+  });
+  expect(doubts(await pick([fileOf(await takenOn(11))]))).toEqual([
+    ['sameMoment', 1],
+  ]);
+});

@@ -42,6 +42,7 @@ export async function run({connection, sha256, newId, jpegs, deflated}) {
     name: 'photo.jpg',
     size: jpeg.length,
     modifiedAt: null,
+    readStart: async () => Uint8Array.from(jpeg),
     read: async () => Uint8Array.from(jpeg),
     makeCopies: async () => {},
     release() {},
@@ -66,7 +67,7 @@ export async function run({connection, sha256, newId, jpegs, deflated}) {
 
   const [project] = await services.db.projects.summaries();
   return {
-    added,
+    added: added.length,
     restored,
     shared: (await copyForSharing(services, project, project.latest))
       .split('/')

@@ -2,100 +2,119 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import Button from '@/components/common/Button';
-import Notice from '@/components/common/Notice';
-import Page from '@/components/common/Page';
-import DateSheet from '@/components/photo/DateSheet';
-import {useImportDating} from '@/hooks/import/useImportDating';
+import Ground from '@/components/common/Ground';
+import Tap from '@/components/common/Tap';
+import ToastSlot from '@/components/common/ToastSlot';
+import TopBar from '@/components/common/TopBar';
+import Txt from '@/components/common/Txt';
+import DatesSheet from '@/components/photo/DatesSheet';
+import {useImportReview} from '@/hooks/import/useImportReview';
 import {useImportStart} from '@/hooks/import/useImportStart';
+import {tallyOf} from '@/rules/import/importReview';
 import type {ImportSession} from '@/store/importStore';
 import type {ImportOutcome} from '@/types/import';
-import {counted, grouped} from '@/utils/text';
+import type {ProjectSummary} from '@/types/records';
+import {grouped} from '@/utils/text';
 
-import DuplicateCard from './DuplicateCard';
-import GuessCard from './GuessCard';
-import ReviewSection from './ReviewSection';
+import ReviewList from './ReviewList';
+import ReviewSummary from './ReviewSummary';
 
 type Props = {
-  projectId: string;
+  project: ProjectSummary;
   session: ImportSession;
   outcome: ImportOutcome;
   onBack(): void;
 };
 
 export default function ImportReview({
-  projectId,
+  project,
   session,
   outcome,
   onBack,
 }: Props): ReactElement {
-  const {added, held, unread, error} = outcome;
-  const addMore = useImportStart(projectId);
-  const dating = useImportDating(session);
-  const kept = held.filter(({keep}) => keep);
-  const duplicates = held.filter(({duplicate}) => duplicate);
-  const guessed = kept.filter(({date}) => date.origin !== 'capture');
-  const keepAll = (keep: boolean) => (): void =>
-    session.revise(
-      duplicates.map(({id}) => id),
-      {keep},
-    );
-  const tally = [
-    added > 0 && `${counted(added, 'photo')} already in`,
-    kept.length > 0 && `${grouped(kept.length)} to add`,
-    held.length > kept.length &&
-      `${grouped(held.length - kept.length)} to skip`,
-  ].filter(Boolean);
+  const addMore = useImportStart(project.id);
+  const review = useImportReview(project.id, outcome);
+  const {selected} = review;
+  const anyKept =
+    selected?.length === 0 || Boolean(selected?.some(({keep}) => keep));
+  const selectable =
+    outcome.held.filter(({doubt}) => doubt !== 'sameFile').length > 1;
 
   return (
-    <Page
-      title="Review"
-      subtitle={tally.join(' · ') || 'Nothing was added'}
-      onBack={onBack}
-      footer={
-        <>
-          {tally.length > 0 ? (
-            <Button label="Add photos" onPress={session.confirm} />
+    <Ground>
+      <TopBar onBack={selected ? review.endSelecting : onBack}>
+        <View className="shrink flex-row flex-wrap items-center justify-end gap-x-5 pr-4">
+          {selected ? (
+            <>
+              <Txt kind="label" aria-live="polite">
+                {grouped(selected.length)} selected
+              </Txt>
+              <Button
+                kind="link"
+                label="Cancel"
+                onPress={review.endSelecting}
+              />
+            </>
           ) : (
-            <Button label="Done" onPress={session.stop} />
+            <>
+              {project.status === 'active' && (
+                <Button kind="link" label="Add more" onPress={addMore} />
+              )}
+              {selectable && (
+                <Tap
+                  once
+                  aria-label="Select"
+                  className="justify-center"
+                  onPress={() => review.select([], true)}
+                >
+                  <Txt kind="action" tone="link">
+                    Select
+                  </Txt>
+                </Tap>
+              )}
+            </>
           )}
-          <Button label="Add more" kind="link" onPress={addMore} />
-        </>
-      }
-    >
-      <Notice alert text={error} />
-      <ReviewSection
-        title="Could not be read"
-        items={unread}
-        row={({name, cause}, index) => (
-          <Notice key={index} alert text={`${name}: ${cause}`} />
-        )}
-      />
-      <ReviewSection
-        title="Possible duplicates"
-        items={duplicates}
-        row={each => (
-          <DuplicateCard
-            key={each.id}
-            held={each}
-            onKeep={keep => session.revise([each.id], {keep})}
+        </View>
+      </TopBar>
+      <ReviewList
+        held={outcome.held}
+        review={review}
+        head={
+          <ReviewSummary
+            projectName={project.name}
+            outcome={outcome}
+            onResume={session.resume}
           />
-        )}
-      >
-        {duplicates.length > 1 && (
-          <View className="flex-row flex-wrap gap-x-6">
-            <Button label="Keep all" kind="link" onPress={keepAll(true)} />
-            <Button label="Skip all" kind="link" onPress={keepAll(false)} />
-          </View>
-        )}
-      </ReviewSection>
-      <ReviewSection
-        title="Guessed dates"
-        items={guessed}
-        row={each => (
-          <GuessCard key={each.id} held={each} onEdit={dating.open} />
-        )}
+        }
       />
-      {dating.sheet && <DateSheet {...dating.sheet} />}
-    </Page>
+      <ToastSlot />
+      <View className="flex-row gap-2 border-t border-rule px-6 py-3">
+        {selected ? (
+          <>
+            <Button
+              kind="second"
+              label={anyKept ? 'Skip' : 'Keep'}
+              disabled={selected.length === 0}
+              onPress={() => review.keep(selected, !anyKept)}
+            />
+            <Button
+              label="Change dates"
+              disabled={selected.length === 0}
+              onPress={() => review.editDates(selected)}
+              className="flex-1"
+            />
+          </>
+        ) : tallyOf(outcome).fresh > 0 ? (
+          <Button
+            label="Add photos"
+            onPress={session.confirm}
+            className="flex-1"
+          />
+        ) : (
+          <Button label="Done" onPress={session.stop} className="flex-1" />
+        )}
+      </View>
+      {review.sheet && <DatesSheet {...review.sheet} />}
+    </Ground>
   );
 }

@@ -8,24 +8,31 @@ import {goBack} from '@/hooks/common/navigation';
 import {useImportScreen} from '@/hooks/import/useImportScreen';
 import type {ProjectSummary} from '@/types/records';
 
+import Arrivals from './Arrivals';
+import GalleryWait from './GalleryWait';
 import ImportReview from './ImportReview';
 
 type Props = {project: ProjectSummary};
 
 export default function ProjectImport({project}: Props): ReactElement {
-  const {session, job, outcome, guard} = useImportScreen(project.id);
+  const {session, job, fetched, outcome, guard} = useImportScreen(project.id);
   const onBack = (): void => goBack(`/project/${project.id}`);
   return (
     <>
       {job.busy ? (
         <Page title="Importing" subtitle={project.name} onBack={onBack}>
           <JobProgress words="Adding your photos" noun="photo" job={job} />
-          <Notice text="Keep the app open. If you stop, what is already in stays, and picking the same photos again adds only the missing ones." />
+          <Arrivals session={session} total={job.total} />
+          <Notice text="Keep the app open. If you cancel, you keep the photos that have come this far." />
+        </Page>
+      ) : fetched !== null ? (
+        <Page title="Importing" subtitle={project.name} onBack={onBack}>
+          <GalleryWait fetched={fetched} onCancel={session.picking.abandon} />
         </Page>
       ) : (
         outcome && (
           <ImportReview
-            projectId={project.id}
+            project={project}
             session={session}
             outcome={outcome}
             onBack={onBack}

@@ -2,32 +2,40 @@ import {router} from 'expo-router';
 
 import {services} from '@/services/device';
 import {importInto} from '@/store/importStore';
-import {announceError, dismissToasts, showToast} from '@/store/toastStore';
-import {counted} from '@/utils/text';
-
-const IMPORT_TOAST = 'importResult';
-
-async function pickInto(projectId: string): Promise<void> {
-  const files = await services.picker.pick();
-  if (files.length === 0) return;
-  dismissToasts(IMPORT_TOAST);
-  importInto(projectId).add(files, added =>
-    showToast({
-      role: 'status',
-      kind: IMPORT_TOAST,
-      onlyAt: `/project/${projectId}`,
-      text: `Added ${counted(added, 'photo')}`,
-      actions: [{label: 'Add more', run: () => openPicker(projectId)}],
-    }),
-  );
-  router.navigate(`/project/${projectId}/import`);
-}
-
-function openPicker(projectId: string): void {
-  pickInto(projectId).catch(announceError);
-}
+import {announceImport, dismissImportToast} from '@/store/importToasts';
+import {announceError, showToast} from '@/store/toastStore';
+import type {PickSource} from '@/types/import';
+import {codeOf, describeError} from '@/utils/errors';
 
 /** Opens the picker at once: a browser allows that only during the tap. */
+export function startImport(projectId: string, source: PickSource): void {
+  const session = importInto(projectId);
+  const show = (): void => router.navigate(`/project/${projectId}/import`);
+  const addMore = (): void => startImport(projectId, source);
+  session.picking
+    .run(source, show, files => {
+      dismissImportToast();
+      session.add(files, outcome =>
+        announceImport(projectId, outcome, addMore),
+      );
+      show();
+    })
+    .catch(error => {
+      if (codeOf(error) !== 'pickFailed') return announceError(error);
+      services.log.note('import', error);
+      showToast({
+        role: 'alert',
+        text: describeError(error),
+        actions: [
+          {
+            label: 'Pick from Files',
+            run: () => startImport(projectId, 'files'),
+          },
+        ],
+      });
+    });
+}
+
 export function useImportStart(projectId: string): () => void {
-  return () => openPicker(projectId);
+  return () => startImport(projectId, 'gallery');
 }

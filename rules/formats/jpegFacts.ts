@@ -1,5 +1,6 @@
 import type {Size} from '@/types/geometry';
 
+import {scansAreComplete} from './jpegScans';
 import {END_OF_IMAGE, jpegSegments, START_OF_SCAN} from './jpegSegments';
 
 /** The size is as shown upright; the orientation is EXIF's, 1 to 8. */
@@ -56,12 +57,12 @@ export function jpegHeader(file: Uint8Array): JpegHeader | null {
   return null;
 }
 
-/** Whether the main picture has data and reaches its end marker. */
+/** Whether the main picture is all there. Some phones leave out the end marker. */
 export function isWholeJpeg(file: Uint8Array): boolean {
   let scanned = false;
   for (const {marker} of jpegSegments(file)) {
     if (marker === END_OF_IMAGE) return scanned;
     scanned ||= marker === START_OF_SCAN;
   }
-  return false;
+  return scansAreComplete(jpegSegments(file));
 }

@@ -3,6 +3,7 @@ import type {Bytes} from '@/types/services';
 import {joinBytes} from '@/utils/bytes';
 
 import {asciiAt, viewOf} from './jpegFacts';
+import {profileFor} from './namedColours';
 
 type Chunk = {type: string; start: number; end: number};
 
@@ -58,6 +59,17 @@ function heicProperties(file: Uint8Array, type: string): Uint8Array[] {
     .map(({start, end}) => file.subarray(start + 8, end));
 }
 
+/** Tiles and thumbnails have sizes too; the largest is the photo's. */
+function heifSize(file: Uint8Array): Size | null {
+  if (!chunksOf(file, 'heic', 0).some(named('mdat'))) return null;
+  const [largest] = heicProperties(file, 'ispe')
+    .filter(box => box.length >= 12)
+    .map(viewOf)
+    .map(view => ({width: view.getUint32(4), height: view.getUint32(8)}))
+    .sort((a, b) => b.width * b.height - a.width * a.height);
+  return largest ?? null;
+}
+
 /** The size as stored, or null when the file is cut off. */
 export const STORED_SIZE = {
   png(file: Uint8Array): Size | null {
@@ -81,23 +93,29 @@ export const STORED_SIZE = {
         return {width: bits(26, 0, 14), height: bits(26, 16, 14)};
     }
   },
-  // Tiles and thumbnails have sizes too; the largest is the photo's.
-  heic(file: Uint8Array): Size | null {
-    if (!chunksOf(file, 'heic', 0).some(named('mdat'))) return null;
-    const [largest] = heicProperties(file, 'ispe')
-      .filter(box => box.length >= 12)
-      .map(viewOf)
-      .map(view => ({width: view.getUint32(4), height: view.getUint32(8)}))
-      .sort((a, b) => b.width * b.height - a.width * a.height);
-    return largest ?? null;
-  },
+  heic: heifSize,
+  avif: heifSize,
 };
 
-/** The ICC profile of a HEIC's colour picture, such as Display P3. */
+/** The ICC profile of a HEIC's colour picture, made up if it only names its colours. */
 export function heicProfile(file: Uint8Array): Uint8Array | undefined {
-  return heicProperties(file, 'colr')
-    .find(box => asciiAt(box, 0) !== 'nclx' && asciiAt(box, 20) === 'RGB ')
-    ?.subarray(4);
+  const boxes = heicProperties(file, 'colr');
+  const isNamed = (box: Uint8Array): boolean => asciiAt(box, 0) === 'nclx';
+  return (
+    boxes
+      .find(box => !isNamed(box) && asciiAt(box, 20) === 'RGB ')
+      ?.subarray(4) ?? profileFor(boxes.find(isNamed)?.[5] ?? 0)
+  );
+}
+
+/** For the formats that a phone's own decoder converts. A GIF may be, and says so deep inside. */
+export function maybeTransparent(file: Uint8Array): boolean {
+  return (
+    asciiAt(file, 0) === 'GIF8' ||
+    heicProperties(file, 'auxC').some(box =>
+      /alpha|auxid:1/.test(asciiAt(box, 4, 64)),
+    )
+  );
 }
 
 /** Only some decoders obey EXIF in these formats, so none is shown it. */

@@ -6,16 +6,20 @@ import type {
   PickedFile,
   PictureTags,
 } from '@/types/import';
-import type {Photo} from '@/types/records';
+import type {Dated, Photo} from '@/types/records';
 import type {Clock} from '@/types/services';
-import type {WallTime} from '@/types/time';
+import type {Instant} from '@/types/time';
 import {asWallTime, wallMs} from '@/utils/wallTime';
 
-type Reading = {
-  origin: DateOrigin;
-  time: WallTime;
-  offsetMin?: number;
-  dayOnly?: boolean;
+import {calendarTime} from './calendarTimes';
+import {type DayOrder, type WrittenDate, writtenDates} from './writtenDates';
+
+type Reading = WrittenDate & {origin: DateOrigin; offsetMin?: number};
+
+/** How to read 03-04-2024: as the batch proves, or else as the device writes. */
+export type NameHabits = {
+  proven(separator: string): DayOrder | null;
+  device: DayOrder;
 };
 
 export const DATE_SOURCES: Record<DateOrigin, Photo['dateSource']> = {
@@ -28,99 +32,114 @@ export const DATE_SOURCES: Record<DateOrigin, Photo['dateSource']> = {
   chosen: 'manual',
 };
 
+const NO_HABITS: NameHabits = {proven: () => null, device: 'dayFirst'};
 const IN_TAG =
   /^(\d{4})[:/.-](\d\d)[:/.-](\d\d)(?:[T ](\d\d):(\d\d)(?::(\d\d))?(?:\.\d+)?)?/;
-const IN_NAME =
-  /(?:^|\D)((?:19|20)\d\d)([-_.]?)(\d\d)\2(\d\d)(?:(?:[-_ T]| at )?(\d\d|\d(?=\.))([-_.:]?)(\d\d)(?:\6(\d\d)(?:\d{3})?)?(?:\s?([AP])M)?)?(?!\d)/gi;
-const UUID = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/gi;
-
-/** NaN for a date that no calendar has, and for a clock that was never set. */
-function wallTime(parts: (string | number | undefined)[]): WallTime {
-  const [year = 0, month = 0, day = 0, hour = 0, minute = 0, second = 0] =
-    parts.map(part => Number(part ?? 0));
-  const time = Date.UTC(year, month - 1, day, hour, minute, second);
-  const real =
-    year > 1800 &&
-    new Date(time).getUTCMonth() === month - 1 &&
-    hour < 24 &&
-    minute < 60 &&
-    second < 60;
-  return asWallTime(real && time !== 0 ? time : NaN);
-}
+/** C's "Fri Mar 15 10:22:33 2024", whose year stands last. */
+const YEAR_LAST = /^(.*) (\d\d:\d\d:\d\d)(.*) (\d{4})$/;
+const FURTHEST_EAST_MIN = 14 * 60;
+const HOUR_MS = 60 * MINUTE_MS;
 
 function offsetOf(text = ''): number | undefined {
-  if (text.endsWith('Z')) return 0;
+  if (/(Z|GMT|UTC?)$/.test(text)) return 0;
   const [, sign, hours, minutes] = /([+-])(\d\d):?([0-5]\d)$/.exec(text) ?? [];
   if (!sign || Number(hours) > 14) return undefined;
   const size = Number(hours) * 60 + Number(minutes);
   return sign === '-' ? 0 - size : size;
 }
 
-function readTags(tags: DateTag[], origin: DateOrigin): Reading[] {
-  return tags.flatMap(({text = '', offset}) => {
-    const match = IN_TAG.exec(text.trim());
-    if (!match) return [];
-    return {
-      origin,
-      time: wallTime(match.slice(1)),
-      offsetMin: offsetOf(offset?.trim() ?? text.trim().slice(match[0].length)),
-      dayOnly: !match[4],
-    };
-  });
+function readTag(
+  {text: padded = '', offset}: DateTag,
+  origin: DateOrigin,
+): Reading[] {
+  const text = padded.trim();
+  const match = IN_TAG.exec(text);
+  if (match) {
+    const time = calendarTime(match.slice(1));
+    const offsetMin = offsetOf(offset?.trim() ?? text.slice(match[0].length));
+    return time === null ? [] : [{origin, time, offsetMin, dayOnly: !match[4]}];
+  }
+  // A PNG's Creation Time is free text.
+  const prose = text.replace(YEAR_LAST, '$1 $4 $2$3');
+  return writtenDates(prose).map(date => ({
+    ...date,
+    origin,
+    utc: false,
+    offsetMin: date.dayOnly ? undefined : offsetOf(prose),
+  }));
 }
 
-function readName(name: string): Reading[] {
-  return [...name.replace(UUID, '').matchAll(IN_NAME)].flatMap(match => {
-    const [, year, , month, day, hour, , minute, second, half] = match;
-    const hours = half
-      ? (Number(hour) % 12) + (half.toUpperCase() === 'P' ? 12 : 0)
-      : hour;
-    // Four bare digits after a date are more often a counter than a time.
-    const timed = second || match[6];
-    const exact = timed
-      ? wallTime([year, month, day, hours, minute, second])
-      : asWallTime(NaN);
-    return Number.isNaN(exact)
-      ? {origin: 'nameDay', time: wallTime([year, month, day]), dayOnly: true}
-      : {origin: 'name', time: exact};
+function onDevice(takenAt: Instant, clock: Clock): Dated {
+  return {takenAt, utcOffsetMin: clock.offsetAt(takenAt)};
+}
+
+/** Null for a reading that is in the future. */
+function placed(
+  {time, offsetMin, utc, dayOnly}: Reading,
+  clock: Clock,
+): Dated | null {
+  const now = clock.now();
+  const start = wallMs(time);
+  if (utc) return start > now ? null : onDevice(start, clock);
+  const dated = (wall: number, takenAt: Instant): Dated => ({
+    takenAt,
+    utcOffsetMin: Math.round((wall - takenAt) / MINUTE_MS),
   });
+  const instantOf = (wall: number): Instant =>
+    offsetMin === undefined
+      ? clock.instantOf(asWallTime(wall))
+      : wall - offsetMin * MINUTE_MS;
+  const ahead = instantOf(start) - now;
+  if (ahead <= 0) {
+    // A day with no time stands at noon, or at now if noon is still to come.
+    const wall = start + (dayOnly ? Math.min(DAY_MS / 2, -ahead) : 0);
+    return dated(wall, Math.min(instantOf(wall), now));
+  }
+  if (offsetMin !== undefined || ahead >= DAY_MS) return null;
+  // Taken further east: in the nearest zone where that time has already been.
+  const east = dated(
+    start,
+    start - Math.ceil((start - now) / HOUR_MS) * HOUR_MS,
+  );
+  const limit = dayOnly ? FURTHEST_EAST_MIN : DAY_MS / MINUTE_MS - 1;
+  return east.utcOffsetMin <= limit ? east : null;
 }
 
 /** The best date that a file offers. Zeroed, blank and future ones are absent. */
 export function importDate(
-  tags: PictureTags,
+  tags: Pick<PictureTags, 'captured' | 'modified'>,
   {name, modifiedAt}: Pick<PickedFile, 'name' | 'modifiedAt'>,
   clock: Clock,
+  habits = NO_HABITS,
 ): ImportDate {
-  const now = clock.now();
-  const at = (takenAt: number, origin: DateOrigin): ImportDate => ({
-    takenAt,
-    utcOffsetMin: clock.offsetAt(takenAt),
-    origin,
+  const readings: Reading[] = [
+    ...tags.captured.flatMap(tag => readTag(tag, 'capture')),
+    ...writtenDates(name).map((date): Reading => ({
+      ...date,
+      origin: date.dayOnly ? 'nameDay' : 'name',
+    })),
+    ...tags.modified.flatMap(tag => readTag(tag, 'metadata')),
+  ];
+  const [best, next] = readings.flatMap(reading => {
+    const dated = placed(reading, clock);
+    return dated
+      ? {style: reading.style, date: {...dated, origin: reading.origin}}
+      : [];
   });
-  for (const {origin, time, offsetMin, dayOnly} of [
-    ...readTags(tags.captured, 'capture'),
-    ...readName(name),
-    ...readTags(tags.modified, 'metadata'),
-  ]) {
-    if (Number.isNaN(time)) continue;
-    const instantOf = (wall: WallTime): number =>
-      offsetMin === undefined
-        ? clock.instantOf(wall)
-        : wallMs(wall) - offsetMin * MINUTE_MS;
-    if (instantOf(time) > now) continue;
-    // A day with no time stands at noon, or at now if noon is still to come.
-    const wall = dayOnly ? asWallTime(wallMs(time) + DAY_MS / 2) : time;
-    const takenAt = instantOf(wall);
-    if (takenAt > now) return at(now, origin);
-    return {
-      takenAt,
-      utcOffsetMin: Math.round((wallMs(wall) - takenAt) / MINUTE_MS),
-      origin,
-    };
+  if (!best) {
+    const now = clock.now();
+    // A file made this minute is a copy that a picker has just written.
+    return modifiedAt && modifiedAt > DAY_MS && modifiedAt < now - MINUTE_MS
+      ? {...onDevice(modifiedAt, clock), origin: 'file'}
+      : {...onDevice(now, clock), origin: 'now'};
   }
-  // A file made this minute is a copy that a picker has just written.
-  return modifiedAt && modifiedAt > DAY_MS && modifiedAt < now - MINUTE_MS
-    ? at(modifiedAt, 'file')
-    : at(now, 'now');
+  const eitherWay =
+    best.style?.order === 'dayFirst' &&
+    next?.style?.order === 'monthFirst' &&
+    next.date.takenAt !== best.date.takenAt;
+  if (!eitherWay) return best.date;
+  const proven = habits.proven(best.style!.separator);
+  const [taken, other] =
+    (proven ?? habits.device) === 'dayFirst' ? [best, next] : [next, best];
+  return proven ? taken.date : {...taken.date, swapped: other.date};
 }

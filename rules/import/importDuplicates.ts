@@ -7,6 +7,8 @@ import {wallMs} from '@/utils/wallTime';
 
 type DuplicateIndex = {
   hasFile(sha256: string): boolean;
+  /** The stored photos that came from this file, for the first to ask only. */
+  claimStored(sha256: string): Photo[];
   find(candidate: Candidate): Duplicate | null;
   add(match: Match): void;
 };
@@ -40,10 +42,21 @@ export function indexDuplicates(photos: Photo[]): DuplicateIndex {
         : [match.candidate.sha256, exactMoment(match.candidate)];
     for (const key of keys) if (key && !known.has(key)) known.set(key, match);
   };
-  for (const photo of photos) add({photo});
+  const unclaimed = new Map<string, Photo[]>();
+  for (const photo of photos) {
+    add({photo});
+    for (const key of new Set([photo.sha256, photo.sourceSha256])) {
+      unclaimed.set(key, [...(unclaimed.get(key) ?? []), photo]);
+    }
+  }
   return {
     add,
     hasFile: sha256 => known.has(sha256),
+    claimStored(sha256) {
+      const stored = unclaimed.get(sha256) ?? [];
+      unclaimed.delete(sha256);
+      return stored;
+    },
     find(candidate) {
       const sameFile = known.get(candidate.sha256);
       if (sameFile) return {kind: 'sameFile', match: sameFile};

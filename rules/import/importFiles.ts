@@ -13,12 +13,13 @@ export class UnreadableFile<
   Code extends ErrorCode,
 > extends JournalError<Code> {}
 
-function formatOf(file: Uint8Array): PictureFormat | null {
+function formatOf(file: Uint8Array): PictureFormat {
   if (file[0] === 0xff && file[1] === 0xd8) return 'jpeg';
   if (asciiAt(file, 0) === '\x89PNG') return 'png';
   if (asciiAt(file, 0) === 'RIFF' && asciiAt(file, 8) === 'WEBP') return 'webp';
   const brands = asciiAt(file, 4) === 'ftyp' ? asciiAt(file, 8, 40) : '';
-  return /hei[cxms]|hev[cx]/.test(brands) ? 'heic' : null;
+  if (/avi[fs]/.test(brands)) return 'avif';
+  return /hei[cxms]|hev[cx]/.test(brands) ? 'heic' : 'other';
 }
 
 /** Asked before a file is read. */
@@ -28,20 +29,26 @@ export function checkByteSize(size: number): void {
   }
 }
 
-/** The format, by content, of a file that is whole and within the limits. */
+export function checkPixels(format: PictureFormat, pixels: number): void {
+  const megapixels =
+    format === 'jpeg' ? JPEG_MAX_MEGAPIXELS : CONVERTED_MAX_MEGAPIXELS;
+  if (pixels > megapixels * 1e6) {
+    throw new UnreadableFile('fileTooManyPixels', {megapixels});
+  }
+}
+
+/**
+ * The format, by content, of a file that is whole and within the limits. One
+ * that we do not know is left for the device's decoder to judge.
+ */
 export function checkPicture(file: Uint8Array): PictureFormat {
   if (file.length === 0) throw new UnreadableFile('fileEmpty');
   const format = formatOf(file);
-  if (!format) {
-    throw new UnreadableFile('fileNotPhoto');
-  }
+  if (format === 'other') return format;
   const jpeg = format === 'jpeg';
   const size = jpeg ? jpegHeader(file) : STORED_SIZE[format](file);
   if (!size) throw new UnreadableFile('fileCutOff');
-  const limit = jpeg ? JPEG_MAX_MEGAPIXELS : CONVERTED_MAX_MEGAPIXELS;
-  if (size.width * size.height > limit * 1e6) {
-    throw new UnreadableFile('fileTooManyPixels', {megapixels: limit});
-  }
+  checkPixels(format, size.width * size.height);
   if (jpeg && !isWholeJpeg(file)) throw new UnreadableFile('fileCutOff');
   return format;
 }

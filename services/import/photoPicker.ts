@@ -1,82 +1,66 @@
-import {File, Paths} from 'expo-file-system';
-import {ImageManipulator} from 'expo-image-manipulator';
-import {
-  launchImageLibraryAsync,
-  UIImagePickerPreferredAssetRepresentationMode,
-} from 'expo-image-picker';
+import {getDocumentAsync} from 'expo-document-picker';
+import {File} from 'expo-file-system';
+import {ImageManipulator, SaveFormat} from 'expo-image-manipulator';
+import {Platform} from 'react-native';
 
 import {ORIGINAL_QUALITY} from '@/constants/limits';
-import {nameOf} from '@/rules/photo/paths';
-import {copyPicture, saveJpeg} from '@/services/photo/imaging';
-import type {Conversion, OutsideJpeg, PhotoPicker} from '@/types/import';
+import {maybeTransparent} from '@/rules/formats/pictureContainers';
+import {savePicture} from '@/services/photo/imaging';
+import type {Conversion, PhotoPicker, PickedFile} from '@/types/import';
 import {createQueue} from '@/utils/async';
-import {isDiskFull, JournalError} from '@/utils/errors';
+
+import {inCache, outsideJpeg, pickedFile} from './cachedPictures';
+import {pickFromGallery} from './galleryPick';
 
 const conversions = createQueue();
-let cached = 0;
 
-function outsideJpeg(file: File): OutsideJpeg {
-  return {
-    read: () => file.bytes(),
-    makeCopies: copies => copyPicture(file.uri, copies),
-    release() {
-      // Whatever is outside the app's cache is the user's own file.
-      if (file.uri.startsWith(Paths.cache.uri) && file.exists) file.delete();
-    },
-  };
+async function flattened(picture: Conversion): Promise<File> {
+  const {flattenToJpeg} = await import('./flattenToJpeg');
+  return inCache(flattenToJpeg(picture), 'jpg');
 }
 
-function inCache(bytes: Uint8Array, extension: string): File {
-  // Image loaders cache by address, so a name must never come round again.
-  const file = new File(
-    Paths.cache,
-    `import-${Date.now()}-${++cached}.${extension}`,
-  );
-  file.write(bytes);
-  return file;
-}
-
+/** Skia takes PNG and WebP, and the system's decoder everything else. */
 async function convert(picture: Conversion): Promise<File> {
-  if (picture.format !== 'heic') {
-    const {flattenToJpeg} = await import('./flattenToJpeg');
-    return inCache(flattenToJpeg(picture), 'jpg');
-  }
-  // Under its true extension: Android's picker calls it .jpeg.
-  const heic = inCache(picture.bytes, 'heic');
-  try {
-    const context = ImageManipulator.manipulate(heic.uri);
-    return new File((await saveJpeg(context, ORIGINAL_QUALITY)).uri);
-  } finally {
-    heic.delete();
-  }
+  const {format, bytes} = picture;
+  if (format === 'png' || format === 'webp') return flattened(picture);
+  // Not under the picker's name for it: Android calls them all .jpeg.
+  const source = inCache(bytes, format);
+  // Saved straight as a JPEG, what is transparent would turn black on Android.
+  const byWayOfPng = maybeTransparent(bytes);
+  const {uri} = await savePicture(
+    ImageManipulator.manipulate(source.uri),
+    ORIGINAL_QUALITY,
+    byWayOfPng ? SaveFormat.PNG : SaveFormat.JPEG,
+  ).finally(() => source.delete());
+  const saved = new File(uri);
+  if (!byWayOfPng) return saved;
+  const png = await saved.bytes().finally(() => saved.delete());
+  return flattened({format: 'png', bytes: png, orientation: 1});
+}
+
+/** Unlike the gallery, the file picker gives true names and dates. */
+async function pickFromFiles(): Promise<PickedFile[]> {
+  const {assets} = await getDocumentAsync({
+    type: 'image/*',
+    multiple: true,
+    copyToCacheDirectory: false,
+  });
+  return (assets ?? []).map(({uri, name, size, lastModified}) =>
+    pickedFile(new File(uri), {
+      name,
+      size,
+      modifiedAt: lastModified,
+      // iOS always hands over a copy. Android's address is the user's own file.
+      own: Platform.OS === 'ios',
+    }),
+  );
 }
 
 export const picker: PhotoPicker = {
   lanes: 2,
-  async pick() {
-    const {assets} = await launchImageLibraryAsync({
-      mediaTypes: ['images'],
-      allowsMultipleSelection: true,
-      selectionLimit: 0,
-      orderedSelection: true,
-      // With these two the picker hands over the file's own bytes, tags and all.
-      quality: 1,
-      preferredAssetRepresentationMode:
-        UIImagePickerPreferredAssetRepresentationMode.Current,
-    }).catch(error => {
-      if (isDiskFull(error)) throw error;
-      throw new JournalError('pickFailed', {cause: error});
-    });
-    return (assets ?? []).map(({uri, fileName}) => {
-      const file = new File(uri);
-      return {
-        ...outsideJpeg(file),
-        name: fileName ?? nameOf(uri),
-        size: file.exists ? file.size : 0,
-        modifiedAt: null,
-      };
-    });
-  },
+  hasFiles: true,
+  pick: (source, onWait) =>
+    source === 'files' ? pickFromFiles() : pickFromGallery(onWait),
   toJpeg: picture =>
     conversions(async () => outsideJpeg(await convert(picture))),
 };

@@ -3,6 +3,7 @@ import {launchImageLibraryAsync} from 'expo-image-picker';
 import {withProfile} from '@/rules/formats/jpegRewrite';
 import {heicProfile} from '@/rules/formats/pictureContainers';
 import {inPictureWorker, WORKER_COUNT} from '@/services/browser/pictureWorkers';
+import {readerOf} from '@/services/browser/privateFiles';
 import type {OutsideJpeg, PhotoPicker} from '@/types/import';
 import type {Bytes} from '@/types/services';
 import {createQueue} from '@/utils/async';
@@ -31,6 +32,7 @@ async function heicToJpeg(bytes: Bytes): Promise<Blob> {
 export const picker: PhotoPicker = {
   // Two more than the workers, which then never wait for a photo to be stored.
   lanes: WORKER_COUNT + 2,
+  hasFiles: false,
   async pick() {
     let files: File[] = [];
     // The library would load every picked photo at once, and reject them all
@@ -51,6 +53,7 @@ export const picker: PhotoPicker = {
       name: file.name,
       size: file.size,
       modifiedAt: file.lastModified,
+      readStart: length => readerOf(file).read(0, length),
     }));
   },
   toJpeg: ({format, bytes, orientation}) =>

@@ -13,14 +13,15 @@ import type {Size} from '@/types/geometry';
 import type {Capture, Imaging} from '@/types/imaging';
 
 /** Saves to the cache, and frees the bitmaps without waiting for the collector. */
-export async function saveJpeg(
+export async function savePicture(
   context: ImageManipulatorContext,
   compress: number,
+  format = SaveFormat.JPEG,
 ): Promise<Capture> {
   try {
     const image = await context.renderAsync();
     return await image
-      .saveAsync({format: SaveFormat.JPEG, compress})
+      .saveAsync({format, compress})
       .finally(() => image.release());
   } finally {
     context.release();
@@ -40,7 +41,7 @@ export async function copyPicture(
     for (const {path, width, height} of copies) {
       const context = ImageManipulator.manipulate(source);
       if (quarterTurns) context.rotate(quarterTurns * 90);
-      const {uri} = await saveJpeg(
+      const {uri} = await savePicture(
         context.resize({width, height}),
         COPY_QUALITY,
       );
@@ -53,7 +54,7 @@ export async function copyPicture(
 
 // The iOS picker writes to the cache itself, beside the app's own assets.
 const LEFTOVER =
-  /^(Camera|ImageManipulator|ImagePicker|(?!ExponentAsset).+\.(jpe?g|png|hei[cf]|webp|avif|dng|tiff?|gif|bmp))$/i;
+  /^(Camera|ImageManipulator|ImagePicker|import-.+|(?!ExponentAsset).+\.(jpe?g|png|hei[cf]|webp|avif|dng|tiff?|gif|bmp))$/i;
 
 export const imaging: Imaging = {
   async clearLeftovers() {
@@ -70,7 +71,7 @@ export const imaging: Imaging = {
     if (turn) context.rotate(turn);
     context.crop({originX, originY, width, height});
     if (flip) context.flip(FlipType.Horizontal);
-    return saveJpeg(context, ORIGINAL_QUALITY);
+    return savePicture(context, ORIGINAL_QUALITY);
   },
   readCapture: capture => new File(capture.uri).bytes(),
   async discardCapture(capture) {

@@ -1,12 +1,7 @@
 import {COPY_EDGE_PX} from '@/constants/limits';
+import {withCaptureDate} from '@/rules/formats/captureDate';
 import {jpegHeader} from '@/rules/formats/jpegFacts';
-import {withoutExif} from '@/rules/formats/pictureContainers';
 import {DATE_SOURCES} from '@/rules/import/importDates';
-import {
-  checkByteSize,
-  checkPicture,
-  UnreadableFile,
-} from '@/rules/import/importFiles';
 import {shrinkTo} from '@/rules/photo/geometry';
 import {
   COPY_KINDS,
@@ -15,75 +10,37 @@ import {
   tempPath,
 } from '@/rules/photo/paths';
 import {storePhoto} from '@/tasks/photo/storePhoto';
-import type {
-  Candidate,
-  PickedFile,
-  PictureFormat,
-  PictureTags,
-  Prepared,
-} from '@/types/import';
+import type {Candidate, Prepared} from '@/types/import';
 import type {Photo} from '@/types/records';
 import type {Bytes, Services} from '@/types/services';
-import {isDiskFull, type PlainCode} from '@/utils/errors';
 
-import {readPictureTags} from './pictureTags';
-
-type Opened = {bytes: Bytes; format: PictureFormat; tags: PictureTags};
+import {asJpeg, blameFile, type Opened, openPicked} from './pickedPicture';
 
 export function waitingCopy(id: string, kind: CopyKind): string {
   return tempPath('import', `${id}-${kind}.jpg`);
 }
 
-function blameFile(code: PlainCode): (error: unknown) => never {
-  return error => {
-    throw isDiskFull(error) ? error : new UnreadableFile(code, {cause: error});
-  };
-}
-
-const notOpened = blameFile('fileNotOpened');
-const notDecoded = blameFile('fileNotDecoded');
-
-export async function openPicked(file: PickedFile): Promise<Opened> {
-  checkByteSize(file.size);
-  const bytes = await file.read().catch(notOpened);
-  const format = checkPicture(bytes);
-  return {bytes, format, tags: await readPictureTags(bytes)};
-}
-
 /** Making the copies first proves that the photo can be shown. */
 export async function preparePicked(
-  {picker}: Services,
+  services: Services,
   {id, file}: Pick<Candidate, 'id' | 'file'>,
-  {bytes, format, tags}: Opened,
+  opened: Opened,
 ): Promise<{prepared: Prepared; bytes: Bytes}> {
-  const jpeg =
-    format === 'jpeg'
-      ? file
-      : await picker
-          .toJpeg(
-            // A HEIC's own boxes turn it, and its EXIF only repeats them.
-            format === 'heic'
-              ? {format, bytes, orientation: 1}
-              : {
-                  format,
-                  bytes: withoutExif(bytes, format),
-                  orientation: tags.orientation,
-                },
-          )
-          .catch(notDecoded);
+  const jpeg = await asJpeg(services, file, opened);
+  const converted = jpeg !== file;
   try {
-    const final = format === 'jpeg' ? bytes : await jpeg.read();
-    const {width, height} = jpegHeader(final)!;
+    const bytes = converted ? await jpeg.read() : opened.bytes;
+    const {width, height} = jpegHeader(bytes)!;
     await jpeg.makeCopies(
       COPY_KINDS.map(kind => ({
         path: waitingCopy(id, kind),
         ...shrinkTo({width, height}, COPY_EDGE_PX[kind]),
       })),
     );
-    return {prepared: {jpeg, width, height}, bytes: final};
+    return {prepared: {jpeg, converted, width, height}, bytes};
   } catch (error) {
-    jpeg.release();
-    return notDecoded(error);
+    if (converted) jpeg.release();
+    return blameFile('fileNotDecoded')(error);
   }
 }
 
@@ -101,9 +58,13 @@ export async function addCandidate(
       candidate,
       await openPicked(file),
     );
-    const ready = {...candidate, prepared: late.prepared};
-    return addCandidate(services, projectId, ready);
+    return addCandidate(services, projectId, {
+      ...candidate,
+      prepared: late.prepared,
+    });
   }
+  const jpeg =
+    bytes ?? (await prepared.jpeg.read().catch(blameFile('fileNotOpened')));
   const photo = await storePhoto(
     services,
     {
@@ -115,11 +76,11 @@ export async function addCandidate(
       dateSource: DATE_SOURCES[date.origin],
       lens: 'import',
       // Unconverted and still in hand, these are the bytes that were hashed.
-      sha256: bytes && prepared.jpeg === file ? candidate.sha256 : undefined,
+      sha256: bytes && !prepared.converted ? candidate.sha256 : undefined,
       sourceSha256: candidate.sha256,
       createdAt: candidate.createdAt,
     },
-    bytes ?? (await prepared.jpeg.read().catch(notOpened)),
+    prepared.converted ? withCaptureDate(jpeg, date) : jpeg,
   );
   // The photo is safe by now, and a copy that fails to move is made on need.
   await Promise.all(
@@ -129,28 +90,31 @@ export async function addCandidate(
         .catch(services.log.catcher('import copy')),
     ),
   );
-  releaseCandidate(candidate);
+  file.release();
+  prepared.jpeg.release();
   return photo;
 }
 
-function releaseCandidate({file, prepared}: Candidate): void {
-  file.release();
-  prepared?.jpeg.release();
+/** Drops what was made from a file. Never rejects: the next launch empties tmp/ anyway. */
+export async function discardPrepared(
+  {files, log}: Services,
+  {id, prepared}: Candidate,
+): Promise<void> {
+  if (!prepared) return;
+  if (prepared.converted) prepared.jpeg.release();
+  await Promise.all(
+    COPY_KINDS.map(kind =>
+      files.remove(waitingCopy(id, kind)).catch(log.catcher('import clean-up')),
+    ),
+  );
 }
 
-/** Never rejects: the next launch empties the temporary folder anyway. */
 export async function discardCandidates(
-  {files, log}: Services,
+  services: Services,
   candidates: Candidate[],
 ): Promise<void> {
   for (const candidate of candidates) {
-    releaseCandidate(candidate);
-    await Promise.all(
-      COPY_KINDS.map(kind =>
-        files
-          .remove(waitingCopy(candidate.id, kind))
-          .catch(log.catcher('import clean-up')),
-      ),
-    );
+    candidate.file.release();
+    await discardPrepared(services, candidate);
   }
 }

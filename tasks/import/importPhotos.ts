@@ -1,11 +1,6 @@
-import {
-  COPIES_BYTES,
-  FILE_MAX_BYTES,
-  HEAVY_FILE_BYTES,
-} from '@/constants/importLimits';
-import {importDate} from '@/rules/import/importDates';
+import {COPIES_BYTES, FILE_MAX_BYTES} from '@/constants/importLimits';
 import {indexDuplicates} from '@/rules/import/importDuplicates';
-import {UnreadableFile} from '@/rules/import/importFiles';
+import {doubtOf} from '@/rules/import/importReview';
 import {requireSpace} from '@/tasks/shell/storage';
 import type {
   Candidate,
@@ -14,57 +9,28 @@ import type {
   ReviewItem,
 } from '@/types/import';
 import type {Photo} from '@/types/records';
-import type {JobControl, Services} from '@/types/services';
+import type {Services} from '@/types/services';
 import {createQueue} from '@/utils/async';
-import {describeError} from '@/utils/errors';
 
+import {eachFile, type ImportControl} from './eachFile';
 import {
   addCandidate,
   discardCandidates,
-  openPicked,
+  discardPrepared,
   preparePicked,
 } from './importCandidate';
+import {mendFrom, openPicked} from './pickedPicture';
+import {surveyBatch} from './surveyBatch';
 
 export const NOTHING_IMPORTED: ImportOutcome = {
-  added: 0,
+  added: [],
+  mended: 0,
   held: [],
   unread: [],
+  unreached: [],
+  range: null,
   error: null,
 };
-
-/**
- * Works through a batch a few at a time, starting them in order. A bad file is
- * noted; any other failure, like a cancel, lets those under way end and starts no more.
- */
-async function eachFile<Item extends {file: PickedFile}>(
-  {picker, log}: Services,
-  items: Item[],
-  {signal, onProgress}: JobControl,
-  work: (item: Item) => Promise<void>,
-): Promise<Pick<ImportOutcome, 'unread' | 'error'>> {
-  const lanes = createQueue(picker.lanes);
-  const heavy = createQueue();
-  const unread: ImportOutcome['unread'] = [];
-  let error: string | null = null;
-  let done = 0;
-  const attempt = async (item: Item): Promise<void> => {
-    if (signal.aborted || error) return;
-    const {name, size} = item.file;
-    try {
-      await (size > HEAVY_FILE_BYTES ? heavy(() => work(item)) : work(item));
-    } catch (failure) {
-      log.note('import', failure);
-      if (failure instanceof UnreadableFile) {
-        unread.push({name, cause: failure.message});
-      } else {
-        error ??= describeError(failure);
-      }
-    }
-    onProgress(++done, items.length);
-  };
-  await Promise.all(items.map(item => lanes(() => attempt(item))));
-  return {unread, error};
-}
 
 /** Leaves out files that will be refused, and those that look already added. */
 function spaceNeeded(files: PickedFile[], series: Photo[]): number {
@@ -74,6 +40,9 @@ function spaceNeeded(files: PickedFile[], series: Photo[]): number {
     .reduce((sum, {size}) => sum + size + COPIES_BYTES, 0);
 }
 
+const idsOf = (stored: Map<string, Photo>): string[] =>
+  [...stored.values()].map(({id}) => id);
+
 /**
  * Adds each photo that leaves nothing to decide, and holds the others for the
  * review. `earlier` is the same import so far, when the user adds more.
@@ -82,43 +51,89 @@ export async function importPicked(
   services: Services,
   projectId: string,
   files: PickedFile[],
-  control: JobControl,
+  control: ImportControl,
   earlier = NOTHING_IMPORTED,
 ): Promise<ImportOutcome> {
   const {clock, db, digests} = services;
   const series = await db.photos.series(projectId);
   await requireSpace(services, spaceNeeded(files, series));
+  const survey = await surveyBatch(
+    services,
+    files,
+    {series, held: earlier.held},
+    control.signal,
+  );
   const index = indexDuplicates(series);
   for (const candidate of earlier.held) index.add({candidate});
 
   const startedAt = clock.now();
-  // One "now" for the batch, so that undated photos keep the order picked.
-  const batchClock = {...clock, now: () => startedAt};
   const items = files.map((file, position) => ({
     id: services.newId(),
     file,
     createdAt: startedAt + position,
   }));
-  const held: ReviewItem[] = [];
+  const held = new Map(earlier.held.map(each => [each.id, each]));
   const stored = new Map<string, Photo>();
   const inOrder = createQueue();
+  let {mended} = earlier;
 
+  /** Null for a file that went to mend the photo that it was imported as. */
   const examine = async (item: (typeof items)[number]) => {
     const opened = await openPicked(item.file);
     const sha256 = await digests.sha256(opened.bytes);
+    const madeGood = await mendFrom(
+      services,
+      index.claimStored(sha256),
+      item.file,
+      opened,
+    );
+    mended += madeGood;
+    if (madeGood > 0) return null;
     const ready = index.hasFile(sha256)
       ? null
       : await preparePicked(services, item, opened);
     const candidate: Candidate = {
       ...item,
       sha256,
-      date: importDate(opened.tags, item.file, batchClock),
+      date: survey.dateOf(opened.tags, item.file),
       prepared: ready?.prepared ?? null,
     };
     return {candidate, bytes: ready?.bytes};
   };
 
-  const {unread, error} = await eachFile(
+  /** Whether the photo can go straight in. */
+  const sort = (candidate: Candidate): boolean => {
+    const {date} = candidate;
+    const duplicate = index.find(candidate);
+    const stray = survey.strayOf(date);
+    const twin =
+      duplicate?.kind === 'sameFile' && 'candidate' in duplicate.match
+        ? held.get(duplicate.match.candidate.id)
+        : undefined;
+    // The same file again under its true name, as from Files, only brings its date.
+    if (twin?.date.origin === 'now' && date.origin !== 'now') {
+      held.set(twin.id, {
+        ...twin,
+        date,
+        doubt: doubtOf(date, twin.duplicate, stray) ?? twin.doubt,
+      });
+      void discardPrepared(services, candidate);
+      return false;
+    }
+    index.add({candidate});
+    const doubt = doubtOf(date, duplicate, stray);
+    if (!doubt) return true;
+    held.set(candidate.id, {
+      ...candidate,
+      duplicate,
+      doubt,
+      keep: doubt !== 'sameFile',
+    });
+    control.onArrive?.(candidate.prepared ? {candidate} : duplicate!.match);
+    return false;
+  };
+
+  const {unread, unreached, error} = await eachFile(
     services,
     items,
     control,
@@ -128,32 +143,35 @@ export async function importPicked(
       examined.catch(() => {});
       // Of two alike, the one picked later is the duplicate, whichever decodes first.
       const sure = await inOrder(async () => {
-        const {candidate} = await examined;
-        const duplicate = index.find(candidate);
-        index.add({candidate});
-        if (!duplicate && candidate.date.origin === 'capture') return true;
-        held.push({
-          ...candidate,
-          duplicate,
-          keep: duplicate?.kind !== 'sameFile',
-        });
-        return false;
+        const found = await examined;
+        return found && sort(found.candidate) ? found : null;
       });
       if (!sure) return;
-      const {candidate, bytes} = await examined;
-      stored.set(
-        item.id,
-        await addCandidate(services, projectId, candidate, bytes),
-      );
+      try {
+        const photo = await addCandidate(
+          services,
+          projectId,
+          sure.candidate,
+          sure.bytes,
+        );
+        stored.set(item.id, photo);
+        control.onArrive?.({photo});
+      } catch (failure) {
+        await discardPrepared(services, sure.candidate);
+        throw failure;
+      }
     },
   );
 
-  const waiting = new Set(held.map(({id}) => id));
+  const waiting = new Set([...held.keys(), ...unreached.map(({id}) => id)]);
   for (const {id, file} of items) if (!waiting.has(id)) file.release();
   return {
-    added: earlier.added + stored.size,
-    held: [...earlier.held, ...held.map(each => withStoredMatch(each, stored))],
+    added: [...earlier.added, ...idsOf(stored)],
+    mended,
+    held: [...held.values()].map(each => withStoredMatch(each, stored)),
     unread: [...earlier.unread, ...unread],
+    unreached: unreached.map(({file}) => file),
+    range: survey.range,
     error,
   };
 }
@@ -169,26 +187,31 @@ function withStoredMatch(
   return photo ? {...held, duplicate: {...duplicate, match: {photo}}} : held;
 }
 
-/** Adds what the review kept. After a failure, the rest are still held. */
+/** Adds what the review kept. After a failure or Cancel, the rest are still held. */
 export async function importReviewed(
   services: Services,
   projectId: string,
-  {added, held}: ImportOutcome,
-  control: JobControl,
+  earlier: ImportOutcome,
+  control: ImportControl,
 ): Promise<ImportOutcome> {
   const stored = new Map<string, Photo>();
-  const {unread, error} = await eachFile(
+  const {unread, unreached, error} = await eachFile(
     services,
-    held.filter(({keep}) => keep),
+    earlier.held.filter(({keep}) => keep),
     control,
-    async each =>
-      void stored.set(each.id, await addCandidate(services, projectId, each)),
+    async each => {
+      const photo = await addCandidate(services, projectId, each);
+      stored.set(each.id, photo);
+      control.onArrive?.({photo});
+    },
   );
-  const rest = held.filter(({id}) => !stored.has(id));
-  if (!error) await discardCandidates(services, rest);
+  const rest = earlier.held.filter(({id}) => !stored.has(id));
+  const goesOn = unreached.length > 0;
+  if (!goesOn) await discardCandidates(services, rest);
   return {
-    added: added + stored.size,
-    held: error ? rest.map(each => withStoredMatch(each, stored)) : [],
+    ...earlier,
+    added: [...earlier.added, ...idsOf(stored)],
+    held: goesOn ? rest.map(each => withStoredMatch(each, stored)) : [],
     unread,
     error,
   };

@@ -2,11 +2,19 @@ import type {PictureTags} from '@/types/import';
 import type {Bytes} from '@/types/services';
 
 type Group = Record<string, {value?: unknown} | undefined>;
-type Groups = {exif?: Group; xmp?: Group};
+type Groups = {exif?: Group; xmp?: Group; pngText?: Group; gif?: Group};
 
 function textOf(group: Group | undefined, name: string): string | undefined {
   const [value] = [group?.[name]?.value].flat();
   return typeof value === 'string' ? value : undefined;
+}
+
+function areaOf(
+  group: Group | undefined,
+  width: string,
+  height: string,
+): number {
+  return Number(group?.[width]?.value) * Number(group?.[height]?.value) || 0;
 }
 
 async function groupsOf(bytes: Bytes): Promise<Groups> {
@@ -23,7 +31,7 @@ async function groupsOf(bytes: Bytes): Promise<Groups> {
         : buffer.slice(byteOffset, byteOffset + length),
       {
         expanded: true,
-        includeTags: {exif: true, xmp: true},
+        includeTags: {exif: true, xmp: true, png: true, gif: true},
         domParser: new DOMParser({onError() {}}),
       },
     ) as Groups;
@@ -34,7 +42,7 @@ async function groupsOf(bytes: Bytes): Promise<Groups> {
 }
 
 export async function readPictureTags(bytes: Bytes): Promise<PictureTags> {
-  const {exif, xmp} = await groupsOf(bytes);
+  const {exif, xmp, pngText, gif} = await groupsOf(bytes);
   const fromExif = (kind: string) => ({
     text: textOf(exif, `DateTime${kind}`),
     offset: textOf(exif, `OffsetTime${kind}`),
@@ -49,8 +57,14 @@ export async function readPictureTags(bytes: Bytes): Promise<PictureTags> {
         'CreateDate',
         'DateTimeDigitized',
       ].map(fromXmp),
+      {text: textOf(pngText, 'Creation Time')},
     ],
     modified: [fromExif(''), fromXmp('ModifyDate')],
     orientation: Number(exif?.Orientation?.value ?? 1),
+    pixels: Math.max(
+      areaOf(exif, 'ImageWidth', 'ImageLength'),
+      areaOf(exif, 'PixelXDimension', 'PixelYDimension'),
+      areaOf(gif, 'Image Width', 'Image Height'),
+    ),
   };
 }
