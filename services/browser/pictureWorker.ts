@@ -1,6 +1,7 @@
 import {COPY_QUALITY, ORIGINAL_QUALITY} from '@/constants/limits';
 import {EXIF_MARKER, jpegHeader, orientedSize} from '@/rules/formats/jpegFacts';
 import {replaceSegments} from '@/rules/formats/jpegRewrite';
+import {END_OF_IMAGE} from '@/rules/formats/jpegSegments';
 import {
   turnedOrientation,
   turnedSize,
@@ -15,7 +16,9 @@ import {writeFile} from './privateFiles';
 type Decoded = {image: ImageBitmap | VideoFrame; orientation: number};
 
 /** Decodes at a half, a quarter or an eighth where that still covers `wanted`. */
-async function decodeFor(jpeg: Blob, wanted: Size): Promise<Decoded> {
+async function decodeFor(file: Blob, wanted: Size): Promise<Decoded> {
+  // Browsers refuse a JPEG that lacks its end marker, and do not mind a second.
+  const jpeg = new Blob([file, Uint8Array.of(0xff, END_OF_IMAGE)]);
   const bytes = new Uint8Array(await jpeg.arrayBuffer());
   const header = jpegHeader(bytes);
   const divisor =
