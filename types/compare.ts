@@ -16,7 +16,30 @@ export type CompareChoice = {
   labelStyle: LabelStyle;
 };
 
-/** Offsets are fractions of the pane's size, so they survive a change of mode. */
+/** The photo that is about a week, a month or a year before the later one. */
+export type Span = {name: 'week' | 'month' | 'year'; place: number};
+
+export type ImageShape = 'original' | 'story' | 'post' | 'square';
+
+export type ImageStyle = {
+  shape: ImageShape;
+  dark: boolean;
+  dates: boolean;
+  name: boolean;
+};
+
+/** All that a saved image shows. */
+export type ImageContent = {
+  /** The earlier first. */
+  photos: Pair<Photo>;
+  first: Photo;
+  projectName: string;
+  labelStyle: LabelStyle;
+  style: ImageStyle;
+  watermark: boolean;
+};
+
+/** Offsets are fractions of the picture's size, so they survive a change of mode. */
 export type Zoom = {scale: number; x: number; y: number};
 
 export type Comparison = {

@@ -1,67 +1,34 @@
 import fc from 'fast-check';
 
 import {
-  imageLayout,
-  MAX_PHOTO_EDGE_PX,
-  sourceFor,
-} from '@/rules/compare/compareImage';
-import {
   MAX_ZOOM,
   NO_ZOOM,
   stageLayout,
-  zoomedAt,
+  zoomedBy,
 } from '@/rules/compare/compareStage';
 import {
   comparisonFileName,
+  pairLabels,
   photoLabel,
   picked,
-  SIDES,
   stepped,
   timeBetween,
 } from '@/rules/compare/comparison';
-import {placePhoto, turnedBounds} from '@/rules/photo/geometry';
 import {
+  findSpans,
   keepComparison,
+  keepPair,
   movedTo,
   openComparison,
 } from '@/tasks/compare/comparisons';
 
+import {anyPair, holds, inside, sizes} from '../support/shapes';
 import {createTestDevice} from '../support/testDevice';
 
 const at = (time, utcOffsetMin = 0) => ({
   takenAt: Date.parse(time),
   utcOffsetMin,
 });
-const holds = (...parts) =>
-  fc.assert(fc.property(...parts), {seed: 5, numRuns: 1000});
-const between = (min, max) => fc.double({min, max, noNaN: true});
-const sizes = (min, max) => ({
-  width: fc.integer({min, max}),
-  height: fc.integer({min, max}),
-});
-const anyPhoto = fc.record({
-  ...sizes(1, 20_000),
-  transform: fc.option(
-    fc.record({
-      scale: between(0.5, 3),
-      dx: between(-1, 1),
-      dy: between(-1, 1),
-      rotation: between(-45, 45),
-    }),
-  ),
-});
-const anyPair = fc.record({a: anyPhoto, b: anyPhoto});
-
-const inside = (inner, {x = 0, y = 0, width, height}) =>
-  inner.x >= x - 1e-6 &&
-  inner.y >= y - 1e-6 &&
-  inner.x + inner.width <= x + width + 1e-6 &&
-  inner.y + inner.height <= y + height + 1e-6;
-const overlap = (p, q) =>
-  p.x < q.x + q.width &&
-  q.x < p.x + p.width &&
-  p.y < q.y + q.height &&
-  q.y < p.y + p.height;
 
 describe('wording', () => {
   test('check 6: two weeks across a clock change are Week 1 and Week 3', () => {
@@ -86,6 +53,17 @@ describe('wording', () => {
     expect(timeBetween({a: b, b: a}, style)).toBe(text);
   });
 
+  test('photos of one day are told apart by their time', () => {
+    const [a, b, c] = ['01T09:00', '01T11:30', '02T09:00'].map(time =>
+      at(`2026-03-${time}Z`),
+    );
+    expect(pairLabels({a, b}, a, 'days')).toEqual({
+      a: expect.stringMatching(/^Day 1, 0?9:00/),
+      b: expect.stringMatching(/^Day 1, 11:30/),
+    });
+    expect(pairLabels({a, b: c}, a, 'days')).toEqual({a: 'Day 1', b: 'Day 2'});
+  });
+
   test('any project name gives a safe file name', () => {
     const [a, b] = [at('2026-03-01T09:00Z'), at('2026-03-15T09:00Z')];
     const name = project => comparisonFileName(project, {a, b}, a);
@@ -108,75 +86,107 @@ describe('picking', () => {
     expect(picked({a: 0, b: 5}, 'a', 5)).toEqual({a: 5, b: 0});
     expect(picked({a: 0, b: 5}, 'b', 2)).toEqual({a: 0, b: 2});
   });
+});
 
-  test('a kept pair follows its photos, and Undo brings it back', async () => {
+describe('the pair', () => {
+  async function series(...ages) {
     const device = await createTestDevice();
     const {services} = device;
     const id = await device.addProject();
-    const open = async () =>
-      openComparison(services, (await services.db.projects.summaries())[0]);
-    await device.addPhoto(id, {daysAgo: 9});
-    expect(await open()).toBeNull();
-    for (const daysAgo of [6, 3, 0]) await device.addPhoto(id, {daysAgo});
-    const choice = await movedTo(services, await open(), {a: 2, b: 1});
-    await keepComparison(services, {...choice, mode: 'fade'});
+    const add = daysAgo => device.addPhoto(id, {daysAgo});
+    for (const age of ages) await add(age);
+    const open = async link =>
+      openComparison(
+        services,
+        (await services.db.projects.summaries([id]))[0],
+        link,
+      );
+    const pick = async places =>
+      keepPair(services, await movedTo(services, await open(), places));
+    const places = async link => Object.values((await open(link)).places);
+    const photos = await services.db.photos.series(id);
+    return {device, services, id, add, open, pick, places, photos};
+  }
 
-    await device.addPhoto(id, {daysAgo: 20});
-    const kept = {photos: choice.photos, places: {a: 3, b: 2}, mode: 'fade'};
-    expect(await open()).toMatchObject(kept);
-    await services.db.photos.setDeleted([choice.photos.a.id], device.now);
-    expect(await open()).toMatchObject({places: {a: 0, b: 2}, mode: 'fade'});
-    await services.db.photos.setDeleted([choice.photos.a.id], null);
-    expect(await open()).toMatchObject(kept);
+  test('needs two photos', async () => {
+    expect(await (await series(9)).open()).toBeNull();
   });
-});
 
-describe('the saved image', () => {
-  test('a fitted photo keeps its shape and size, and never leaves its box', () =>
-    holds(anyPair, pair => {
-      const {cells} = imageLayout(pair);
-      for (const side of SIDES) {
-        const [photo, box] = [pair[side], cells[side].photo];
-        const placed = placePhoto(photo, box, 'whole');
-        const bounds = turnedBounds(placed, placed.rotation);
-        const x = placed.x + (placed.width - bounds.width) / 2;
-        const y = placed.y + (placed.height - bounds.height) / 2;
-        const {width, height} = box;
-        expect(inside({x, y, ...bounds}, {width, height})).toBe(true);
-        expect(placed.width / photo.width).toBeCloseTo(
-          placed.height / photo.height,
-        );
-        if (Math.max(width, height) >= MAX_PHOTO_EDGE_PX) continue;
-        expect(Math.min(placed.width, placed.height) + 1e-3).toBeGreaterThan(
-          Math.min(1080, photo.width, photo.height),
-        );
-      }
-    }));
+  test('follows both ends after a change of mode', async () => {
+    const {services, id, add, open} = await series(9, 6);
+    await keepComparison(services, id, {mode: 'fade'});
+    await add(0);
+    await add(20);
+    expect(await open()).toMatchObject({places: {a: 0, b: 3}, mode: 'fade'});
+  });
 
-  test('photos, labels and the footer are inside it, and none covers another', () =>
-    holds(anyPair, pair => {
-      const layout = imageLayout(pair);
-      const {a, b} = layout.cells;
-      const parts = [a.photo, a.caption, b.photo, b.caption, layout.footer];
-      parts.forEach((part, index) => {
-        expect(inside(part, layout)).toBe(true);
-        expect(parts.slice(0, index).some(p => overlap(p, part))).toBe(false);
-      });
-    }));
+  test('each side follows until another photo is picked for it', async () => {
+    const {add, pick, places} = await series(9, 7, 6, 5);
+    await pick({a: 1, b: 3});
+    await add(4);
+    expect(await places()).toEqual([1, 4]);
+    await pick({a: 0, b: 2});
+    await add(3);
+    await add(20);
+    expect(await places()).toEqual([0, 3]);
+    await pick({a: 0, b: 6});
+    await add(1);
+    expect(await places()).toEqual([0, 7]);
+  });
+
+  test('a deleted photo takes only its own side, and Undo brings it back', async () => {
+    const {device, services, id, open, pick, places, photos} = await series(
+      9,
+      6,
+      3,
+      0,
+    );
+    const style = {mode: 'fade', labelStyle: 'weeks'};
+    await keepComparison(services, id, style);
+    await pick({a: 2, b: 1});
+    await services.db.photos.setDeleted(photos[2].id, device.now);
+    expect(await open()).toMatchObject({places: {a: 0, b: 1}, ...style});
+    await services.db.photos.setDeleted(photos[2].id, null);
+    expect(await places()).toEqual([2, 1]);
+  });
 
   test.each([
-    [3024, 4032, 'screen'],
-    [3840, 2160, 'screen'],
-    [1800, 300, 'screen'],
-    [9000, 2000, 'original'],
-  ])(
-    'a photo of %i x %i is drawn from its %s file',
-    (width, height, source) => {
-      const photo = {width, height, transform: null};
-      const {cells} = imageLayout({a: photo, b: photo});
-      expect(sourceFor(photo, cells.a.photo)).toBe(source);
-    },
-  );
+    [{a: 1}, [1, 3]],
+    [{b: 1}, [1, 3]],
+    [{a: 3}, [0, 3]],
+    [{a: 2, b: 0}, [0, 2]],
+    [{a: 1, b: 1}, [1, 3]],
+    [{a: 9, b: 2}, [2, 3]],
+    [{a: 9}, [1, 2]],
+  ])('a link to %j opens %j', async (link, expected) => {
+    const {pick, places, photos} = await series(9, 6, 3, 0);
+    await pick({a: 1, b: 2});
+    const ids = Object.entries(link).map(([side, place]) => [
+      side,
+      photos[place]?.id ?? 'gone',
+    ]);
+    expect(await places(Object.fromEntries(ids))).toEqual(expected);
+  });
+
+  test("a link to another project's photo is ignored", async () => {
+    const {device, services, places} = await series(9, 6, 3);
+    const other = await device.addProject();
+    await device.addPhoto(other, {daysAgo: 5});
+    const [stranger] = await services.db.photos.series(other);
+    expect(await places({a: stranger.id})).toEqual([0, 2]);
+  });
+
+  test.each([
+    [[400, 364, 33, 20, 8, 7, 6, 0], {week: 5, month: 2, year: 1}],
+    [[60, 30, 0], {month: 1}],
+    [[200, 3, 0], {}],
+  ])('photos %j days old have the spans %j', async (ages, expected) => {
+    const {services, photos} = await series(...ages);
+    const spans = await findSpans(services, photos.at(-1));
+    expect(
+      Object.fromEntries(spans.map(({name, place}) => [name, place])),
+    ).toEqual(expected);
+  });
 });
 
 describe('the stage', () => {
@@ -189,13 +199,35 @@ describe('the stage', () => {
         inside({x: 0, y: 0, ...stageLayout(pair, mode, room).size}, room),
     ));
 
+  test('side by side trims portraits to fill a phone, or shows them whole', () => {
+    const photo = {width: 3000, height: 4000};
+    const layout = whole =>
+      stageLayout(
+        {a: photo, b: photo},
+        'sideBySide',
+        {width: 390, height: 500},
+        whole,
+      );
+    expect(layout(false)).toMatchObject({
+      pane: {width: 193, height: 360},
+      picture: {width: 270},
+    });
+    expect(layout(true)).toMatchObject({
+      pane: {width: 193, height: 257},
+      picture: {width: 193},
+    });
+  });
+
   test('a zoom keeps the point under the fingers, in either pane', () => {
-    const layout = {pane: {width: 200, height: 400}, offset: {x: 204, y: 0}};
+    const pane = {width: 200, height: 400};
+    const layout = {pane, picture: pane, offset: {x: 204, y: 0}};
+    const pinch = (from, scale, x, y) =>
+      zoomedBy(from, {from: {x, y}, to: {x, y}, scale}, layout);
     const zoom = {scale: 2, x: 0.25, y: 0};
-    expect(zoomedAt(NO_ZOOM, 2, {x: 50, y: 200}, layout)).toEqual(zoom);
-    expect(zoomedAt(NO_ZOOM, 2, {x: 254, y: 200}, layout)).toEqual(zoom);
-    expect(zoomedAt(zoom, 99, {x: 0, y: 0}, layout).scale).toBe(MAX_ZOOM);
-    const out = zoomedAt(zoom, 0.1, {x: 0, y: 0}, layout);
+    expect(pinch(NO_ZOOM, 2, 50, 200)).toEqual(zoom);
+    expect(pinch(NO_ZOOM, 2, 254, 200)).toEqual(zoom);
+    expect(pinch(zoom, 99, 0, 0).scale).toBe(MAX_ZOOM);
+    const out = pinch(zoom, 0.1, 0, 0);
     expect([out.scale, Math.abs(out.x), Math.abs(out.y)]).toEqual([1, 0, 0]);
   });
 });

@@ -48,33 +48,35 @@ async function draw(...indexes) {
   await settle();
 }
 
-async function openPreview() {
+async function send(action) {
   await openCompare();
   await press('Save image');
-  await draw(0, 1);
+  await press(action);
 }
 
 test('the capture waits for both photos, at one device pixel per pixel', async () => {
   await openCompare();
   await press('Save image');
+  await press('Story', 'radio');
+  await press('Save');
   await draw(0, 0);
   expect(captureRef).not.toHaveBeenCalled();
+  const pixels = {width: 1080, height: 1920};
+  expect(canvas()).toHaveStyle({width: pixels.width / PixelRatio.get()});
+  expect(within(canvas()).getByText(WATERMARK_TEXT, UNSEEN)).toBeTruthy();
   await draw(1);
   expect(captureRef).toHaveBeenCalledTimes(1);
-  const pixels = {width: 2304, height: 1728};
-  expect(canvas()).toHaveStyle({width: pixels.width / PixelRatio.get()});
   expect(captureRef.mock.calls[0][1]).toEqual({
     format: 'png',
     result: 'tmpfile',
     ...(Platform.OS === 'ios' ? {useRenderInContext: true} : pixels),
   });
-  expect(screen.getByText(WATERMARK_TEXT, UNSEEN)).toBeTruthy();
 });
 
 test('Save asks only to add to the gallery', async () => {
   ownPremium();
-  await openPreview();
-  await press('Save');
+  await send('Save');
+  await draw(0, 1);
   expect(requestPermissionsAsync).toHaveBeenCalledWith(true, []);
   expect(Asset.create.mock.calls).toEqual([[expect.stringMatching(FILE)]]);
   expect(screen.getByText('Saved to your gallery')).toBeOnTheScreen();
@@ -83,8 +85,8 @@ test('Save asks only to add to the gallery', async () => {
 
 test('a refused gallery is explained, and Share still works', async () => {
   requestPermissionsAsync.mockResolvedValueOnce({granted: false});
-  await openPreview();
-  await press('Save');
+  await send('Save');
+  await draw(0, 1);
   expect(screen.getByRole('alert')).toHaveTextContent(/not allowed.+Share/);
   expect(Asset.create).not.toHaveBeenCalled();
   await press('Share');
@@ -95,15 +97,41 @@ test('a refused gallery is explained, and Share still works', async () => {
 });
 
 test('a photo that is never drawn ends in Retry, not in a blank image', async () => {
-  await openCompare();
-  await press('Save image');
+  await send('Save');
   await draw(0);
   await settle(30_000);
   expect(screen.getByRole('alert')).toHaveTextContent(/could not be drawn/);
   expect(captureRef).not.toHaveBeenCalled();
   await press('Retry');
   await draw(0, 1);
-  expect(screen.getByRole('button', {name: 'Save'})).toBeOnTheScreen();
+  expect(screen.getByText('Saved to your gallery')).toBeOnTheScreen();
+});
+
+test('closing the preview does not stop a save', async () => {
+  await send('Save');
+  await settle(1000);
+  await press('Close');
+  await draw(0, 1);
+  expect(Asset.create).toHaveBeenCalledTimes(1);
+});
+
+test('a step keeps the last photo until the next is drawn', async () => {
+  await openCompare();
+  const layout = {width: 390, height: 500};
+  fireEvent(screen.getByTestId('compare-room'), 'layout', {
+    nativeEvent: {layout},
+  });
+  const shown = () =>
+    within(screen.getByTestId('compare-stage')).getAllByTestId('image', UNSEEN);
+  const uris = () => shown().map(image => image.props.source.uri);
+  await settle();
+  const [first, latest] = uris();
+  await press('Previous photo');
+  await settle();
+  const next = uris()[2];
+  expect(uris()).toEqual([first, latest, next]);
+  act(() => shown()[2].props.onDisplay());
+  expect(uris()).toEqual([first, next]);
 });
 
 test('the mode is chosen on the segmented control, and is kept', async () => {

@@ -1,68 +1,90 @@
 import {router} from 'expo-router';
 import {type ReactElement, useState} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import Button from '@/components/common/Button';
-import FooterBar from '@/components/common/FooterBar';
 import IconButton from '@/components/common/IconButton';
+import Segments from '@/components/common/Segments';
+import {useImageCapture} from '@/hooks/compare/useImageCapture';
+import {useImageStyle} from '@/hooks/compare/useImageStyle';
 import {useAllowance} from '@/hooks/paywall/useAllowance';
 import {usePremiumGate} from '@/hooks/paywall/usePremiumGate';
-import {earlierFirst, timeBetween} from '@/rules/compare/comparison';
-import type {CompareChoice} from '@/types/compare';
+import {earlierFirst} from '@/rules/compare/comparison';
+import type {CompareChoice, LabelStyle} from '@/types/compare';
 import type {Photo, ProjectSummary} from '@/types/records';
 
+import ImageCanvas from './ImageCanvas';
 import ImageExport from './ImageExport';
 
-type Props = {project: ProjectSummary; first: Photo; choice: CompareChoice};
+type Props = {
+  project: ProjectSummary;
+  first: Photo;
+  choice: CompareChoice;
+  onLabelStyle(style: LabelStyle): void;
+};
+
+const LABEL_STYLES = [
+  ['days', 'Days'],
+  ['weeks', 'Weeks'],
+] as const;
 
 export default function CompareFooter({
   project,
   first,
   choice,
+  onLabelStyle,
 }: Props): ReactElement {
   const gate = usePremiumGate();
   const {watermark} = useAllowance();
-  // Zero while the preview is closed. Each attempt draws its image afresh.
-  const [attempt, setAttempt] = useState(0);
-  const {photos, labelStyle} = choice;
-  const start = (): void => setAttempt(count => count + 1);
-  const close = (): void => setAttempt(0);
+  const {fontScale} = useWindowDimensions();
+  const [open, setOpen] = useState(false);
+  const [style, restyle] = useImageStyle();
+  // Held here, so that closing the preview does not stop a save.
+  const [capture, makeFile] = useImageCapture();
+  const {labelStyle} = choice;
+  const photos = earlierFirst(choice);
+  const content = style && {
+    photos,
+    first,
+    projectName: project.name,
+    labelStyle,
+    style,
+    watermark,
+  };
   const openVideo = (): void =>
     router.navigate(
       `/project/${project.id}/slider-video?a=${photos.a.id}&b=${photos.b.id}&labels=${labelStyle}`,
     );
   return (
-    <>
-      <FooterBar label="Time between" figure={timeBetween(photos, labelStyle)}>
-        <View className="ml-auto flex-row items-center gap-3">
-          <IconButton
-            label="Slider video"
-            icon="film-outline"
-            caption="Video"
-            onPress={() => gate('sliderVideo', openVideo)}
-          />
-          <Button kind="pill" label="Save image" onPress={start} />
-        </View>
-      </FooterBar>
-      {attempt > 0 && (
+    <View className="flex-row flex-wrap items-center justify-end gap-1 px-2 pb-2 pt-1">
+      <View className="mr-auto" style={{width: 40 + 80 * fontScale}}>
+        <Segments
+          label="Labels"
+          options={LABEL_STYLES}
+          value={labelStyle}
+          onChange={onLabelStyle}
+        />
+      </View>
+      <IconButton
+        label="Slider video"
+        icon="film-outline"
+        caption="Video"
+        onPress={() => gate('sliderVideo', openVideo)}
+      />
+      <Button kind="pill" label="Save image" onPress={() => setOpen(true)} />
+      {capture && <ImageCanvas key={capture.id} capture={capture} />}
+      {open && content && (
         <ImageExport
-          key={[
-            attempt,
-            watermark,
-            labelStyle,
-            photos.a.id,
-            photos.b.id,
-          ].join()}
-          projectName={project.name}
-          content={{photos: earlierFirst(choice), first, labelStyle, watermark}}
-          onRetry={start}
-          onClose={close}
+          content={content}
+          makeFile={() => makeFile(content)}
+          onRestyle={restyle}
+          onClose={() => setOpen(false)}
           onUpgrade={() => {
-            close();
-            gate('fullExport', start);
+            setOpen(false);
+            gate('fullExport', () => setOpen(true));
           }}
         />
       )}
-    </>
+    </View>
   );
 }

@@ -1,15 +1,19 @@
-import type {ReactElement} from 'react';
+import {StatusBar} from 'expo-status-bar';
+import {type ReactElement, useState} from 'react';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
 
+import IconButton from '@/components/common/IconButton';
 import Segments from '@/components/common/Segments';
+import ToastSlot from '@/components/common/ToastSlot';
 import TopBar from '@/components/common/TopBar';
-import Txt from '@/components/common/Txt';
 import type {ComparisonControls} from '@/hooks/compare/useComparison';
-import {photoLabel} from '@/rules/compare/comparison';
+import {useStageState} from '@/hooks/compare/useStageGestures';
+import {pairLabels} from '@/rules/compare/comparison';
 import type {CompareChoice} from '@/types/compare';
 import type {Photo, ProjectSummary} from '@/types/records';
 
 import CompareFooter from './CompareFooter';
+import FullScreen from './FullScreen';
 import PairPicker from './PairPicker';
 import Stage from './Stage';
 
@@ -27,10 +31,8 @@ const MODES = [
   ['fade', 'Fade'],
 ] as const;
 
-const LABEL_STYLES = [
-  ['days', 'Days'],
-  ['weeks', 'Weeks'],
-] as const;
+/** Under this, the strip opens only on request and the picture has its room. */
+const ROOMY_PT = {upright: 760, sideways: 480};
 
 export default function CompareView({
   project,
@@ -42,53 +44,89 @@ export default function CompareView({
   const {photos, mode, labelStyle} = choice;
   const {width, height, fontScale} = useWindowDimensions();
   const sideways = width > height;
-  const labels = {
-    a: photoLabel(photos.a, first, labelStyle),
-    b: photoLabel(photos.b, first, labelStyle),
-  };
-  const modes = (
-    <View className="px-4 pt-1">
-      <Segments
-        label="Mode"
-        options={MODES}
-        value={mode}
-        onChange={next => controls.restyle({mode: next})}
-      />
+  const state = useStageState();
+  const [full, setFull] = useState(false);
+
+  const stage = (
+    <Stage
+      photos={photos}
+      labels={pairLabels(photos, first, labelStyle)}
+      mode={mode}
+      state={state}
+      full={full}
+      onFull={setFull}
+    />
+  );
+  const picture = (
+    <View className="min-h-[140px] flex-1">
+      {!full && stage}
+      <ToastSlot floating />
     </View>
   );
+  const modes = (
+    <Segments
+      label="Mode"
+      options={MODES}
+      value={mode}
+      onChange={next => controls.restyle({mode: next})}
+    />
+  );
+  // Large text needs the whole width for the three names.
+  const top =
+    fontScale > 1.2 ? (
+      <View className="pb-1">
+        <TopBar onBack={onBack} />
+        <View className="px-1">{modes}</View>
+      </View>
+    ) : (
+      <View className="w-full max-w-[560px] flex-row items-center self-center py-1 pr-2">
+        <IconButton label="Back" icon="chevron-back" onPress={onBack} />
+        <View className="flex-1">{modes}</View>
+      </View>
+    );
+
   return (
-    <>
-      <TopBar onBack={onBack}>
-        <Txt kind="figure" role="heading" numberOfLines={1} className="flex-1">
-          Compare
-        </Txt>
-        <View className="mr-2" style={{width: 60 + 80 * fontScale}}>
-          <Segments
-            label="Labels"
-            options={LABEL_STYLES}
-            value={labelStyle}
-            onChange={next => controls.restyle({labelStyle: next})}
-          />
-        </View>
-      </TopBar>
-      <ScrollView
-        alwaysBounceVertical={false}
-        contentContainerClassName={`grow ${sideways ? 'flex-row' : ''}`}
+    <View className={`flex-1 ${sideways ? 'flex-row' : ''}`}>
+      {!sideways && top}
+      {!sideways && picture}
+      <View
+        className={
+          sideways ? 'w-[330px]' : 'w-full max-w-[560px] shrink self-center'
+        }
       >
-        {!sideways && modes}
-        <Stage photos={photos} labels={labels} mode={mode} />
-        <View className={`justify-center gap-2 ${sideways ? 'w-[340px]' : ''}`}>
-          {sideways && modes}
+        {sideways && top}
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerClassName="grow justify-center"
+        >
           <PairPicker
+            project={project}
             first={first}
-            count={project.photoCount}
             choice={choice}
-            labels={labels}
+            roomy={
+              height / fontScale >= ROOMY_PT[sideways ? 'sideways' : 'upright']
+            }
             onMove={controls.move}
           />
-        </View>
-      </ScrollView>
-      <CompareFooter project={project} first={first} choice={choice} />
-    </>
+        </ScrollView>
+        <CompareFooter
+          project={project}
+          first={first}
+          choice={choice}
+          onLabelStyle={next => controls.restyle({labelStyle: next})}
+        />
+      </View>
+      {sideways && picture}
+      {full && (
+        <FullScreen
+          label="Comparison, full screen"
+          scheme="dark"
+          onClose={() => setFull(false)}
+        >
+          <StatusBar hidden />
+          {stage}
+        </FullScreen>
+      )}
+    </View>
   );
 }

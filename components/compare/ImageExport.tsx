@@ -1,92 +1,89 @@
 import type {ReactElement} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
 
 import Button from '@/components/common/Button';
-import Notice from '@/components/common/Notice';
-import Sheet from '@/components/common/Sheet';
-import Spinner from '@/components/common/Spinner';
+import IconButton from '@/components/common/IconButton';
+import Txt from '@/components/common/Txt';
 import ExportActions from '@/components/export/ExportActions';
-import Picture from '@/components/photo/Picture';
-import {useImageCapture} from '@/hooks/compare/useImageCapture';
+import {useScheme} from '@/hooks/common/usePalette';
 import {imageLayout} from '@/rules/compare/compareImage';
-import {
-  comparisonFileName,
-  photoLabel,
-  SIDES,
-} from '@/rules/compare/comparison';
+import {isLandscape} from '@/rules/photo/geometry';
+import type {ImageContent, ImageStyle} from '@/types/compare';
 
-import ImageCanvas, {type ImageContent} from './ImageCanvas';
+import FullScreen from './FullScreen';
+import ImageOptions from './ImageOptions';
+import ImagePreview from './ImagePreview';
 
 type Props = {
-  projectName: string;
   content: ImageContent;
-  onRetry(): void;
+  makeFile(): Promise<string>;
+  onRestyle(style: ImageStyle): void;
   onUpgrade(): void;
   onClose(): void;
 };
 
-/** What the sheet needs around the preview. */
-const CONTROLS_PT = 400;
-
-/** Draws the image out of sight, then previews the very file that is saved. */
+/** The preview is live. The file is made only when it is saved or shared. */
 export default function ImageExport({
-  projectName,
   content,
-  onRetry,
+  makeFile,
+  onRestyle,
   onUpgrade,
   onClose,
 }: Props): ReactElement {
-  const {photos, first, labelStyle, watermark} = content;
-  const layout = imageLayout(photos);
-  const [{value: image, error}, target] = useImageCapture(
-    comparisonFileName(projectName, photos, first),
-    layout,
-  );
-  const screen = useWindowDimensions();
-  const height = Math.min(
-    Math.max(160, screen.height - CONTROLS_PT),
-    ((Math.min(screen.width, 560) - 48) * layout.height) / layout.width,
-  );
-  const labels = SIDES.map(side => photoLabel(photos[side], first, labelStyle));
-  return (
-    <>
-      <ImageCanvas layout={layout} content={content} target={target} />
-      <Sheet
-        title="Your comparison"
-        message={`PNG, ${layout.width} × ${layout.height}`}
-        closeLabel="Close"
-        onClose={onClose}
+  const sideways = isLandscape(useWindowDimensions());
+  const layout = imageLayout(content.photos, content.style);
+  const heading = (
+    <View className="min-h-[52px] flex-row items-center gap-1 pl-2 pr-4">
+      <IconButton label="Close" icon="close" onPress={onClose} />
+      <Txt
+        kind="figure"
+        role="heading"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        className="flex-1"
       >
-        <View className="gap-3 px-6 pb-4">
-          {error ? (
-            <>
-              <Notice alert text={`The image was not made. ${error}`} />
-              <Button label="Retry" onPress={onRetry} />
-            </>
-          ) : image ? (
-            <View
-              accessible
-              role="img"
-              aria-label={`Preview: ${labels.join(' and ')}`}
-              style={{height}}
-            >
-              <Picture uri={image.uri} contentFit="contain" />
-            </View>
-          ) : (
-            <View className="justify-center" style={{height: height + 66}}>
-              <Spinner label="Making the image" />
-            </View>
-          )}
-          {image && <ExportActions path={image.path} mimeType="image/png" />}
-          {watermark && !error && (
-            <Button
-              kind="link"
-              label="Remove the watermark"
-              onPress={onUpgrade}
+        Your image
+      </Txt>
+      <Txt kind="hint" tone="quiet" maxFontSizeMultiplier={1.3}>
+        {layout.width} × {layout.height}
+      </Txt>
+    </View>
+  );
+  const preview = <ImagePreview content={content} layout={layout} />;
+  return (
+    <FullScreen label="Your image" scheme={useScheme()} onClose={onClose}>
+      <View className={`flex-1 ${sideways ? 'flex-row' : ''}`}>
+        {!sideways && heading}
+        {!sideways && preview}
+        <View
+          className={
+            sideways ? 'w-[340px]' : 'w-full max-w-[560px] shrink self-center'
+          }
+        >
+          {sideways && heading}
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerClassName="px-3 pt-1"
+          >
+            <ImageOptions style={content.style} onChange={onRestyle} />
+            {content.watermark && (
+              <Button
+                kind="link"
+                label="Remove the watermark"
+                onPress={onUpgrade}
+              />
+            )}
+          </ScrollView>
+          <View className="px-3 pb-3 pt-1">
+            <ExportActions
+              key={JSON.stringify(content)}
+              path={makeFile}
+              mimeType="image/png"
             />
-          )}
+          </View>
         </View>
-      </Sheet>
-    </>
+        {sideways && preview}
+      </View>
+    </FullScreen>
   );
 }

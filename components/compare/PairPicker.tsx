@@ -1,76 +1,78 @@
 import {type ReactElement, useState} from 'react';
 import {View} from 'react-native';
 
+import Icon from '@/components/common/Icon';
 import IconButton from '@/components/common/IconButton';
-import Slider from '@/components/common/Slider';
 import Tap from '@/components/common/Tap';
 import Txt from '@/components/common/Txt';
-import SeriesFailure from '@/components/photo/SeriesFailure';
 import type {Move} from '@/hooks/compare/useComparison';
-import {picked, stepped, swapped} from '@/rules/compare/comparison';
+import {photoLabel, swapped, timeBetween} from '@/rules/compare/comparison';
 import {wallTimeOf} from '@/rules/photo/days';
-import type {CompareChoice, Pair, Side} from '@/types/compare';
-import type {Photo} from '@/types/records';
-import {dateText} from '@/utils/dateText';
+import type {CompareChoice, Side} from '@/types/compare';
+import type {Photo, ProjectSummary} from '@/types/records';
+import {dateTimeText} from '@/utils/dateText';
 
-import PhotoStrip from './PhotoStrip';
+import SidePicker from './SidePicker';
+import SpanChips from './SpanChips';
 
 type Props = {
+  project: ProjectSummary;
   first: Photo;
-  count: number;
   choice: CompareChoice;
-  labels: Pair<string>;
+  /** The strip is always open. Otherwise a side's card opens it, in place of the spans. */
+  roomy: boolean;
   onMove(to: Move): void;
 };
 
 const SIDE_NAMES = {a: 'First photo', b: 'Second photo'};
 
-/** Past this, the strip is too long to cross with a few swipes. */
-const LONG_SERIES_PHOTOS = 30;
-
-/** The strip, its arrows and its slider change whichever side is chosen. */
 export default function PairPicker({
+  project,
   first,
-  count,
-  choice: {photos, places},
-  labels,
+  choice,
+  roomy,
   onMove,
 }: Props): ReactElement {
-  const [side, setSide] = useState<Side>('b');
-  const pick = (place: number): void => onMove(now => picked(now, side, place));
+  const {photos, labelStyle} = choice;
+  const [opened, setOpened] = useState<Side | null>(null);
+  const side = opened ?? (roomy ? 'b' : null);
 
   const sideCard = (each: Side): ReactElement => {
-    const date = dateText(wallTimeOf(photos[each]));
+    const label = photoLabel(photos[each], first, labelStyle);
+    const date = dateTimeText(wallTimeOf(photos[each]));
+    const active = each === side;
     return (
       <Tap
         role="radio"
-        aria-label={`${SIDE_NAMES[each]}: ${labels[each]}, ${date}`}
-        aria-checked={each === side}
-        onPress={() => setSide(each)}
-        className={`flex-1 items-center rounded-[14px] border-2 bg-card px-2 py-1 ${each === side ? 'border-link' : 'border-transparent'}`}
+        aria-label={`${SIDE_NAMES[each]}: ${label}, ${date}`}
+        aria-checked={active}
+        onPress={() => setOpened(active && !roomy ? null : each)}
+        className={`flex-1 items-center justify-center rounded-[14px] border-2 bg-card py-0.5 ${active ? 'border-link' : 'border-transparent'}`}
       >
-        <Txt kind="label">{labels[each]}</Txt>
+        <View className="flex-row items-center gap-1">
+          <Txt kind="label" className="shrink text-center">
+            {label}
+          </Txt>
+          {!roomy && (
+            <Icon name={active ? 'chevron-up' : 'chevron-down'} size={14} />
+          )}
+        </View>
         <Txt kind="hint" tone="quiet" className="text-center">
           {date}
         </Txt>
       </Tap>
     );
   };
-  const arrow = (step: 1 | -1): ReactElement => (
-    <IconButton
-      label={step < 0 ? 'Previous photo' : 'Next photo'}
-      icon={step < 0 ? 'chevron-back' : 'chevron-forward'}
-      disabled={!stepped(places, side, step, count)}
-      onPress={() => onMove(now => stepped(now, side, step, count))}
-    />
-  );
 
   return (
     <View>
+      <Txt kind="tag" tone="quiet" className="py-1 text-center">
+        {timeBetween(photos, labelStyle)} apart
+      </Txt>
       <View
         role="radiogroup"
         aria-label="Photo to change"
-        className="flex-row gap-1 px-4 pb-2"
+        className="flex-row px-2"
       >
         {sideCard('a')}
         <IconButton
@@ -80,27 +82,17 @@ export default function PairPicker({
         />
         {sideCard('b')}
       </View>
-      <SeriesFailure projectId={first.projectId} />
-      <View className="flex-row px-1">
-        {arrow(-1)}
-        <PhotoStrip
+      {(roomy || !side) && (
+        <SpanChips choice={choice} count={project.photoCount} onMove={onMove} />
+      )}
+      {side && (
+        <SidePicker
+          project={project}
           first={first}
-          count={count}
-          places={places}
+          choice={choice}
           side={side}
-          onPick={pick}
+          onMove={onMove}
         />
-        {arrow(1)}
-      </View>
-      {count > LONG_SERIES_PHOTOS && (
-        <View className="px-4">
-          <Slider
-            label="Place in the series"
-            value={places[side] + 1}
-            range={{min: 1, max: count, step: 1}}
-            onChange={value => pick(value - 1)}
-          />
-        </View>
       )}
     </View>
   );

@@ -2,67 +2,90 @@ import {type ReactElement, useEffect, useRef} from 'react';
 import {View, VirtualizedList} from 'react-native';
 
 import {useSize} from '@/hooks/common/useSize';
-import type {Pair, Side} from '@/types/compare';
+import type {LabelStyle, Pair} from '@/types/compare';
 import type {Photo} from '@/types/records';
+import {clamp} from '@/utils/numbers';
 
-import StripCell, {STRIP_CELL_PT} from './StripCell';
+import StripCell, {stripHeight} from './StripCell';
 
 type Props = {
   first: Photo;
   count: number;
+  /** Of a tile, as width over height. */
+  shape: number;
+  labelStyle: LabelStyle;
   places: Pair<number>;
-  side: Side;
+  /** The place that is marked, and kept in the middle. */
+  current: number;
   onPick(place: number): void;
 };
 
+/** Wide enough for "Week 1571". */
+const LEAST_CELL_PT = {tall: 58, wide: 68};
+
 /** Cells have one width and read their own photos, so length costs nothing. */
 export default function PhotoStrip({
-  first,
   count,
   places,
-  side,
+  current,
   onPick,
+  ...series
 }: Props): ReactElement {
   const list = useRef<VirtualizedList<number>>(null);
   const [room, measure] = useSize();
-  const current = places[side];
-  const offset = Math.max(
+  // A whole number of cells is in view, so that no label is cut.
+  const least = LEAST_CELL_PT[series.shape > 1 ? 'wide' : 'tall'];
+  const across = room?.width ?? least;
+  const inView = Math.max(1, Math.floor(across / least));
+  const width = across / inView;
+  const leftmost = clamp(
+    current - Math.floor(inView / 2),
     0,
-    (current + 0.5) * STRIP_CELL_PT - (room?.width ?? 0) / 2,
+    Math.max(0, count - inView),
   );
+  const offset = leftmost * width;
   useEffect(
     () => list.current?.scrollToOffset({offset, animated: false}),
     [offset],
   );
 
   return (
-    <View onLayout={measure} className="flex-1">
-      <VirtualizedList<number>
-        ref={list}
-        testID="photo-strip"
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        data={places}
-        getItemCount={() => count}
-        getItem={(_, place) => place}
-        getItemLayout={(_, index) => ({
-          index,
-          length: STRIP_CELL_PT,
-          offset: index * STRIP_CELL_PT,
-        })}
-        keyExtractor={String}
-        initialNumToRender={5}
-        windowSize={3}
-        renderItem={({item: place}) => (
-          <StripCell
-            first={first}
-            place={place}
-            current={place === current}
-            compared={place === places.a || place === places.b}
-            onPress={() => onPick(place)}
-          />
-        )}
-      />
+    <View
+      onLayout={measure}
+      className="flex-1"
+      style={{height: stripHeight(series.shape)}}
+    >
+      {room && (
+        <VirtualizedList<number>
+          ref={list}
+          testID="photo-strip"
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          snapToInterval={width}
+          data={places}
+          getItemCount={() => count}
+          getItem={(_, place) => place}
+          getItemLayout={(_, index) => ({
+            index,
+            length: width,
+            offset: index * width,
+          })}
+          keyExtractor={String}
+          initialScrollIndex={leftmost}
+          initialNumToRender={inView}
+          windowSize={3}
+          renderItem={({item: place}) => (
+            <StripCell
+              {...series}
+              place={place}
+              width={width}
+              current={place === current}
+              compared={place === places.a || place === places.b}
+              onPress={() => onPick(place)}
+            />
+          )}
+        />
+      )}
     </View>
   );
 }

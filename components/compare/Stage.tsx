@@ -1,53 +1,88 @@
-import {type ReactElement, useEffect, useState} from 'react';
+import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {useSharedValue} from 'react-native-reanimated';
 
 import Slider from '@/components/common/Slider';
-import Txt from '@/components/common/Txt';
 import {useSize} from '@/hooks/common/useSize';
-import {stageLayout} from '@/rules/compare/compareStage';
-import type {CompareMode, Pair} from '@/types/compare';
+import type {StageState} from '@/hooks/compare/useStageGestures';
+import {NO_ZOOM, stageLayout} from '@/rules/compare/compareStage';
+import type {CompareMode, Pair, Zoom} from '@/types/compare';
 import type {Photo} from '@/types/records';
 
+import StageButton from './StageButton';
 import StageFrame from './StageFrame';
 
-type Props = {photos: Pair<Photo>; labels: Pair<string>; mode: CompareMode};
+type Props = {
+  photos: Pair<Photo>;
+  labels: Pair<string>;
+  mode: CompareMode;
+  state: StageState;
+  full: boolean;
+  onFull(full: boolean): void;
+};
 
-/** The picture, as large as the room allows, and the fade's slider. */
-export default function Stage({photos, labels, mode}: Props): ReactElement {
+const BUTTON_ZOOM: Zoom = {scale: 2.5, x: 0, y: 0};
+
+/** The picture, as large as the room allows, with its buttons and the fade's slider. */
+export default function Stage({
+  photos,
+  labels,
+  mode,
+  state,
+  full,
+  onFull,
+}: Props): ReactElement {
   const [room, measure] = useSize();
-  // The divider's place or the second photo's strength, 0 to 100.
-  const [value, setValue] = useState(50);
-  const live = useSharedValue(value);
-  useEffect(() => live.set(value), [live, value]);
+  const {fade, zoom, zoomed, setZoomed, whole, setWhole} = state;
+  const layout = room && stageLayout(photos, mode, room, whole);
+  const largest = room && stageLayout(photos, mode, room);
+  const trims = largest && largest.picture.width > largest.pane.width;
+  const toggleZoom = (): void => {
+    zoom.set(zoomed ? NO_ZOOM : BUTTON_ZOOM);
+    setZoomed(!zoomed);
+  };
 
   return (
-    <View className="grow basis-auto px-4 py-2">
-      <View onLayout={measure} className="min-h-[200px] grow">
+    <View className="flex-1">
+      <View testID="compare-room" onLayout={measure} className="flex-1">
         <View className="absolute inset-0 items-center justify-center">
-          {room && (
-            <StageFrame
-              photos={photos}
-              labels={labels}
-              mode={mode}
-              layout={stageLayout(photos, mode, room)}
-              mix={{value, live, onChange: setValue}}
-            />
+          {layout && (
+            <View style={layout.size}>
+              <StageFrame
+                photos={photos}
+                labels={labels}
+                mode={mode}
+                layout={layout}
+                state={state}
+              />
+              <View className="absolute bottom-0 left-0 flex-row">
+                <StageButton
+                  label={zoomed ? 'Zoom out' : 'Zoom in'}
+                  icon={zoomed ? 'remove' : 'search'}
+                  onPress={toggleZoom}
+                />
+                {trims && (
+                  <StageButton
+                    label={whole ? 'Enlarge the photos' : 'Show whole photos'}
+                    icon={whole ? 'crop' : 'scan'}
+                    onPress={() => setWhole(!whole)}
+                  />
+                )}
+              </View>
+              <View className="absolute bottom-0 right-0">
+                <StageButton
+                  once
+                  label={full ? 'Leave full screen' : 'Full screen'}
+                  icon={full ? 'contract' : 'expand'}
+                  onPress={() => onFull(!full)}
+                />
+              </View>
+            </View>
           )}
         </View>
       </View>
       {mode === 'fade' && (
-        <View className="flex-row items-center gap-3">
-          <Txt kind="tag">{labels.a}</Txt>
-          <View className="flex-1">
-            <Slider
-              label="Fade"
-              value={value}
-              live={live}
-              onChange={setValue}
-            />
-          </View>
-          <Txt kind="tag">{labels.b}</Txt>
+        <View className="w-full max-w-[560px] self-center px-4">
+          <Slider label="Fade" {...fade} />
         </View>
       )}
     </View>

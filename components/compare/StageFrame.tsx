@@ -1,33 +1,28 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
-import Animated, {
-  type SharedValue,
-  useAnimatedStyle,
-} from 'react-native-reanimated';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 
-import Icon from '@/components/common/Icon';
-import Tap from '@/components/common/Tap';
 import {adjustableProps, PERCENT} from '@/components/common/adjustable';
-import PhotoTag from '@/components/photo/PhotoTag';
-import {useStageGestures} from '@/hooks/compare/useStageGestures';
+import {
+  type StageState,
+  useStageGestures,
+} from '@/hooks/compare/useStageGestures';
 import type {StageLayout} from '@/rules/compare/compareStage';
-import type {CompareMode, Pair} from '@/types/compare';
+import {SIDES} from '@/rules/compare/comparison';
+import type {CompareMode, Pair, Side} from '@/types/compare';
 import type {Photo} from '@/types/records';
 
 import DividerHandle from './DividerHandle';
 import StagePane from './StagePane';
+import StageTag from './StageTag';
 
 type Props = {
   photos: Pair<Photo>;
   labels: Pair<string>;
   mode: CompareMode;
   layout: StageLayout;
-  mix: {
-    value: number;
-    live: SharedValue<number>;
-    onChange(value: number): void;
-  };
+  state: StageState;
 };
 
 export default function StageFrame({
@@ -35,15 +30,13 @@ export default function StageFrame({
   labels,
   mode,
   layout,
-  mix,
+  state,
 }: Props): ReactElement {
-  const {size, pane, offset} = layout;
-  const {live} = mix;
+  const {pane, offset} = layout;
+  const {value, live, onChange} = state.divider;
+  const strength = state.fade.live;
   const sliding = mode === 'slider';
-  const {gesture, zoom, zoomed, toggleZoom} = useStageGestures(
-    layout,
-    sliding ? mix : null,
-  );
+  const gesture = useStageGestures(layout, state, sliding);
 
   // The second photo's window slides one way and the photo the other, so a drag
   // changes only transforms and lays nothing out.
@@ -52,69 +45,62 @@ export default function StageFrame({
     transform: [{translateX: live.get() * travel}],
   }));
   const held = useAnimatedStyle(() => ({
-    opacity: mode === 'fade' ? live.get() / 100 : 1,
+    opacity: mode === 'fade' ? strength.get() / 100 : 1,
     transform: [{translateX: -live.get() * travel}],
   }));
   const second = {
     position: 'absolute',
     left: offset.x,
     top: offset.y,
+    overflow: 'hidden',
     ...pane,
   } as const;
 
   const spoken = sliding
-    ? adjustableProps('Divider', mix.value, PERCENT, mix.onChange)
+    ? adjustableProps('Divider', value, PERCENT, onChange)
     : ({
         accessible: true,
         role: 'img',
         'aria-label': `${labels.a} and ${labels.b}`,
       } as const);
+  const paneOf = (side: Side): ReactElement => (
+    <StagePane
+      photo={photos[side]}
+      layout={layout}
+      zoom={state.zoom}
+      sharp={state.zoomed}
+    />
+  );
 
   return (
-    <View style={size}>
-      <GestureDetector
-        gesture={gesture}
-        touchAction={zoomed ? 'none' : 'pan-y'}
+    <GestureDetector gesture={gesture}>
+      <View
+        {...spoken}
+        testID="compare-stage"
+        collapsable={false}
+        className="flex-1 overflow-hidden rounded-[10px]"
       >
-        <View
-          {...spoken}
-          testID="compare-stage"
-          collapsable={false}
-          className="flex-1 overflow-hidden rounded-[14px]"
-        >
-          <StagePane photo={photos.a} frame={pane} zoom={zoom} sharp={zoomed} />
-          <Animated.View style={[second, {overflow: 'hidden'}, slid]}>
-            <Animated.View
-              needsOffscreenAlphaCompositing={mode === 'fade'}
-              style={held}
-            >
-              <StagePane
-                photo={photos.b}
-                frame={pane}
-                zoom={zoom}
-                sharp={zoomed}
-              />
-            </Animated.View>
+        {paneOf('a')}
+        <Animated.View style={[second, slid]}>
+          <Animated.View
+            needsOffscreenAlphaCompositing={mode === 'fade'}
+            style={held}
+          >
+            {paneOf('b')}
           </Animated.View>
-          {sliding && <DividerHandle live={live} width={pane.width} />}
-          <PhotoTag text={labels.a} className="absolute left-2 top-2" />
-          <View style={second}>
-            <PhotoTag
-              text={labels.b}
-              className={`absolute top-2 ${mode === 'sideBySide' ? 'left-2' : 'right-2'}`}
-            />
-          </View>
-        </View>
-      </GestureDetector>
-      <Tap
-        aria-label={zoomed ? 'Zoom out' : 'Zoom in'}
-        onPress={toggleZoom}
-        className="absolute bottom-0 right-0 items-center justify-center"
-      >
-        <View className="h-8 w-8 items-center justify-center rounded-full bg-card">
-          <Icon name={zoomed ? 'contract' : 'search'} size={16} tone="ink" />
-        </View>
-      </Tap>
-    </View>
+        </Animated.View>
+        {sliding && <DividerHandle live={live} width={pane.width} />}
+        {SIDES.map(side => (
+          <StageTag
+            key={side}
+            side={side}
+            text={labels[side]}
+            mode={mode}
+            layout={layout}
+            state={state}
+          />
+        ))}
+      </View>
+    </GestureDetector>
   );
 }

@@ -1,17 +1,21 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {Text, View} from 'react-native';
 
 import Tap from '@/components/common/Tap';
-import Txt from '@/components/common/Txt';
 import Thumb from '@/components/photo/Thumb';
 import {usePhotoAt} from '@/hooks/photo/usePhotoAt';
-import {dayLabel, wallTimeOf} from '@/rules/photo/days';
+import {photoLabel, shareDay} from '@/rules/compare/comparison';
+import {wallTimeOf} from '@/rules/photo/days';
+import type {LabelStyle} from '@/types/compare';
 import type {Photo} from '@/types/records';
-import {dateText} from '@/utils/dateText';
+import {clockText, dateText, dateTimeText} from '@/utils/dateText';
 
 type Props = {
   first: Photo;
+  shape: number;
+  labelStyle: LabelStyle;
   place: number;
+  width: number;
   /** On the side that is being changed. */
   current: boolean;
   /** On either side. */
@@ -19,44 +23,68 @@ type Props = {
   onPress(): void;
 };
 
-export const STRIP_CELL_PT = 62;
-
-const CELL = {width: STRIP_CELL_PT, height: 76};
+/** A tile's long side is 60; its ring and label take the rest. */
+export const stripHeight = (shape: number): number =>
+  (shape > 1 ? 45 : 60) + 22;
 
 export default function StripCell({
   first,
+  shape,
+  labelStyle,
   place,
+  width,
   current,
   compared,
   onPress,
 }: Props): ReactElement {
   const photo = usePhotoAt(first.projectId, place);
-  if (!photo) return <View style={CELL} />;
-  const day = dayLabel(photo, first);
+  const neighbours = [
+    usePhotoAt(first.projectId, Math.max(0, place - 1)),
+    usePhotoAt(first.projectId, place + 1),
+  ];
+  if (!photo) return <View style={{width}} />;
+  const label = photoLabel(photo, first, labelStyle);
+  const time = wallTimeOf(photo);
+  const timed = neighbours.some(
+    b => b && b.id !== photo.id && shareDay({a: photo, b}),
+  );
   const ring = current
     ? 'border-link'
     : compared
       ? 'border-dashed border-quiet'
       : 'border-transparent';
   return (
-    <View style={CELL}>
+    <View style={{width}}>
       <Tap
-        aria-label={`${day}, ${dateText(wallTimeOf(photo))}${compared ? ', in the comparison' : ''}`}
+        aria-label={`${label}, ${(timed ? dateTimeText : dateText)(time)}${compared ? ', in the comparison' : ''}`}
         onPress={onPress}
         className="items-center"
       >
-        <View className={`rounded-[14px] border-2 p-0.5 ${ring}`}>
-          <Thumb photo={photo} className="h-[50px] w-[50px]" />
+        <View className={`rounded-[13px] border-2 p-px ${ring}`}>
+          <Thumb
+            photo={photo}
+            shape={shape}
+            className={shape > 1 ? 'w-[60px]' : 'w-[45px]'}
+          />
+          {timed && (
+            <View className="absolute inset-x-px bottom-px rounded-b-[10px] bg-black/70">
+              <Text
+                allowFontScaling={false}
+                numberOfLines={1}
+                className="text-center font-inter-600 text-[10px] leading-[14px] text-white"
+              >
+                {clockText(time)}
+              </Text>
+            </View>
+          )}
         </View>
-        <Txt
-          kind={compared ? 'tag' : 'hint'}
-          tone={compared ? 'ink' : 'quiet'}
+        <Text
+          allowFontScaling={false}
           numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={1.1}
+          className={`text-[11px] leading-[16px] ${compared ? 'font-inter-600 text-ink' : 'font-inter text-quiet'}`}
         >
-          {day}
-        </Txt>
+          {label}
+        </Text>
       </Tap>
     </View>
   );

@@ -6,11 +6,13 @@ import Icon from '@/components/common/Icon';
 import Notice from '@/components/common/Notice';
 import Txt from '@/components/common/Txt';
 import SystemSettingsLink from '@/components/shell/SystemSettingsLink';
-import {useExportActions} from '@/hooks/export/useExportActions';
+import {
+  type ExportFile,
+  useExportActions,
+} from '@/hooks/export/useExportActions';
 
 type Props = {
-  /** A file under tmp/ in the journal. */
-  path: string;
+  path: ExportFile;
   mimeType: string;
   onSent?(stillRead: boolean): void;
 };
@@ -24,14 +26,16 @@ export default function ExportActions({
   mimeType,
   onSent,
 }: Props): ReactElement {
-  const {save, share, busy, outcome, error} = useExportActions(
+  const {save, share, retry, busy, outcome, error} = useExportActions(
     path,
     mimeType,
     onSent,
   );
   return (
     <View className="gap-3">
-      <Notice alert text={error} />
+      <Notice alert text={error}>
+        <Button kind="link" label="Retry" onPress={retry} />
+      </Notice>
       {outcome === 'denied' && (
         <Notice alert text={DENIED}>
           <SystemSettingsLink />

@@ -1,12 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 
-import {
-  type Framing,
-  placePhoto,
-  placeThrough,
-  windowOn,
-} from '@/rules/photo/geometry';
+import {placeThrough, windowOn} from '@/rules/photo/geometry';
 import type {Rect, Size} from '@/types/geometry';
 import type {Photo} from '@/types/records';
 
@@ -15,7 +10,6 @@ type Props = {
   frame: Size;
   /** The part of the series' plane that the frame shows. By default, the photo's own. */
   window?: Rect;
-  framing?: Framing;
   children: ReactNode;
 };
 
@@ -24,12 +18,9 @@ export default function Placed({
   photo,
   frame,
   window = windowOn([photo]),
-  framing,
   children,
 }: Props): ReactElement {
-  const {x, y, width, height, rotation} = framing
-    ? placePhoto(photo, frame, framing)
-    : placeThrough(photo, window, frame);
+  const {x, y, width, height, rotation} = placeThrough(photo, window, frame);
   return (
     <View
       className="absolute"

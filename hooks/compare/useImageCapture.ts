@@ -1,25 +1,20 @@
-import {
-  type RefObject,
-  useCallback,
-  useEffect,
-  useId,
-  useRef,
-  useState,
-} from 'react';
+import {createRef, type RefObject, useRef, useState} from 'react';
 import type {View} from 'react-native';
 
-import {type Read, useRead} from '@/hooks/common/useRead';
+import {imageLayout} from '@/rules/compare/compareImage';
+import {comparisonFileName, SIDES} from '@/rules/compare/comparison';
 import {tempPath} from '@/rules/photo/paths';
 import {captureView} from '@/services/compare/viewCapture';
 import {services} from '@/services/device';
 import {requireSpace} from '@/tasks/shell/storage';
-import type {Side} from '@/types/compare';
-import type {Size} from '@/types/geometry';
+import type {ImageContent, Side} from '@/types/compare';
+import {createQueue} from '@/utils/async';
 import {JournalError} from '@/utils/errors';
 
-type Captured = {path: string; uri: string};
-
-export type CaptureTarget = {
+/** What `ImageCanvas` draws out of sight while a file is being made. */
+export type ImageCapture = {
+  id: string;
+  content: ImageContent;
   view: RefObject<View | null>;
   onDrawn(side: Side): void;
   onFault(): void;
@@ -28,38 +23,45 @@ export type CaptureTarget = {
 const DRAW_TIMEOUT_MS = 30_000;
 const PNG_BYTES_PER_PIXEL = 3;
 
-const release = ({uri}: Captured): void => services.files.releaseUri(uri);
+/** Gives the capture in hand, and a function that makes an image's file and returns its path. */
+export function useImageCapture(): [
+  ImageCapture | null,
+  (content: ImageContent) => Promise<string>,
+] {
+  const [capture, setCapture] = useState<ImageCapture | null>(null);
+  const [inTurn] = useState(createQueue);
+  const made = useRef<{key: string; path: string}>(null);
 
-/** Captures the target once, and only after both of its photos are drawn. */
-export function useImageCapture(
-  fileName: string,
-  {width, height}: Size,
-): [Read<Captured>, CaptureTarget] {
-  const view = useRef<View>(null);
-  const [drawn, setDrawn] = useState({a: false, b: false});
-  const [faulty, setFaulty] = useState(false);
-  const ready = drawn.a && drawn.b;
-  const onFault = useCallback(() => setFaulty(true), []);
-  const onDrawn = (side: Side): void =>
-    setDrawn(old => ({...old, [side]: true}));
-
-  useEffect(() => {
-    if (ready) return;
-    const timer = setTimeout(onFault, DRAW_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [ready, onFault]);
-
-  const capture = async (): Promise<Captured> => {
-    if (faulty) throw new JournalError('photoNotDrawn');
-    await requireSpace(services, width * height * PNG_BYTES_PER_PIXEL);
-    const path = tempPath(services.newId(), fileName);
-    await captureView(view.current!, {width, height}, path);
-    return {path, uri: await services.files.uri(path)};
+  const draw = (id: string, content: ImageContent): Promise<View> => {
+    let timer: ReturnType<typeof setTimeout>;
+    return new Promise<View>((resolve, reject) => {
+      const view = createRef<View>();
+      const drawn = new Set<Side>();
+      const onFault = (): void => reject(new JournalError('photoNotDrawn'));
+      const onDrawn = (side: Side): void => {
+        if (drawn.add(side).size === SIDES.length) resolve(view.current!);
+      };
+      timer = setTimeout(onFault, DRAW_TIMEOUT_MS);
+      setCapture({id, content, view, onDrawn, onFault});
+    }).finally(() => clearTimeout(timer));
   };
 
-  const key = ['once', 'capture', useId(), faulty] as const;
-  return [
-    useRead(ready || faulty ? key : null, capture, {release}),
-    {view, onDrawn, onFault},
-  ];
+  const make = async (content: ImageContent): Promise<string> => {
+    const key = JSON.stringify(content);
+    if (made.current?.key === key) return made.current.path;
+    const {photos, first, projectName, style} = content;
+    const {width, height} = imageLayout(photos, style);
+    await requireSpace(services, width * height * PNG_BYTES_PER_PIXEL);
+    const id = services.newId();
+    const path = tempPath(id, comparisonFileName(projectName, photos, first));
+    try {
+      await captureView(await draw(id, content), {width, height}, path);
+    } finally {
+      setCapture(null);
+    }
+    made.current = {key, path};
+    return path;
+  };
+
+  return [capture, content => inTurn(() => make(content))];
 }

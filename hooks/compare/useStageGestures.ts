@@ -1,79 +1,98 @@
-import {useState} from 'react';
-import {Platform} from 'react-native';
+import {useEffect, useState} from 'react';
 import {type ComposedGesture, Gesture} from 'react-native-gesture-handler';
 import {type SharedValue, useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 
 import {
   NO_ZOOM,
-  panned,
   type StageLayout,
-  zoomedAt,
+  zoomedBy,
 } from '@/rules/compare/compareStage';
 import type {Zoom} from '@/types/compare';
 import {clamp} from '@/utils/numbers';
 
-type Divider = {live: SharedValue<number>; onChange(value: number): void};
+import {useFingers} from './useFingers';
 
-type StageGestures = {
-  gesture: ComposedGesture;
-  zoom: SharedValue<Zoom>;
-  zoomed: boolean;
-  toggleZoom(): void;
+/** A value from 0 to 100. `live` follows a finger, and `value` catches up when it lifts. */
+export type Dial = {
+  value: number;
+  live: SharedValue<number>;
+  onChange(value: number): void;
 };
 
-const BUTTON_ZOOM: Zoom = {scale: 2.5, x: 0, y: 0};
-// A browser measures a pinch's centre from the page, and phones from the view.
-const FOCUS_IS_ABSOLUTE = Platform.OS === 'web';
+/** How the picture is being looked at. It outlasts a change of photo, mode or screen. */
+export type StageState = {
+  divider: Dial;
+  /** The second photo's strength. */
+  fade: Dial;
+  zoom: SharedValue<Zoom>;
+  zoomed: boolean;
+  setZoomed(zoomed: boolean): void;
+  whole: boolean;
+  setWhole(whole: boolean): void;
+};
+
+function useDial(): Dial {
+  const [value, onChange] = useState(50);
+  const live = useSharedValue(value);
+  useEffect(() => live.set(value), [live, value]);
+  return {value, live, onChange};
+}
+
+export function useStageState(): StageState {
+  const [zoomed, setZoomed] = useState(false);
+  const [whole, setWhole] = useState(false);
+  const zoom = useSharedValue(NO_ZOOM);
+  return {
+    divider: useDial(),
+    fade: useDial(),
+    zoom,
+    zoomed,
+    setZoomed,
+    whole,
+    setWhole,
+  };
+}
 
 /**
- * One finger moves the divider, or the zoomed picture where there is none. Two
- * fingers zoom and move it. React hears only of a gesture's end.
+ * One finger moves the divider, or the picture where there is none. Two fingers
+ * zoom and move it. React hears only of a gesture's end.
  */
 export function useStageGestures(
   layout: StageLayout,
-  divider: Divider | null,
-): StageGestures {
-  const zoom = useSharedValue(NO_ZOOM);
+  {divider: {live, onChange}, zoom, setZoomed}: StageState,
+  sliding: boolean,
+): ComposedGesture {
+  // The first and last finger of a pinch must not drag the divider away.
   const pinched = useSharedValue(false);
-  const origin = useSharedValue({x: 0, y: 0});
-  const [zoomed, setZoomed] = useState(false);
-  const {width, height} = layout.pane;
-  const live = divider?.live;
-  const report = (value: number): void => divider?.onChange(value);
+  const dividerWas = useSharedValue(0);
+  const {width} = layout.pane;
 
   const follow = (x: number): void => {
     'worklet';
-    live?.set(clamp((x / width) * 100, 0, 100));
+    if (sliding && !pinched.get()) live.set(clamp((x / width) * 100, 0, 100));
   };
   const settle = (): void => {
     'worklet';
-    if (live) scheduleOnRN(report, Math.round(live.get()));
+    scheduleOnRN(onChange, Math.round(live.get()));
+    scheduleOnRN(setZoomed, zoom.get().scale > 1);
   };
 
-  const pan = Gesture.Pan()
-    .averageTouches(true)
-    .onBegin(({x, y, absoluteX, absoluteY}) => {
+  const fingers = useFingers((step, count) => {
+    'worklet';
+    if (count > 1 && !pinched.get()) {
+      pinched.set(true);
+      live.set(dividerWas.get());
+    }
+    if (sliding && !pinched.get()) follow(step.to.x);
+    else zoom.set(zoomedBy(zoom.get(), step, layout));
+  })
+    .onBegin(() => {
+      'worklet';
       pinched.set(false);
-      if (FOCUS_IS_ABSOLUTE) origin.set({x: absoluteX - x, y: absoluteY - y});
+      dividerWas.set(live.get());
     })
-    .onChange(({x, changeX, changeY, numberOfPointers}) => {
-      // The last finger of a pinch must not drag the divider away.
-      if (live && numberOfPointers === 1 && !pinched.get()) follow(x);
-      else zoom.set(panned(zoom.get(), changeX / width, changeY / height));
-    })
-    .onEnd(settle);
-  // Sideways only until zoomed, so that a small screen can still be scrolled.
-  if (zoomed) pan.minDistance(3);
-  else pan.activeOffsetX([-3, 3]);
-
-  const pinch = Gesture.Pinch()
-    .onStart(() => pinched.set(true))
-    .onChange(({scaleChange, focalX, focalY}) => {
-      const focus = {x: focalX - origin.get().x, y: focalY - origin.get().y};
-      zoom.set(zoomedAt(zoom.get(), scaleChange, focus, layout));
-    })
-    .onEnd(() => scheduleOnRN(setZoomed, zoom.get().scale > 1));
+    .onFinalize(settle);
 
   const tap = Gesture.Tap()
     .maxDistance(10)
@@ -82,13 +101,5 @@ export function useStageGestures(
       settle();
     });
 
-  return {
-    gesture: Gesture.Race(Gesture.Simultaneous(pan, pinch), tap),
-    zoom,
-    zoomed,
-    toggleZoom() {
-      zoom.set(zoomed ? NO_ZOOM : BUTTON_ZOOM);
-      setZoomed(!zoomed);
-    },
-  };
+  return Gesture.Simultaneous(fingers, tap);
 }

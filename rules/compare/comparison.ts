@@ -1,10 +1,31 @@
 import {MINUTE_MS} from '@/constants/limits';
-import {dayLabel, epochDayOf, weekNumber} from '@/rules/photo/days';
-import type {CompareChoice, LabelStyle, Pair, Side} from '@/types/compare';
+import {
+  addMonths,
+  dayLabel,
+  epochDayOf,
+  wallTimeOf,
+  weekNumber,
+} from '@/rules/photo/days';
+import type {
+  CompareChoice,
+  LabelStyle,
+  Pair,
+  Side,
+  Span,
+} from '@/types/compare';
 import type {Dated, Photo} from '@/types/records';
+import {clockText} from '@/utils/dateText';
 import {counted, safeFileName} from '@/utils/text';
 
 export const SIDES = ['a', 'b'] as const;
+
+export function eachSide<T>(valueOf: (side: Side) => T): Pair<T> {
+  return {a: valueOf('a'), b: valueOf('b')};
+}
+
+export function shareDay({a, b}: Pair<Dated>): boolean {
+  return epochDayOf(a) === epochDayOf(b);
+}
 
 /** "Day 15" or "Week 3", counted from the project's earliest photo. */
 export function photoLabel(
@@ -15,6 +36,20 @@ export function photoLabel(
   return style === 'weeks'
     ? `Week ${weekNumber(photo, first)}`
     : dayLabel(photo, first);
+}
+
+/** The labels of a pair. Photos of one day are told apart by their time. */
+export function pairLabels(
+  photos: Pair<Dated>,
+  first: Dated,
+  style: LabelStyle,
+): Pair<string> {
+  return eachSide(side => {
+    const label = photoLabel(photos[side], first, style);
+    return shareDay(photos)
+      ? `${label}, ${clockText(wallTimeOf(photos[side]))}`
+      : label;
+  });
 }
 
 /** In calendar days, like the labels; by the clock within one day. */
@@ -56,6 +91,18 @@ export function stepped(
   let place = places[side] + step;
   if (place === places.a || place === places.b) place += step;
   return place < 0 || place >= count ? null : {...places, [side]: place};
+}
+
+/** How many days back each span reaches, and by how many a photo may miss that. */
+export function spansBefore(
+  later: Dated,
+): {name: Span['name']; days: number; slackDays: number}[] {
+  const day = epochDayOf(later);
+  return [
+    {name: 'week', days: 7, slackDays: 2},
+    {name: 'month', days: day - addMonths(day, -1), slackDays: 5},
+    {name: 'year', days: day - addMonths(day, -12), slackDays: 31},
+  ];
 }
 
 export function earlierFirst({photos, places}: CompareChoice): Pair<Photo> {

@@ -3,13 +3,6 @@ import type {Transform} from '@/types/records';
 
 export type Placeable = Size & {transform?: Transform | null};
 
-/**
- * `fit` shows the whole photo and `fill` covers the frame, both before the
- * transform, so that aligned photos stay in register. `whole` shrinks the
- * transformed photo until every corner is inside.
- */
-export type Framing = 'fit' | 'fill' | 'whole';
-
 export const NO_TRANSFORM: Transform = {scale: 1, dx: 0, dy: 0, rotation: 0};
 
 /** The upright box around a rectangle that is turned by `degrees`. */
@@ -23,29 +16,17 @@ export function turnedBounds({width, height}: Size, degrees: number): Size {
   };
 }
 
-/** Where a photo lies in a frame: for the ghost, viewer, comparison and video. */
-export function placePhoto(
-  photo: Placeable,
-  frame: Size,
-  framing: Framing = 'fit',
-): Placement {
+/** The largest rectangle of this shape that the room holds, centred. */
+export function placePhoto(shape: Size, room: Size): Rect {
   'worklet';
-  const {scale, dx, dy, rotation} = photo.transform ?? NO_TRANSFORM;
-  const whole = framing === 'whole';
-  const bounds = whole ? turnedBounds(photo, rotation) : photo;
-  const across = frame.width / bounds.width;
-  const down = frame.height / bounds.height;
-  const unit =
-    framing === 'fill' ? Math.max(across, down) : Math.min(across, down);
-  const width = photo.width * unit * (whole ? 1 : scale);
-  const height = photo.height * unit * (whole ? 1 : scale);
-  const shift = whole ? 0 : unit;
+  const unit = Math.min(room.width / shape.width, room.height / shape.height);
+  const width = shape.width * unit;
+  const height = shape.height * unit;
   return {
-    x: (frame.width - width) / 2 + dx * photo.width * shift,
-    y: (frame.height - height) / 2 + dy * photo.height * shift,
+    x: (room.width - width) / 2,
+    y: (room.height - height) / 2,
     width,
     height,
-    rotation,
   };
 }
 
@@ -152,48 +133,4 @@ export function placeThrough(
     height: height * unit,
     rotation,
   };
-}
-
-/** Sensors differ by a few pixels, so near shapes count as one. Ties go to the earlier. */
-export function commonestShape<T extends Size>(photos: T[]): T {
-  const shapes = new Map<string, T[]>();
-  for (const photo of photos) {
-    const {width, height} = restingPlace(photo);
-    const key = `${width.toFixed(1)} ${height.toFixed(1)}`;
-    if (!shapes.get(key)?.push(photo)) shapes.set(key, [photo]);
-  }
-  return [...shapes.values()].reduce((most, each) =>
-    each.length > most.length ? each : most,
-  )[0]!;
-}
-
-/** The largest window of the frame's shape that the photo covers before its transform. */
-function windowWithin(photo: Size, frame: Size): Rect {
-  const place = restingPlace(photo);
-  const unit = Math.min(place.width / frame.width, place.height / frame.height);
-  const width = frame.width * unit;
-  const height = frame.height * unit;
-  return {x: -width / 2, y: -height / 2, width, height};
-}
-
-/**
- * Where each photo lies in a video's frame, at one scale. `fit` shows every
- * photo whole before its transform. `fill` covers the frame with the commonest
- * shape, and enlarges only a photo that was not lined up and would leave an edge.
- */
-export function placeSeries(
-  photos: Placeable[],
-  frame: Size,
-  fit: 'fit' | 'fill',
-): Placement[] {
-  if (!photos.length) return [];
-  const shared =
-    fit === 'fit'
-      ? windowOn(photos)
-      : windowWithin(commonestShape(photos), frame);
-  return photos.map(photo => {
-    const own =
-      fit === 'fill' && !photo.transform ? windowWithin(photo, frame) : shared;
-    return placeThrough(photo, own.width < shared.width ? own : shared, frame);
-  });
 }
