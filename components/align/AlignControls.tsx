@@ -1,3 +1,4 @@
+import {router} from 'expo-router';
 import type {ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
 
@@ -9,7 +10,11 @@ import {ALIGN_RANGES} from '@/constants/limits';
 import type {Alignment} from '@/hooks/align/useAlignment';
 import {NO_TRANSFORM} from '@/rules/photo/geometry';
 
-type Props = {alignment: Alignment};
+type Props = {
+  alignment: Alignment;
+  /** Without Premium, only Reset is offered. */
+  locked: boolean;
+};
 
 const percent = (value: number): string => `${Math.round(value * 100)}%`;
 
@@ -20,27 +25,42 @@ const SLIDERS = [
   ['dy', 'Down', percent],
 ] as const;
 
-export default function AlignControls({alignment}: Props): ReactElement {
+export default function AlignControls({
+  alignment,
+  locked,
+}: Props): ReactElement {
   const {transform, live, change, save, saving} = alignment;
   return (
     <ScrollView contentContainerClassName="px-4 pb-3">
-      {SLIDERS.map(([key, label, format]) => (
-        <View key={key} className="flex-row items-center gap-2">
-          <Txt kind="detail" tone="quiet" className="min-w-16">
-            {label}
-          </Txt>
-          <View className="flex-1">
-            <Slider
-              label={label}
-              range={ALIGN_RANGES[key]}
-              value={transform[key]}
-              live={live[key]}
-              format={format}
-              onChange={value => change({[key]: value})}
+      {locked && (
+        <View className="pt-3">
+          <Notice text="Lining up is part of Premium. This photo stays as you lined it up, and Reset is free.">
+            <Button
+              kind="link"
+              label="See Premium"
+              onPress={() => router.navigate('/paywall?feature=alignment')}
             />
-          </View>
+          </Notice>
         </View>
-      ))}
+      )}
+      {!locked &&
+        SLIDERS.map(([key, label, format]) => (
+          <View key={key} className="flex-row items-center gap-2">
+            <Txt kind="detail" tone="quiet" className="min-w-16">
+              {label}
+            </Txt>
+            <View className="flex-1">
+              <Slider
+                label={label}
+                range={ALIGN_RANGES[key]}
+                value={transform[key]}
+                live={live[key]}
+                format={format}
+                onChange={value => change({[key]: value})}
+              />
+            </View>
+          </View>
+        ))}
       <Notice alert text={saving.error} />
       <View className="flex-row gap-3 pt-2">
         <Button

@@ -9,8 +9,9 @@ import Txt from '@/components/common/Txt';
 import {type AlignSubject, useAlignment} from '@/hooks/align/useAlignment';
 import {goBack} from '@/hooks/common/navigation';
 import {useSize} from '@/hooks/common/useSize';
+import {useTierAllows} from '@/hooks/paywall/useAllowance';
 import {dayLabel} from '@/rules/photo/days';
-import {isLandscape, placePhoto} from '@/rules/photo/geometry';
+import {isLandscape} from '@/rules/photo/geometry';
 import type {Photo} from '@/types/records';
 
 import AlignControls from './AlignControls';
@@ -25,11 +26,8 @@ export default function AlignEditor({
 }: Props): ReactElement {
   const [space, measure] = useSize();
   const sideways = isLandscape(useWindowDimensions());
-  const {width, height} = placePhoto(
-    {...photo, transform: null},
-    space ?? photo,
-  );
-  const alignment = useAlignment(photo, {width, height});
+  const alignment = useAlignment(photo);
+  const locked = !useTierAllows('alignment');
   const twoGhosts =
     neighbour && first.id !== photo.id && first.id !== neighbour.id;
   const [reference, setReference] = useState(twoGhosts ? first : neighbour);
@@ -63,7 +61,8 @@ export default function AlignEditor({
               <AlignFrame
                 photo={photo}
                 reference={reference}
-                frame={{width, height}}
+                room={space}
+                locked={locked}
                 alignment={alignment}
               />
             )}
@@ -75,7 +74,7 @@ export default function AlignEditor({
             sideways ? 'w-[300px]' : 'w-full max-w-[480px] self-center'
           }
         >
-          <AlignControls alignment={alignment} />
+          <AlignControls alignment={alignment} locked={locked} />
         </View>
       </View>
       <DiscardSheet title="Discard your changes?" guard={alignment.guard} />

@@ -1,65 +1,69 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-} from 'react-native-reanimated';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 
-import GhostLayers from '@/components/camera/GhostLayers';
 import PhotoImage from '@/components/photo/PhotoImage';
-import type {Alignment} from '@/hooks/align/useAlignment';
-import {placePhoto} from '@/rules/photo/geometry';
+import Placed from '@/components/photo/Placed';
+import {type Alignment, useAlignGesture} from '@/hooks/align/useAlignment';
+import {placePhoto, placeThrough, windowOn} from '@/rules/photo/geometry';
 import type {Size} from '@/types/geometry';
 import type {Photo} from '@/types/records';
 
 type Props = {
   photo: Photo;
   reference?: Photo;
-  frame: Size;
+  room: Size;
   alignment: Alignment;
+  /** Shown, but not moved by fingers. */
+  locked: boolean;
 };
 
-const GHOST_PERCENT = 45;
-
+/** The photo under a ghost of its reference, both seen through one window on their plane. */
 export default function AlignFrame({
   photo,
   reference,
-  frame,
+  room,
   alignment,
+  locked,
 }: Props): ReactElement {
+  const window = windowOn(reference ? [photo, reference] : [photo]);
+  const {width, height} = placePhoto(window, room);
+  const frame = {width, height};
+  const rest = placeThrough({...photo, transform: null}, window, frame);
+  const gesture = useAlignGesture(alignment, rest).enabled(!locked);
   const {scale, dx, dy, rotation} = alignment.live;
-  const opacity = useSharedValue(GHOST_PERCENT);
-  const moved = useAnimatedStyle(() => {
-    const transform = {
-      scale: scale.get(),
-      dx: dx.get(),
-      dy: dy.get(),
-      rotation: rotation.get(),
-    };
-    const {x, y, width, height} = placePhoto({...frame, transform}, frame);
-    return {
-      transform: [
-        {translateX: x + (width - frame.width) / 2},
-        {translateY: y + (height - frame.height) / 2},
-        {rotate: `${transform.rotation}deg`},
-        {scale: width / frame.width},
-      ],
-    };
-  });
+  const moved = useAnimatedStyle(() => ({
+    transform: [
+      {translateX: dx.get() * rest.width},
+      {translateY: dy.get() * rest.height},
+      {rotate: `${rotation.get()}deg`},
+      {scale: scale.get()},
+    ],
+  }));
   return (
-    <GestureDetector gesture={alignment.gesture}>
+    <GestureDetector gesture={gesture}>
       <View
         testID="align-frame"
         collapsable={false}
         className="overflow-hidden bg-black"
         style={frame}
       >
-        <Animated.View style={[frame, moved]}>
-          <PhotoImage photo={photo} size="screen" />
-        </Animated.View>
+        <Placed
+          photo={{...photo, transform: null}}
+          frame={frame}
+          window={window}
+        >
+          <Animated.View style={[{flex: 1}, moved]}>
+            <PhotoImage photo={photo} size="screen" />
+          </Animated.View>
+        </Placed>
         {reference && (
-          <GhostLayers photo={reference} frame={frame} opacity={opacity} />
+          <Placed photo={reference} frame={frame} window={window}>
+            <View testID="ghost" className="flex-1 opacity-45">
+              <PhotoImage photo={reference} size="screen" />
+            </View>
+          </Placed>
         )}
       </View>
     </GestureDetector>

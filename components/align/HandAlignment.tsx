@@ -16,13 +16,18 @@ export default function HandAlignment({project}: Props): ReactElement {
   const subject = read.value;
   if (read.error) return <Unreadable title="Line up" read={read} />;
   if (subject === null) return <Missing thing="photo" />;
+  const editor = (
+    <DarkGround>
+      {subject && (
+        <AlignEditor {...subject} first={project.first ?? subject.photo} />
+      )}
+    </DarkGround>
+  );
+  // A photo that was lined up can be reset after Premium lapses.
+  if (!subject || subject.photo.transform) return editor;
   return (
     <PremiumOnly feature="alignment" title="Line up by hand">
-      <DarkGround>
-        {subject && (
-          <AlignEditor {...subject} first={project.first ?? subject.photo} />
-        )}
-      </DarkGround>
+      {editor}
     </PremiumOnly>
   );
 }

@@ -1,21 +1,21 @@
 import {useLocalSearchParams} from 'expo-router';
-import {useState} from 'react';
-import {type ComposedGesture, Gesture} from 'react-native-gesture-handler';
+import {useEffect, useState} from 'react';
+import type {PanGesture} from 'react-native-gesture-handler';
 import {type SharedValue, useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 
-import {ALIGN_RANGES} from '@/constants/limits';
 import {goBack} from '@/hooks/common/navigation';
 import {type Action, useAction} from '@/hooks/common/useAction';
 import {type LeaveGuard, useLeaveGuard} from '@/hooks/common/useLeaveGuard';
 import {type Read, useRead} from '@/hooks/common/useRead';
+import {useFingers} from '@/hooks/compare/useFingers';
+import {followFingers} from '@/rules/align/lineUp';
 import {NO_TRANSFORM} from '@/rules/photo/geometry';
 import {services} from '@/services/device';
 import {changeSeries} from '@/store/journalStore';
 import {alignPhoto} from '@/tasks/photo/editPhoto';
-import type {Size} from '@/types/geometry';
+import type {Rect} from '@/types/geometry';
 import type {Photo, Transform} from '@/types/records';
-import {clamp} from '@/utils/numbers';
 
 export type AlignSubject = {photo: Photo; neighbour?: Photo};
 
@@ -41,63 +41,31 @@ export type Alignment = {
   /** Follows the fingers; `transform` catches up when they lift. */
   live: Record<keyof Transform, SharedValue<number>>;
   change(changes: Partial<Transform>): void;
-  gesture: ComposedGesture;
   save(): void;
   saving: Action;
   guard: LeaveGuard;
 };
 
-export function useAlignment(photo: Photo, frame: Size): Alignment {
+export function useAlignment(photo: Photo): Alignment {
   const initial = photo.transform ?? NO_TRANSFORM;
   const [transform, setTransform] = useState(initial);
   const saving = useAction();
   const guard = useLeaveGuard(transform !== initial);
-  const live = {
-    scale: useSharedValue(initial.scale),
-    dx: useSharedValue(initial.dx),
-    dy: useSharedValue(initial.dy),
-    rotation: useSharedValue(initial.rotation),
-  };
-
-  const move = (key: keyof Transform, by: number): void => {
-    'worklet';
-    const {min, max} = ALIGN_RANGES[key];
-    live[key].set(clamp(live[key].get() + by, min, max));
-  };
-  const settle = (): void => {
-    'worklet';
-    scheduleOnRN(setTransform, {
-      scale: live.scale.get(),
-      dx: live.dx.get(),
-      dy: live.dy.get(),
-      rotation: live.rotation.get(),
-    });
-  };
+  const scale = useSharedValue(initial.scale);
+  const dx = useSharedValue(initial.dx);
+  const dy = useSharedValue(initial.dy);
+  const rotation = useSharedValue(initial.rotation);
+  useEffect(() => {
+    scale.set(transform.scale);
+    dx.set(transform.dx);
+    dy.set(transform.dy);
+    rotation.set(transform.rotation);
+  }, [transform, scale, dx, dy, rotation]);
 
   return {
     transform,
-    live,
+    live: {scale, dx, dy, rotation},
     change: changes => setTransform(old => ({...old, ...changes})),
-    gesture: Gesture.Simultaneous(
-      Gesture.Pan()
-        .minDistance(1)
-        .averageTouches(true)
-        .onChange(({changeX, changeY}) => {
-          move('dx', changeX / frame.width);
-          move('dy', changeY / frame.height);
-        })
-        .onEnd(settle),
-      Gesture.Pinch()
-        .onChange(({scaleChange}) =>
-          move('scale', live.scale.get() * (scaleChange - 1)),
-        )
-        .onEnd(settle),
-      Gesture.Rotation()
-        .onChange(({rotationChange}) =>
-          move('rotation', (rotationChange * 180) / Math.PI),
-        )
-        .onEnd(settle),
-    ),
     save: () =>
       saving.run(async () => {
         await changeSeries([photo.projectId], s =>
@@ -109,4 +77,34 @@ export function useAlignment(photo: Photo, frame: Size): Alignment {
     saving,
     guard,
   };
+}
+
+/** Drag, pinch and turn. `rest` is where the photo lies in the frame with no transform. */
+export function useAlignGesture(
+  {live, change}: Alignment,
+  rest: Rect,
+): PanGesture {
+  const touched = useSharedValue(false);
+  const read = (): Transform => {
+    'worklet';
+    return {
+      scale: live.scale.get(),
+      dx: live.dx.get(),
+      dy: live.dy.get(),
+      rotation: live.rotation.get(),
+    };
+  };
+  return useFingers(step => {
+    'worklet';
+    const {scale, dx, dy, rotation} = followFingers(read(), step, rest);
+    live.scale.set(scale);
+    live.dx.set(dx);
+    live.dy.set(dy);
+    live.rotation.set(rotation);
+    touched.set(true);
+  }).onFinalize(() => {
+    'worklet';
+    if (touched.get()) scheduleOnRN(change, read());
+    touched.set(false);
+  });
 }
