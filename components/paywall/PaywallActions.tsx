@@ -13,7 +13,7 @@ const VERBS = {subscribe: 'Subscribe for', change: 'Change to'};
 type Props = {paywall: Paywall};
 
 export default function PaywallActions({paywall}: Props): ReactElement {
-  const {offer, chosen, problem, buttonState} = paywall;
+  const {offer, chosen, problem, buttonState, run} = paywall;
   return (
     <>
       {problem && (
@@ -31,18 +31,18 @@ export default function PaywallActions({paywall}: Props): ReactElement {
             <Button
               label={`${VERBS[offer]} ${priceText(chosen)}`}
               {...buttonState('purchase')}
-              onPress={paywall.buy}
+              onPress={() => run('purchase')}
             />
           </>
         )}
         {offer && !chosen && (
-          <Button label="Subscribe" disabled onPress={paywall.buy} />
+          <Button label="Subscribe" disabled onPress={() => run('purchase')} />
         )}
         <Button
           kind="link"
           label="Restore purchases"
           {...buttonState('restore')}
-          onPress={paywall.restore}
+          onPress={() => run('restore')}
         />
       </View>
     </>

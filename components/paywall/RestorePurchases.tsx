@@ -8,14 +8,14 @@ import StoreProblem from './StoreProblem';
 
 /** For a screen other than the Paywall. */
 export default function RestorePurchases(): ReactElement {
-  const call = useStoreCall();
+  const call = useStoreCall({restore: restorePurchases});
   return (
     <>
       <Button
         kind="link"
         label="Restore purchases"
         {...call.buttonState('restore')}
-        onPress={() => call.run('restore', restorePurchases)}
+        onPress={() => call.run('restore')}
       />
       <StoreProblem problem={call.problem} onRetry={call.retry} />
     </>

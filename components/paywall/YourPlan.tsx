@@ -23,7 +23,7 @@ export default function YourPlan({
           kind="link"
           label={paywall.manageLabel}
           {...paywall.buttonState('manage')}
-          onPress={paywall.manage}
+          onPress={() => paywall.run('manage')}
         />
       </View>
     </Group>

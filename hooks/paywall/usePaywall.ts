@@ -7,27 +7,23 @@ import {buyPlan, manageSubscription, restorePurchases} from '@/store/purchases';
 import type {Billing, Plan} from '@/types/billing';
 
 import {useOverdue} from './useOverdue';
-import {type StoreCall, useStoreCall} from './useStoreCall';
+import {type CallKind, type StoreCall, useStoreCall} from './useStoreCall';
 
 const {billing} = services;
 const NO_PLANS = 'Plans are unavailable, because the store did not answer.';
 
-export type Paywall = Omit<StoreCall, 'run' | 'forget'> &
+export type Paywall = StoreCall<CallKind> &
   Pick<Billing, 'terms' | 'manageLabel'> & {
     /** What the main button does. A suspended subscriber is sold nothing. */
     offer: 'subscribe' | 'change' | null;
     plans: Plan[] | 'loading' | 'unavailable';
     chosen: Plan | undefined;
     choose(plan: Plan): void;
-    buy(): void;
-    restore(): void;
-    manage(): void;
   };
 
 export function usePaywall(): Paywall {
   const premium = usePremiumStore(state => state.premium);
   const entitlement = usePremiumStore(state => state.entitlement);
-  const call = useStoreCall();
 
   const [attempt, setAttempt] = useState(0);
   const {value: plans, error} = useRead(['once', 'plans', attempt], () =>
@@ -51,27 +47,25 @@ export function usePaywall(): Paywall {
   if (premium && chosen !== held) offer = 'change';
   if (!premium && entitlement.standing !== 'suspended') offer = 'subscribe';
 
+  const call = useStoreCall({
+    purchase: async () => chosen && buyPlan(chosen.productId, premium),
+    restore: restorePurchases,
+    manage: manageSubscription,
+  });
+
   return {
+    ...call,
     terms: billing.terms,
     manageLabel: billing.manageLabel,
     offer,
     plans: plans ?? (unavailable ? 'unavailable' : 'loading'),
     chosen,
-    buttonState: call.buttonState,
     // One message and one Retry, whatever has failed.
     problem: call.problem ?? (unavailable ? NO_PLANS : null),
     retry() {
       if (unavailable) setAttempt(attempt + 1);
       call.retry();
     },
-    choose(plan) {
-      // Retry would otherwise buy a plan that is no longer the chosen one.
-      if (plan !== chosen) call.forget();
-      pick(plan.productId);
-    },
-    buy: () =>
-      chosen && call.run('purchase', () => buyPlan(chosen.productId, premium)),
-    restore: () => call.run('restore', restorePurchases),
-    manage: () => call.run('manage', manageSubscription),
+    choose: plan => pick(plan.productId),
   };
 }

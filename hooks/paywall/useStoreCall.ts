@@ -6,34 +6,33 @@ import {announceError} from '@/store/toastStore';
 
 import {useOverdue} from './useOverdue';
 
-type Kind = 'purchase' | 'restore' | 'manage';
-type Call = {kind: Kind; work(): Promise<void>};
+export type CallKind = 'purchase' | 'restore' | 'manage';
 
-const SLOW: Record<Kind, string> = {
+const SLOW: Record<CallKind, string> = {
   purchase:
     'The store has not answered yet. A late answer still counts, and Retry never buys twice.',
   restore: 'The store has not answered yet. A late answer still counts.',
   manage: 'The store has not opened yet.',
 };
 
-export type StoreCall = {
-  run(kind: Kind, work: () => Promise<void>): void;
+export type StoreCall<Kind> = {
+  run(kind: Kind): void;
   /** The spinner is on the button that was pressed, and the others wait for it. */
   buttonState(kind: Kind): {busy: boolean; disabled: boolean};
   /** Words for a call that is slow or has failed. */
   problem: string | null;
   retry(): void;
-  /** Drops the words about a failure. A call that is still open is kept. */
-  forget(): void;
 };
 
 /**
  * A call is never timed out, since a person may spend minutes in the store's own
  * sheet. Once it is slow it only stops holding the buttons.
  */
-export function useStoreCall(): StoreCall {
+export function useStoreCall<Kind extends CallKind>(
+  calls: Record<Kind, () => Promise<void>>,
+): StoreCall<Kind> {
   const job = useJob<void>({name: 'store'});
-  const [call, setCall] = useState<Call | null>(null);
+  const [call, setCall] = useState<{kind: Kind} | null>(null);
   const slow = useOverdue(job.busy ? call : null);
   const waitingFor = job.busy && !slow && call ? call.kind : null;
 
@@ -48,11 +47,11 @@ export function useStoreCall(): StoreCall {
   const {clear} = job;
   useEffect(() => clear(), [clear, premium]);
 
-  const run: StoreCall['run'] = async (kind, work) => {
+  const run = async (kind: Kind): Promise<void> => {
     if (waitingFor) return;
     if (slow) job.clear();
-    setCall({kind, work});
-    const ending = await job.run(work);
+    setCall({kind});
+    const ending = await job.run(calls[kind]);
     if (ending?.phase === 'failed' && gone.current) announceError(ending.error);
   };
 
@@ -64,7 +63,6 @@ export function useStoreCall(): StoreCall {
       disabled: waitingFor !== null && waitingFor !== kind,
     }),
     problem,
-    retry: () => problem && call && run(call.kind, call.work),
-    forget: () => job.busy || clear(),
+    retry: () => problem && call && run(call.kind),
   };
 }
