@@ -10,3 +10,6 @@ export const DEFAULT_CAMERA: CameraSettings = {
   flipGhost: {front: false, back: false},
   light: {front: false, back: false},
 };
+
+/** Zoom is a crop, so further in than this too few pixels are left. */
+export const MAX_ZOOM = 3;

@@ -1,11 +1,12 @@
 import type {Ref} from 'react';
 
 import type {Capture} from './imaging';
+import type {Instant} from './time';
 
 export type CameraFault = 'denied' | 'missing' | 'busy';
 
 export type ViewfinderHandle = {
-  /** As the preview shows it, mirrored on the front lens, but for `turn`. */
+  /** As the preview shows it at 1x, mirrored on the front lens, but for `turn`. */
   capture(): Promise<Capture & {turn: number | null}>;
 };
 
@@ -13,7 +14,9 @@ export type ViewfinderHandle = {
 export type ViewfinderProps = {
   ref: Ref<ViewfinderHandle>;
   lens: Lens;
-  onReady(): void;
+  torch: boolean;
+  /** Only a browser can tell that its camera has no torch. */
+  onReady(facts: {hasTorch: boolean}): void;
   onFault(fault: CameraFault): void;
 };
 
@@ -36,3 +39,19 @@ export type CameraSettings = {
 
 /** How the phone was held for a shot. Angles are degrees, and null without a sensor. */
 export type Pose = {pitch: number | null; roll: number | null; zoom: number};
+
+/** A direction, along the screen's right, its top, and out of its face. */
+export type Vector = {x: number; y: number; z: number};
+
+/** A picture under review: what Keep would save. */
+export type Shot = Capture & {
+  id: string;
+  projectId: string;
+  /** What the clock said at the shutter, whatever date is set afterwards. */
+  shotAt: Instant;
+  takenAt: Instant;
+  utcOffsetMin: number;
+  dateSource: 'camera' | 'manual';
+  lens: Lens;
+  pose: Pose;
+};

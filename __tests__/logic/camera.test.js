@@ -1,7 +1,7 @@
 import {captureEdit, frameWithin, heldTurn} from '@/rules/camera/capture';
 import {traceOutline} from '@/rules/camera/outline';
 
-const upright = {landscape: false, flip: false, turn: 0};
+const upright = {landscape: false, flip: false, turn: 0, zoom: 1};
 
 test('the frame is exactly 3:4 or 4:3 on whole points', () => {
   expect(frameWithin({width: 391, height: 700}, false)).toEqual({

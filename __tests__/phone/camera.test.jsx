@@ -1,13 +1,22 @@
 import {createAudioPlayer} from 'expo-audio';
+import {
+  restoreSystemBrightnessAsync,
+  setBrightnessAsync,
+} from 'expo-brightness';
 import {Paths} from 'expo-file-system';
+import {impactAsync} from 'expo-haptics';
 import {act, fireEvent, screen} from 'expo-router/testing-library';
 import {lockAsync, OrientationLock} from 'expo-screen-orientation';
-import {Accelerometer} from 'expo-sensors';
 import {Linking, Platform} from 'react-native';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
 
 import {services} from '@/services/device';
 
 import {lens} from '../support/libraries/camera';
+import {holdPhone} from '../support/libraries/motion';
 import {
   launch,
   press,
@@ -23,6 +32,7 @@ async function openCamera(project) {
   await launch(`/project/${id}`);
   await press('Camera');
   if (screen.queryByTestId('camera-view')) fireEvent(view(), 'cameraReady');
+  await settle();
   return id;
 }
 
@@ -81,6 +91,7 @@ test('Keep dates the photo at the shutter, and nothing stays in the cache', asyn
   await press('Shutter');
   await press('Retake');
   expect(Paths.cache.list()).toEqual([]);
+  expect(await services.files.list('review')).toEqual([]);
   const shutterAt = Date.now();
   await press('Shutter');
   await settle(60_000);
@@ -92,6 +103,7 @@ test('Keep dates the photo at the shutter, and nothing stays in the cache', asyn
   expect(photos[0].takenAt - shutterAt).toBeLessThan(1000);
   expect(await services.files.list('copies')).toHaveLength(2);
   expect(Paths.cache.list()).toEqual([]);
+  expect(await services.files.list('review')).toEqual([]);
 });
 
 test('the timer beeps and fires, and the background cancels it', async () => {
@@ -123,22 +135,141 @@ test('a landscape series locks the layout, and a busy camera can be retried', as
   expect(view()).toBeOnTheScreen();
 });
 
-test('a photo that gravity turned is turned back to match the frame', async () => {
-  const id = await openCamera();
-  lens.size = {width: 4032, height: 3024};
-  if (Platform.OS === 'ios') {
-    fireEvent(view(), 'responsiveOrientationChanged', {
-      orientation: 'landscapeRight',
-    });
-  } else {
-    act(() =>
-      Accelerometer.addListener.mock.lastCall[0]({x: -0.6, y: 0.1, z: 0.8}),
-    );
-  }
+const WIDE = {photos: 1, size: {width: 4032, height: 3024}};
+const hold = up => act(() => holdPhone(up));
+const latestOf = async id => (await services.db.photos.series(id)).at(-1);
+
+async function shootAndKeep() {
   await press('Shutter');
   await press('Keep');
+}
+
+async function reopenCamera() {
+  await press('Camera');
+  fireEvent(view(), 'cameraReady');
+  await settle();
+}
+
+test('a photo that gravity turned is turned back to match the frame', async () => {
+  const id = await openCamera();
+  hold([-0.8, 0.1, 0.6]);
+  await shootAndKeep();
   expect(await stepsOfLatest(id)).toEqual([
     ['rotate', 270],
     ['crop', {originX: 0, originY: 0, width: 3024, height: 4032}],
   ]);
+});
+
+test.each([16, 17])(
+  'a landscape shot over a table is saved landscape (iOS %i, or Android)',
+  async iosVersion => {
+    lens.iosVersion = iosVersion;
+    const id = await openCamera(WIDE);
+    hold([0.4, 0, 0.9]);
+    await shootAndKeep();
+    expect(await latestOf(id)).toMatchObject({
+      width: 4032,
+      height: 3024,
+      pose: {roll: 0},
+    });
+    const shotPortrait = Platform.OS === 'ios' && iosVersion === 17;
+    expect((await stepsOfLatest(id))[0]).toEqual(
+      shotPortrait ? ['rotate', 270] : undefined,
+    );
+  },
+);
+
+test('the tilt is stored, and the next shot is led back to it without rendering the camera', async () => {
+  const tipped = degrees => [
+    0,
+    Math.cos((degrees * Math.PI) / 180),
+    Math.sin((degrees * Math.PI) / 180),
+  ];
+  const id = await openCamera();
+  await settle();
+  expect(screen.queryByTestId('tilt-mark')).toBeNull();
+  hold(tipped(20));
+  expect(screen.getByLabelText('Level')).toBeOnTheScreen();
+  await shootAndKeep();
+  expect((await latestOf(id)).pose).toEqual({pitch: 20, roll: 0, zoom: 1});
+
+  await reopenCamera();
+  const {renders} = lens;
+  impactAsync.mockClear();
+  hold(tipped(23));
+  expect(
+    screen.getByLabelText('Tilt differs from the ghost'),
+  ).toBeOnTheScreen();
+  expect(impactAsync).not.toHaveBeenCalled();
+  for (const degrees of [20.8, 21.3, 20.2]) hold(tipped(degrees));
+  expect(screen.getByText('Tilt matched')).toBeOnTheScreen();
+  expect(impactAsync).toHaveBeenCalledTimes(1);
+  expect(lens.renders).toBe(renders);
+});
+
+test('a pinch crops the photo, and the ghost brings that zoom back', async () => {
+  const id = await openCamera();
+  fireGestureHandler(getByGestureTestId('frame-pinch'), [
+    {scale: 1},
+    {scale: 1.2},
+    {scale: 1.5},
+    {scale: 1.5},
+  ]);
+  await settle();
+  await shootAndKeep();
+  expect(await stepsOfLatest(id)).toEqual([
+    ['crop', {originX: 504, originY: 672, width: 2016, height: 2688}],
+  ]);
+  await reopenCamera();
+  expect(screen.getByRole('button', {name: 'Zoom, 1.5x'})).toBeOnTheScreen();
+});
+
+test('the light is the torch or the screen, by lens, and the brightness is put back', async () => {
+  const id = await openCamera();
+  await press('Light', 'switch');
+  expect(view().props.enableTorch).toBe(true);
+  expect(setBrightnessAsync).not.toHaveBeenCalled();
+  await press('Flip camera');
+  await press('Light', 'switch');
+  expect(view().props.enableTorch).toBe(false);
+  expect(setBrightnessAsync.mock.calls).toEqual([[1]]);
+  await setAppState('inactive');
+  if (Platform.OS === 'ios')
+    expect(setBrightnessAsync).toHaveBeenLastCalledWith(0.3);
+  else expect(restoreSystemBrightnessAsync).toHaveBeenCalledTimes(1);
+  await setAppState('active');
+  expect(setBrightnessAsync).toHaveBeenLastCalledWith(1);
+  expect((await services.db.projects.get(id)).camera.light).toEqual({
+    front: true,
+    back: true,
+  });
+});
+
+test('a review outlives the app and its emptied cache', async () => {
+  const id = await openCamera();
+  const shutterAt = Date.now();
+  await press('Shutter');
+  screen.unmount();
+  await jest.advanceTimersByTimeAsync(60_000);
+  await launch();
+  expect(Paths.cache.list()).toEqual([]);
+  await press('Keep');
+  expect((await latestOf(id)).takenAt - shutterAt).toBeLessThan(1000);
+  expect(screen).toHavePathname(`/project/${id}`);
+  expect(screen.getByText('Day 1 kept')).toBeOnTheScreen();
+  expect(await services.files.list('review')).toEqual([]);
+});
+
+test('Back asks while the shot is being processed, and Discard leaves nothing', async () => {
+  const id = await openCamera();
+  let finish;
+  lens.developing = new Promise(resolve => (finish = resolve));
+  await press('Shutter');
+  await press('Back');
+  await press('Discard');
+  finish();
+  await settle();
+  expect(screen).toHavePathname(`/project/${id}`);
+  expect(Paths.cache.list()).toEqual([]);
+  expect(await services.files.list('review')).toEqual([]);
 });

@@ -47,19 +47,15 @@ jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
-jest.mock('expo-sensors', () => ({
-  Accelerometer: {
-    setUpdateInterval() {},
-    addListener: jest.fn(() => ({remove() {}})),
-  },
-}));
-jest.mock('expo-screen-orientation', () => ({
-  ...jest.requireActual(
-    '../../node_modules/expo-screen-orientation/src/ScreenOrientation.types',
-  ),
-  lockAsync: jest.fn(async () => {}),
-  unlockAsync: jest.fn(async () => {}),
-  getOrientationAsync: jest.fn(async () => 1),
+jest.mock('expo-sensors', () => require('./libraries/motion').sensors);
+jest.mock(
+  'expo-screen-orientation',
+  () => require('./libraries/motion').screenOrientation,
+);
+jest.mock('expo-brightness', () => ({
+  getBrightnessAsync: async () => 0.3,
+  setBrightnessAsync: jest.fn(async () => {}),
+  restoreSystemBrightnessAsync: jest.fn(async () => {}),
 }));
 jest.mock('expo-sharing', () => ({shareAsync: jest.fn(async () => {})}));
 jest.mock('expo-file-system/legacy', () => ({

@@ -1,18 +1,26 @@
 import {type ReactElement, useState} from 'react';
-import {Pressable, View} from 'react-native';
-import type {SharedValue} from 'react-native-reanimated';
+import {View} from 'react-native';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
 
 import Txt from '@/components/common/Txt';
 import Picture from '@/components/photo/Picture';
 import type {GhostCamera} from '@/hooks/camera/useGhostCamera';
+import {tiltFor} from '@/rules/camera/ghost';
 import type {Size} from '@/types/geometry';
 
 import CameraState from './CameraState';
+import FrameGestures from './FrameGestures';
 import GhostLayers from './GhostLayers';
 import GuideLines from './GuideLines';
+import TiltMark from './TiltMark';
 import Viewfinder from './Viewfinder';
 
 type Props = {camera: GhostCamera; size: Size; opacity: SharedValue<number>};
+
+const FILL = {position: 'absolute', width: '100%', height: '100%'} as const;
 
 /** The one rectangle that the preview, ghost, guides and review all share. */
 export default function CameraFrame({
@@ -20,12 +28,16 @@ export default function CameraFrame({
   size,
   opacity,
 }: Props): ReactElement {
-  const {session, settings, ghost, shot} = camera;
+  const {session, settings, ghost, zoom} = camera;
+  const {shot} = camera.review;
   const {status} = session;
   const [held, setHeld] = useState(false);
+  const {live} = zoom;
+  const zoomed = useAnimatedStyle(() => ({transform: [{scale: live.get()}]}));
   const guide = shot ? 'none' : settings.guide;
   const fault =
     status === 'denied' || status === 'missing' || status === 'busy';
+  const aiming = status === 'live' && !shot;
 
   return (
     <View
@@ -34,21 +46,24 @@ export default function CameraFrame({
       style={size}
     >
       {(status === 'asking' || status === 'starting') && (
-        <View className="absolute inset-0 justify-center p-6">
+        <View className="absolute inset-0 justify-center bg-ground p-6">
           <Txt kind="detail" tone="quiet" className="text-center">
             Starting the camera. If you are asked, allow it.
           </Txt>
         </View>
       )}
-      {session.key && (
-        <Viewfinder
-          key={session.key}
-          ref={camera.viewfinder}
-          lens={settings.lens}
-          onReady={session.onReady}
-          onFault={session.onFault}
-        />
-      )}
+      <Animated.View testID="camera-zoom" style={[FILL, zoomed]}>
+        {session.key && (
+          <Viewfinder
+            key={session.key}
+            ref={camera.viewfinder}
+            lens={settings.lens}
+            torch={camera.light === 'torch'}
+            onReady={session.onReady}
+            onFault={session.onFault}
+          />
+        )}
+      </Animated.View>
       {shot && (
         <View
           accessible
@@ -59,29 +74,30 @@ export default function CameraFrame({
           <Picture uri={shot.uri} contentFit="contain" />
         </View>
       )}
-      {ghost && (
+      {ghost.photo && !ghost.pending && (
         <GhostLayers
-          photo={ghost}
+          photo={ghost.photo}
           frame={size}
           opacity={opacity}
           outline={guide === 'outline'}
           // The shot is flipped already, so the review shows both as they are stored.
           flipped={camera.flipped && !shot}
-          hidden={held}
+          hidden={held && !shot}
+          solid={held && shot !== null}
         />
       )}
       {(guide === 'grid' || guide === 'cross') && <GuideLines kind={guide} />}
+      {aiming && (
+        <TiltMark
+          held={camera.tilt}
+          aim={tiltFor(ghost.photo, settings.lens)}
+          lens={settings.lens}
+        />
+      )}
       {fault && !shot ? (
         <CameraState fault={status} onRetry={session.retry} />
       ) : (
-        <Pressable
-          testID="ghost-hold"
-          accessible={false}
-          tabIndex={-1}
-          onPressIn={() => setHeld(true)}
-          onPressOut={() => setHeld(false)}
-          className="absolute inset-0"
-        />
+        <FrameGestures zoom={zoom} zoomable={aiming} onHold={setHeld} />
       )}
     </View>
   );

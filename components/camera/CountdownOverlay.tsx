@@ -1,36 +1,48 @@
 import type {ReactElement} from 'react';
-import {Pressable, Text, useWindowDimensions} from 'react-native';
+import {Pressable, Text, View} from 'react-native';
 
-import PhotoTag from '@/components/photo/PhotoTag';
-import {OVER_PHOTO} from '@/constants/palette';
+import Txt from '@/components/common/Txt';
+import type {Size} from '@/types/geometry';
 
-type Props = {left: number; onCancel(): void};
+type Props = {
+  left: number;
+  /** The controls' size. The digit takes their place, and leaves the frame clear. */
+  room: Size;
+  sideways: boolean;
+  onCancel(): void;
+};
 
 export default function CountdownOverlay({
   left,
+  room,
+  sideways,
   onCancel,
 }: Props): ReactElement {
-  const {width, height} = useWindowDimensions();
+  const fontSize = Math.min(room.height - 16, room.width * 0.75);
   return (
     <Pressable
       role="button"
       aria-label="Cancel timer"
       onPress={onCancel}
-      className="absolute inset-0 items-center justify-center pb-24"
+      className={`absolute inset-0 justify-end ${sideways ? 'items-end' : 'items-center'}`}
     >
-      <Text
-        aria-live="assertive"
-        allowFontScaling={false}
-        className="px-6 font-inter-800 text-white"
-        style={{
-          fontSize: Math.min(width, height) * 0.6,
-          textShadowColor: OVER_PHOTO.edge,
-          textShadowRadius: 18,
-        }}
+      <View
+        testID="countdown"
+        className="items-center justify-center overflow-hidden bg-ground"
+        style={room}
       >
-        {left}
-      </Text>
-      <PhotoTag text="Tap anywhere to cancel" />
+        <Text
+          aria-live="assertive"
+          allowFontScaling={false}
+          className="font-inter-800 text-ink"
+          style={{fontSize, marginVertical: -fontSize * 0.16}}
+        >
+          {left}
+        </Text>
+        <Txt kind="hint" tone="quiet" maxFontSizeMultiplier={1.2}>
+          Tap to cancel
+        </Txt>
+      </View>
     </Pressable>
   );
 }

@@ -6,11 +6,13 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import PhotoImage from '@/components/photo/PhotoImage';
+import Picture from '@/components/photo/Picture';
 import Placed from '@/components/photo/Placed';
+import {useOutline} from '@/hooks/camera/useOutline';
 import type {Size} from '@/types/geometry';
 import type {Photo} from '@/types/records';
 
-import GhostOutline from './GhostOutline';
+import OutlineStatus from './OutlineStatus';
 
 type Props = {
   photo: Photo;
@@ -20,6 +22,8 @@ type Props = {
   outline?: boolean;
   flipped?: boolean;
   hidden?: boolean;
+  /** Shown in full, whatever the opacity. */
+  solid?: boolean;
 };
 
 const FILL = {flex: 1};
@@ -31,19 +35,33 @@ export default function GhostLayers({
   outline,
   flipped,
   hidden,
+  solid,
 }: Props): ReactElement {
-  const faded = useAnimatedStyle(() => ({opacity: opacity.get() / 100}));
+  const faded = useAnimatedStyle(() => ({
+    opacity: solid ? 1 : opacity.get() / 100,
+  }));
+  const lines = useOutline(outline ? photo : null);
   return (
-    <View
-      className="pointer-events-none absolute inset-0"
-      style={{opacity: hidden ? 0 : 1, transform: [{scaleX: flipped ? -1 : 1}]}}
-    >
-      <Placed photo={photo} frame={frame}>
-        <Animated.View testID="ghost" style={[FILL, faded]}>
-          <PhotoImage photo={photo} size="screen" />
-        </Animated.View>
-        {outline && <GhostOutline photo={photo} />}
-      </Placed>
-    </View>
+    <>
+      <View
+        className="pointer-events-none absolute inset-0"
+        style={{
+          opacity: hidden ? 0 : 1,
+          transform: [{scaleX: flipped ? -1 : 1}],
+        }}
+      >
+        <Placed photo={photo} frame={frame}>
+          <Animated.View testID="ghost" style={[FILL, faded]}>
+            <PhotoImage photo={photo} size="screen" />
+          </Animated.View>
+          {lines.value && (
+            <View testID="guide-outline" className="absolute inset-0">
+              <Picture uri={lines.value} />
+            </View>
+          )}
+        </Placed>
+      </View>
+      {outline && !lines.value && <OutlineStatus outline={lines} />}
+    </>
   );
 }

@@ -3,56 +3,90 @@ import {View} from 'react-native';
 import type {SharedValue} from 'react-native-reanimated';
 
 import Button from '@/components/common/Button';
+import Icon from '@/components/common/Icon';
 import Slider from '@/components/common/Slider';
+import Tap from '@/components/common/Tap';
 import Txt from '@/components/common/Txt';
 import type {GhostCamera} from '@/hooks/camera/useGhostCamera';
+import {dayLabel} from '@/rules/photo/days';
 
 type Props = {
   camera: GhostCamera;
-  ghostDay: string;
   opacity: SharedValue<number>;
+  sideways: boolean;
 };
 
 export default function ReviewControls({
   camera,
-  ghostDay,
   opacity,
+  sideways,
 }: Props): ReactElement {
   const [fade, setFade] = useState(0);
-  const {busy, error} = camera.action;
+  const {project, review} = camera;
+  const {busy, error} = review.saving;
+  const ghost = camera.ghost.photo;
   return (
-    <View className="grow justify-end gap-3 pb-4">
-      {camera.ghost && (
-        <View>
-          <View className="flex-row justify-between">
-            <Txt kind="hint" tone="quiet">
-              New photo
+    <View className="grow justify-between px-1 pb-4">
+      <View>
+        {ghost && (
+          <View className="flex-row items-center gap-3">
+            <Txt kind="tag" tone="quiet" maxFontSizeMultiplier={1.2}>
+              New
             </Txt>
-            <Txt kind="hint" tone="quiet">{`Ghost, ${ghostDay}`}</Txt>
+            <View className="flex-1">
+              <Slider
+                label="Fade to ghost"
+                value={fade}
+                live={opacity}
+                onChange={setFade}
+              />
+            </View>
+            <Txt kind="tag" tone="quiet" maxFontSizeMultiplier={1.2}>
+              {dayLabel(ghost, project.first ?? ghost)}
+            </Txt>
           </View>
-          <Slider
-            label="Fade to ghost"
-            value={fade}
-            live={opacity}
-            onChange={setFade}
+        )}
+      </View>
+      {/* All three keep clear of where the shutter was, so a second tap there does nothing. */}
+      <View className={sideways ? 'gap-2' : 'gap-[18px]'}>
+        {review.next && (
+          <Tap
+            once
+            aria-label="Keep and next"
+            accessibilityHint={`Opens the camera of ${review.next.name}`}
+            disabled={busy}
+            onPress={review.keepAndNext}
+            className="flex-row items-center justify-center gap-2 rounded-full bg-folder px-5"
+          >
+            <Txt kind="action" maxFontSizeMultiplier={1.3}>
+              Keep and next
+            </Txt>
+            <Icon name="arrow-forward" size={16} tone="ink" />
+            <Txt
+              kind="detail"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              className="shrink"
+            >
+              {review.next.name}
+            </Txt>
+          </Tap>
+        )}
+        <View className="flex-row gap-20">
+          <Button
+            kind="second"
+            label="Retake"
+            disabled={busy}
+            className="flex-1 !px-2"
+            onPress={review.retake}
+          />
+          <Button
+            label={error ? 'Retry' : 'Keep'}
+            busy={busy}
+            className="flex-1 !px-2"
+            onPress={review.keep}
           />
         </View>
-      )}
-      {/* The gap is where the shutter was, so a second tap there does nothing. */}
-      <View className="flex-row gap-20">
-        <Button
-          kind="second"
-          label="Retake"
-          disabled={busy}
-          className="flex-1"
-          onPress={camera.retake}
-        />
-        <Button
-          label={error ? 'Retry' : 'Keep'}
-          busy={busy}
-          className="flex-1"
-          onPress={camera.keep}
-        />
       </View>
     </View>
   );

@@ -2,17 +2,20 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import type {SharedValue} from 'react-native-reanimated';
 
-import Choices from '@/components/common/Choices';
-import IconButton from '@/components/common/IconButton';
 import Slider from '@/components/common/Slider';
 import Tap from '@/components/common/Tap';
 import Txt from '@/components/common/Txt';
 import type {GhostCamera} from '@/hooks/camera/useGhostCamera';
+import {dayLabel} from '@/rules/photo/days';
+
+import GhostChoice from './GhostChoice';
+import Strip from './Strip';
+import Toggle from './Toggle';
 
 type Props = {
   camera: GhostCamera;
-  ghostDay: string;
   opacity: SharedValue<number>;
+  sideways: boolean;
 };
 
 const GUIDES = [
@@ -21,29 +24,45 @@ const GUIDES = [
   ['grid', 'Grid'],
   ['cross', 'Cross'],
 ] as const;
-const NEXT_TIMER = {0: 3, 3: 10, 10: 0} as const;
 
 export default function ShootControls({
   camera,
-  ghostDay,
   opacity,
+  sideways,
 }: Props): ReactElement {
-  const {settings, ghost, change, session, action} = camera;
-  const {timerSeconds, lens} = settings;
+  const {project, settings, change, flipped, zoom} = camera;
+  const ghost = camera.ghost.photo;
+  const lit = settings.light[settings.lens];
+  const zoomed = zoom.value > 1;
+
+  const guides = (
+    <Strip
+      label="Guide"
+      options={GUIDES.filter(([guide]) => ghost || guide !== 'outline')}
+      value={ghost || settings.guide !== 'outline' ? settings.guide : 'none'}
+      onChange={guide => change({guide})}
+    />
+  );
+
   return (
     <>
+      {sideways && (
+        <View className="flex-row">
+          <GhostChoice camera={camera} />
+        </View>
+      )}
       {ghost ? (
-        <View className="flex-row items-center gap-3">
+        <View className="flex-row items-center gap-3 px-1">
           <View>
             <Txt
               kind="hint"
-              tone={camera.flipped ? 'link' : 'quiet'}
-              maxFontSizeMultiplier={1.3}
+              tone={flipped ? 'link' : 'quiet'}
+              maxFontSizeMultiplier={1.2}
             >
-              {camera.flipped ? 'Ghost flipped' : 'Ghost'}
+              {flipped ? 'Ghost flipped' : 'Ghost'}
             </Txt>
-            <Txt kind="label" maxFontSizeMultiplier={1.3}>
-              {ghostDay}
+            <Txt kind="label" maxFontSizeMultiplier={1.2}>
+              {dayLabel(ghost, project.first ?? ghost)}
             </Txt>
           </View>
           <View className="flex-1">
@@ -57,45 +76,39 @@ export default function ShootControls({
           </View>
         </View>
       ) : (
-        <Txt kind="detail" tone="quiet" className="min-h-11 py-1 text-center">
+        <Txt kind="hint" tone="quiet" className="min-h-11 py-1 text-center">
           Choose a spot, a distance and a light that you can repeat. This photo
-          becomes the ghost for the next.
+          becomes the ghost.
         </Txt>
       )}
-      <Choices
-        spread
-        label="Guide"
-        options={GUIDES.filter(([guide]) => ghost || guide !== 'outline')}
-        value={ghost || settings.guide !== 'outline' ? settings.guide : 'none'}
-        onChange={guide => change({guide})}
-      />
-      <View className="flex-row items-center py-2">
-        <IconButton
-          label={timerSeconds ? `Timer, ${timerSeconds} s` : 'Timer, off'}
-          caption={timerSeconds ? `${timerSeconds} s` : 'Off'}
-          icon="timer-outline"
-          on={timerSeconds > 0}
-          className="flex-1"
-          onPress={() => change({timerSeconds: NEXT_TIMER[timerSeconds]})}
+      {sideways && <View className="flex-row">{guides}</View>}
+      <View className="flex-row items-center justify-between">
+        <Toggle
+          label="Light"
+          icon={lit ? 'flash' : 'flash-off-outline'}
+          on={lit}
+          onChange={on =>
+            change({light: {...settings.light, [settings.lens]: on}})
+          }
         />
+        {!sideways && guides}
         <Tap
-          once
-          aria-label="Shutter"
-          // On Android, a capture before the camera is ready never settles.
-          disabled={session.status !== 'live' || action.busy}
-          onPress={camera.shutter}
-          className="h-[72px] w-[72px] rounded-full border-[3px] border-ink p-1"
+          aria-label={`Zoom, ${zoom.value}x`}
+          onPress={() => zoom.set(zoomed ? 1 : 2)}
+          className="items-center justify-center"
         >
-          <View className="flex-1 rounded-full bg-ink" />
+          <View
+            className={`h-9 min-w-9 items-center justify-center rounded-full border px-1 ${zoomed ? 'border-link' : 'border-quiet'}`}
+          >
+            <Txt
+              kind="tag"
+              tone={zoomed ? 'link' : 'ink'}
+              maxFontSizeMultiplier={1.2}
+            >
+              {`${zoom.value}x`}
+            </Txt>
+          </View>
         </Tap>
-        <IconButton
-          label="Flip camera"
-          caption="Flip"
-          icon="camera-reverse-outline"
-          disabled={session.status === 'starting' || action.busy}
-          className="flex-1"
-          onPress={() => change({lens: lens === 'front' ? 'back' : 'front'})}
-        />
       </View>
     </>
   );

@@ -10,20 +10,16 @@ const FILL = {flex: 1};
 export default memo(function Viewfinder({
   ref,
   lens,
+  torch,
   onReady,
   onFault,
 }: ViewfinderProps): ReactElement {
   const camera = useRef<CameraView>(null);
-  const {read, onOrientation} = useCaptureTurn();
+  const {turned, onOrientation} = useCaptureTurn();
 
   useImperativeHandle(ref, () => ({
-    async capture() {
-      const [turn, {uri, width, height}] = await Promise.all([
-        read(),
-        camera.current!.takePictureAsync({quality: ORIGINAL_QUALITY}),
-      ]);
-      return {uri, width, height, turn};
-    },
+    capture: () =>
+      turned(camera.current!.takePictureAsync({quality: ORIGINAL_QUALITY})),
   }));
 
   return (
@@ -31,13 +27,14 @@ export default memo(function Viewfinder({
       ref={camera}
       style={FILL}
       facing={lens}
+      enableTorch={torch}
       // Applies to the front lens only, whose preview is a mirror.
       mirror
       // Without it, Android crops the preview but not the photo.
       ratio="4:3"
       responsiveOrientationWhenOrientationLocked
       onResponsiveOrientationChanged={onOrientation}
-      onCameraReady={onReady}
+      onCameraReady={() => onReady({hasTorch: true})}
       onMountError={() => onFault('busy')}
     />
   );

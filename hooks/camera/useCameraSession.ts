@@ -2,16 +2,21 @@ import {useIsFocused} from 'expo-router';
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {AppState} from 'react-native';
 
-import {cameraAllowed, holdOrientation} from '@/services/camera/cameraAccess';
+import {
+  ALLOWED_UNASKED,
+  cameraAllowed,
+  holdOrientation,
+} from '@/services/camera/cameraAccess';
 import {stayAwake} from '@/services/shell/keepAwake';
 import {useLockStore} from '@/store/lockStore';
-import type {CameraFault, Lens} from '@/types/camera';
+import type {CameraFault, Lens, ViewfinderProps} from '@/types/camera';
 
 export type CameraSession = {
   status: 'asking' | 'starting' | 'live' | 'paused' | CameraFault;
   /** Set while a viewfinder should be mounted, and new for each start. */
   key: string | null;
-  onReady(): void;
+  hasTorch: boolean;
+  onReady: ViewfinderProps['onReady'];
   onFault(fault: CameraFault): void;
   retry(): void;
 };
@@ -24,10 +29,11 @@ export function useCameraSession(
   const focused = useIsFocused();
   const [away, setAway] = useState(false);
   const [attempt, setAttempt] = useState(0);
-  const [allowed, setAllowed] = useState<boolean>();
+  const [allowed, setAllowed] = useState(ALLOWED_UNASKED);
   const [report, setReport] = useState<{
     key: string;
     status: 'live' | CameraFault;
+    hasTorch?: boolean;
   }>();
   const asked = useRef(false);
   const retry = useCallback(() => setAttempt(count => count + 1), []);
@@ -69,7 +75,11 @@ export function useCameraSession(
   return {
     status,
     key: status === 'starting' || status === 'live' ? key : null,
-    onReady: useCallback(() => setReport({key, status: 'live'}), [key]),
+    hasTorch: report?.hasTorch ?? true,
+    onReady: useCallback(
+      facts => setReport({key, status: 'live', ...facts}),
+      [key],
+    ),
     onFault: useCallback(fault => setReport({key, status: fault}), [key]),
     retry,
   };

@@ -1,7 +1,9 @@
 import type {CameraOrientation} from 'expo-camera';
 import {useCallback, useEffect, useRef} from 'react';
 
+import {turnToLayout} from '@/rules/camera/capture';
 import {layoutTurn, watchHeldTurn} from '@/services/camera/deviceTurn';
+import type {Capture} from '@/types/imaging';
 
 const IOS_TURNS: Record<CameraOrientation, number> = {
   portrait: 0,
@@ -12,8 +14,8 @@ const IOS_TURNS: Record<CameraOrientation, number> = {
 
 type CaptureTurn = {
   onOrientation(event: {orientation: CameraOrientation}): void;
-  /** The clockwise turn that takes a photo from gravity's upright to the layout's. */
-  read(): Promise<number>;
+  /** Adds to a photo that is being taken the clockwise turn that makes it match the layout. */
+  turned(taking: Promise<Capture>): Promise<Capture & {turn: number}>;
 };
 
 export function useCaptureTurn(): CaptureTurn {
@@ -23,9 +25,14 @@ export function useCaptureTurn(): CaptureTurn {
     onOrientation: useCallback(({orientation}) => {
       held.current = IOS_TURNS[orientation] ?? null;
     }, []),
-    read: useCallback(async () => {
-      const layout = await layoutTurn();
-      return (layout - (held.current ?? layout) + 360) % 360;
-    }, []),
+    async turned(taking) {
+      const atShutter = held.current;
+      const [layout, {uri, width, height}] = await Promise.all([
+        layoutTurn(),
+        taking,
+      ]);
+      const turn = turnToLayout({width, height}, layout, atShutter);
+      return {uri, width, height, turn};
+    },
   };
 }

@@ -1,124 +1,127 @@
 import {type RefObject, useEffect, useRef, useState} from 'react';
 
-import {goBack} from '@/hooks/common/navigation';
-import {type Action, useAction} from '@/hooks/common/useAction';
-import {type LeaveGuard, useLeaveGuard} from '@/hooks/common/useLeaveGuard';
+import {useJob} from '@/hooks/common/useJob';
 import {captureEdit} from '@/rules/camera/capture';
+import {zoomFor} from '@/rules/camera/ghost';
+import {poseOf, type Tilt} from '@/rules/camera/tilt';
 import {isLandscape} from '@/rules/photo/geometry';
 import {shutterCue} from '@/services/camera/cues';
+import {brightenScreen} from '@/services/camera/screenLight';
 import {services} from '@/services/device';
-import {changeDetails, changeSeries} from '@/store/journalStore';
-import {announceError} from '@/store/toastStore';
-import {frameCapture, keepShot, type Shot} from '@/tasks/camera/shots';
-import {makeCopies} from '@/tasks/photo/copies';
-import {changeProject} from '@/tasks/project/projects';
-import type {CameraSettings, ViewfinderHandle} from '@/types/camera';
-import type {Photo, ProjectSummary} from '@/types/records';
+import {addShot, dropShot} from '@/store/shotStore';
+import {frameCapture} from '@/tasks/camera/shots';
+import type {CameraSettings, Shot, ViewfinderHandle} from '@/types/camera';
+import type {ProjectSummary} from '@/types/records';
+import {withTimeout} from '@/utils/async';
 
 import {type CameraSession, useCameraSession} from './useCameraSession';
+import {useCameraSettings} from './useCameraSettings';
 import {type Countdown, useCountdown} from './useCountdown';
+import {type Ghost, useGhost} from './useGhost';
+import {type Review, useReview} from './useReview';
+import {useZoom, type Zoom} from './useZoom';
 
 export type GhostCamera = {
+  project: ProjectSummary;
   settings: CameraSettings;
   change(changes: Partial<CameraSettings>): void;
-  ghost: Photo | null;
+  ghost: Ghost;
   flipped: boolean;
   landscape: boolean;
   /** Counts only while there is no ghost to take the shape from. */
   setLandscape(landscape: boolean): void;
+  zoom: Zoom;
+  light: 'torch' | 'screen' | null;
   session: CameraSession;
   viewfinder: RefObject<ViewfinderHandle | null>;
+  tilt: RefObject<Tilt | null>;
   countdown: Countdown;
-  shot: Shot | null;
-  action: Action;
-  guard: LeaveGuard;
+  taking: {busy: boolean; error: string | null};
   shutter(): void;
-  keep(): void;
-  retake(): void;
+  review: Review;
 };
 
+/** A camera that stops in the middle of a photo may never answer. */
+const CAPTURE_LIMIT_MS = 20_000;
+
 export function useGhostCamera(project: ProjectSummary): GhostCamera {
-  const [settings, setSettings] = useState(project.camera);
+  const [settings, change] = useCameraSettings(project);
   const [chosenLandscape, setLandscape] = useState(false);
-  const [shot, setShot] = useState<Shot | null>(null);
   const viewfinder = useRef<ViewfinderHandle>(null);
-  const open = useRef(true);
-  const kept = useRef(false);
-  const action = useAction();
-  const guard = useLeaveGuard(shot !== null);
+  const tilt = useRef<Tilt>(null);
+  const taking = useJob<void>({name: 'shutter'});
+  const review = useReview(project, settings.timerSeconds, taking);
 
   const {lens} = settings;
-  const ghost = settings.ghost === 'latest' ? project.latest : project.first;
-  const flipped = ghost !== null && settings.flipGhost[lens];
-  const landscape = ghost ? isLandscape(ghost) : chosenLandscape;
+  const ghost = useGhost(project, settings);
+  const flipped = ghost.photo !== null && settings.flipGhost[lens];
+  const shape = review.shot ?? ghost.photo;
+  const landscape = shape ? isLandscape(shape) : chosenLandscape;
+  const zoom = useZoom(
+    zoomFor(ghost.photo, project.latest, lens),
+    `${ghost.photo?.id} ${lens}`,
+  );
   const session = useCameraSession(lens, landscape);
-  const live = session.status === 'live';
 
-  useEffect(() => {
-    open.current = true;
-    return () => {
-      open.current = false;
-    };
-  }, []);
-
-  // However the review ends, its file goes. Keep has copied it by then.
-  useEffect(() => {
-    if (!shot) return;
-    return () =>
-      void services.imaging.discardCapture(shot).catch(announceError);
-  }, [shot]);
+  const lit = settings.light[lens] && session.key !== null && !review.shot;
+  const lamp = lens === 'back' && session.hasTorch ? 'torch' : 'screen';
+  const light = lit ? lamp : null;
+  useEffect(() => (light === 'screen' ? brightenScreen() : undefined), [light]);
 
   const capture = (): void =>
-    action.run(async () => {
+    void taking.run(async ({signal}) => {
       if (!viewfinder.current) return;
-      const takenAt = services.clock.now();
+      const now = services.clock.now();
+      const pose = poseOf(tilt.current, zoom.live.get());
       shutterCue();
-      const raw = await viewfinder.current.capture();
-      const edit = captureEdit(raw, {landscape, flip: flipped, turn: raw.turn});
-      const framed = await frameCapture(services, raw, edit);
-      if (open.current) setShot({...framed, takenAt, lens});
-      else await services.imaging.discardCapture(framed);
+      const raw = await withTimeout(
+        viewfinder.current.capture(),
+        CAPTURE_LIMIT_MS,
+      );
+      const edit = captureEdit(raw, {
+        landscape,
+        flip: flipped,
+        zoom: pose.zoom,
+        turn: raw.turn,
+      });
+      const {uri, width, height} = await frameCapture(services, raw, edit);
+      const shot: Shot = {
+        id: services.newId(),
+        projectId: project.id,
+        uri,
+        width,
+        height,
+        shotAt: now,
+        takenAt: now,
+        utcOffsetMin: services.clock.offsetAt(now),
+        dateSource: 'camera',
+        lens,
+        pose,
+      };
+      await addShot(shot);
+      if (signal.aborted) dropShot(shot);
     });
-  const countdown = useCountdown(live, capture);
+  const countdown = useCountdown(session.status === 'live', capture);
 
   return {
+    project,
     settings,
-    change(changes) {
-      const camera = {...settings, ...changes};
-      setSettings(camera);
-      changeDetails(project.id, s =>
-        changeProject(s, project.id, {camera}),
-      ).catch(announceError);
-    },
+    change,
     ghost,
     flipped,
     landscape,
     setLandscape,
+    zoom,
+    light,
     session,
     viewfinder,
+    tilt,
     countdown,
-    shot,
-    action,
-    guard,
+    taking,
     shutter() {
       if (settings.timerSeconds) countdown.start(settings.timerSeconds);
       else capture();
     },
-    keep: () =>
-      action.run(async () => {
-        if (!shot || kept.current) return;
-        const photo = await changeSeries([project.id], s =>
-          keepShot(s, project.id, shot),
-        );
-        kept.current = true;
-        guard.release();
-        if (open.current) goBack(`/project/${project.id}`);
-        // A copy that fails here is made when it is next needed.
-        makeCopies(services, photo).catch(services.log.catcher('copies'));
-      }),
-    retake() {
-      action.clearError();
-      setShot(null);
-    },
+    review,
   };
 }

@@ -2,22 +2,17 @@ import {MINUTE_MS} from '@/constants/limits';
 import {type Read, useRead} from '@/hooks/common/useRead';
 import {services} from '@/services/device';
 import {loadSkiaTools} from '@/services/skia/loadSkiaTools';
-import {ensureCopy} from '@/tasks/photo/copies';
+import {ensureOutline} from '@/tasks/camera/outlines';
 import type {Photo} from '@/types/records';
 
-/** The ghost is usually the same photo from one visit to the next. */
-const KEEP_MS = 30 * MINUTE_MS;
+const ADDRESS = {release: services.files.releaseUri, keepMs: MINUTE_MS};
 
-export function useOutline(photo: Photo): Read<string> {
+/** An address for the picture of a photo's outline. Null reads nothing. */
+export function useOutline(photo: Photo | null): Read<string> {
   return useRead(
-    ['file', photo.fileUri, 'outline', photo.width],
-    async () => {
-      const [path, {drawOutline}] = await Promise.all([
-        ensureCopy(services, photo, 'screen'),
-        loadSkiaTools(),
-      ]);
-      return drawOutline(await services.files.read(path), photo);
-    },
-    {keepMs: KEEP_MS},
+    photo && ['file', photo.fileUri, 'outline', photo.quarterTurns],
+    async () =>
+      services.files.uri(await ensureOutline(services, photo!, loadSkiaTools)),
+    ADDRESS,
   );
 }

@@ -3,6 +3,9 @@ import {lockAsync, OrientationLock, unlockAsync} from 'expo-screen-orientation';
 
 import {log} from '@/services/shell/log';
 
+/** Not known until the system has answered. */
+export const ALLOWED_UNASKED: boolean | undefined = undefined;
+
 export async function cameraAllowed(ask: boolean): Promise<boolean> {
   const current = await Camera.getCameraPermissionsAsync();
   if (current.granted || !ask || !current.canAskAgain) return current.granted;

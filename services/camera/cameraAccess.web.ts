@@ -1,4 +1,6 @@
 /** The browser asks as the stream opens, and a refusal arrives as its error. */
+export const ALLOWED_UNASKED = true;
+
 export async function cameraAllowed(): Promise<boolean> {
   return true;
 }

@@ -15,6 +15,10 @@ export function shutterCue(): void {
   impactAsync(ImpactFeedbackStyle.Medium).catch(ignore);
 }
 
+export function levelCue(): void {
+  impactAsync(ImpactFeedbackStyle.Light).catch(ignore);
+}
+
 let player: AudioPlayer | undefined;
 
 export function timerCue(): void {

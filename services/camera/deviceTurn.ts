@@ -18,7 +18,6 @@ export async function layoutTurn(): Promise<number> {
 /** Android's camera does not say how it turns a photo, so this reads along. */
 export function watchHeldTurn(listener: (turn: number) => void): () => void {
   if (Platform.OS !== 'android') return () => {};
-  Accelerometer.setUpdateInterval(200);
   const subscription = Accelerometer.addListener(reading => {
     const turn = heldTurn(reading);
     if (turn !== null) listener(turn);

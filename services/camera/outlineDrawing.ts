@@ -15,6 +15,7 @@ import {traceOutline} from '@/rules/camera/outline';
 import {placePhoto} from '@/rules/photo/geometry';
 import {decodeImage, makeSurface} from '@/services/skia/skiaImages';
 import type {Point, Size} from '@/types/geometry';
+import type {Bytes} from '@/types/services';
 
 const TRACE_EDGE_PX = 448;
 const BLUR_PX = 1.6;
@@ -57,7 +58,7 @@ function blurredPixels(jpeg: Uint8Array, size: Size): Uint8Array {
   return pixels;
 }
 
-function drawLines(lines: Point[][], size: Size): string {
+function drawLines(lines: Point[][], size: Size): Bytes {
   const builder = Skia.PathBuilder.Make();
   for (const line of lines) {
     builder.addPoly(
@@ -79,13 +80,13 @@ function drawLines(lines: Point[][], size: Size): string {
     surface.getCanvas().drawPath(path, paint);
   }
   const drawing = surface.makeImageSnapshot();
-  const png = drawing.encodeToBase64();
+  const png = drawing.encodeToBytes() as Bytes;
   [builder, path, paint, drawing, surface].forEach(item => item.dispose());
-  return `data:image/png;base64,${png}`;
+  return png;
 }
 
-/** Light lines with a dark edge on a clear ground, in the photo's own shape. */
-export function drawOutline(jpeg: Uint8Array, shape: Size): string {
+/** A PNG of light lines with a dark edge on a clear ground, in the photo's own shape. */
+export function drawOutline(jpeg: Uint8Array, shape: Size): Bytes {
   const traced = scaledTo(shape, TRACE_EDGE_PX);
   const lines = traceOutline(blurredPixels(jpeg, traced), traced);
   return drawLines(lines, scaledTo(shape, DRAW_EDGE_PX));

@@ -1,14 +1,11 @@
+import {withCaptureDate} from '@/rules/formats/captureDate';
 import {storePhoto} from '@/tasks/photo/storePhoto';
-import type {Lens} from '@/types/camera';
+import type {Shot} from '@/types/camera';
 import type {Capture, CaptureEdit} from '@/types/imaging';
 import type {Photo} from '@/types/records';
 import type {Services} from '@/types/services';
-import type {Instant} from '@/types/time';
 
-/** A picture under review: what Keep would save. */
-export type Shot = Capture & {takenAt: Instant; lens: Lens};
-
-/** Gives the capture the frame's shape and handedness, leaving one file. */
+/** Gives the capture the frame's shape, zoom and handedness, leaving one file. */
 export async function frameCapture(
   {imaging}: Services,
   capture: Capture,
@@ -21,12 +18,9 @@ export async function frameCapture(
 }
 
 /** Leaves the shot in place, so that a failed save can be tried again. */
-export async function keepShot(
-  services: Services,
-  projectId: string,
-  shot: Shot,
-): Promise<Photo> {
-  const {width, height, takenAt, lens} = shot;
+export async function keepShot(services: Services, shot: Shot): Promise<Photo> {
+  const {projectId, width, height, takenAt, utcOffsetMin} = shot;
+  const jpeg = await services.imaging.readCapture(shot);
   return storePhoto(
     services,
     {
@@ -34,10 +28,14 @@ export async function keepShot(
       width,
       height,
       takenAt,
-      utcOffsetMin: services.clock.offsetAt(takenAt),
-      dateSource: 'camera',
-      lens,
+      utcOffsetMin,
+      dateSource: shot.dateSource,
+      lens: shot.lens,
+      pose: shot.pose,
+      // By these two, a launch knows that a held shot was kept already.
+      createdAt: shot.shotAt,
+      sourceSha256: await services.digests.sha256(jpeg),
     },
-    await services.imaging.readCapture(shot),
+    withCaptureDate(jpeg, shot),
   );
 }
