@@ -2,6 +2,7 @@ import {router} from 'expo-router';
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 
+import BackupStatus from '@/components/backup/BackupStatus';
 import Button from '@/components/common/Button';
 import FooterBar from '@/components/common/FooterBar';
 import Ground from '@/components/common/Ground';
@@ -26,6 +27,9 @@ export default function HomeFrame({tab, onTab, children}: Props): ReactElement {
   return (
     <Ground>
       <View className="min-h-[52px] flex-row items-center justify-end px-3">
+        <View className="flex-1 items-start pl-1">
+          <BackupStatus />
+        </View>
         <IconButton
           label="Settings"
           icon="menu-outline"

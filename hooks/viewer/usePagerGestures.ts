@@ -6,6 +6,7 @@ import {
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 
+import {useFingers} from '@/hooks/compare/useFingers';
 import {
   scaledAbout,
   shifted,
@@ -48,7 +49,7 @@ export function usePagerGestures({
   const position = useSharedValue(index);
   const zoom = useSharedValue(UNZOOMED);
   const pinched = useSharedValue(false);
-  const pinchFrom = useSharedValue({scale: 1, spread: 1});
+
   const {width, height} = limits.room;
 
   const toggleZoom = (point = {x: width / 2, y: height / 2}): void => {
@@ -64,48 +65,44 @@ export function usePagerGestures({
     onZoomed(zoomIn);
   };
 
-  const pan = Gesture.Pan()
+  const pan = useFingers(({from, to, scale}, fingers) => {
+    'worklet';
+    if (fingers > 1) {
+      pinched.set(true);
+      position.set(index);
+    }
+    const grown = scaledAbout(
+      zoom.get(),
+      zoom.get().scale * scale,
+      from,
+      limits,
+    );
+    zoom.set(shifted(grown, {x: to.x - from.x, y: to.y - from.y}, limits));
+  })
     .withTestId('swipe')
-    .averageTouches(true)
     .minDistance(8)
-    .onBegin(() => pinched.set(false))
-    .onChange(({translationX, changeX, changeY}) => {
-      if (zoom.get().scale > 1)
-        zoom.set(shifted(zoom.get(), {x: changeX, y: changeY}, limits));
-      else if (!pinched.get())
-        position.set(clamp(index - translationX / width, -0.1, count - 0.9));
+    .onBegin(() => {
+      'worklet';
+      pinched.set(false);
     })
-    .onEnd(({translationX, velocityX}) => {
+    .onUpdate(({translationX}) => {
+      'worklet';
       if (pinched.get() || zoom.get().scale > 1) return;
-      const push = (translationX + velocityX * 0.2) / width;
+      position.set(clamp(index - translationX / width, -0.1, count - 0.9));
+    })
+    .onFinalize(({translationX, velocityX}, panned) => {
+      'worklet';
+      if (pinched.get()) return scheduleOnRN(onZoomed, zoom.get().scale > 1);
+      if (zoom.get().scale > 1) return;
+      const push = panned ? (translationX + velocityX * 0.2) / width : 0;
       const next = clamp(
         Math.abs(push) > 0.25 ? index - Math.sign(push) : index,
         0,
         count - 1,
       );
       position.set(withTiming(next, SLIDE));
-      scheduleOnRN(onSwiped, next);
+      if (next !== index) scheduleOnRN(onSwiped, next);
     });
-
-  const pinch = Gesture.Pinch()
-    .withTestId('pinch')
-    .onStart(({scale}) => {
-      pinched.set(true);
-      position.set(index);
-      pinchFrom.set({scale: zoom.get().scale, spread: scale});
-    })
-    .onUpdate(({scale, focalX, focalY}) => {
-      const from = pinchFrom.get();
-      zoom.set(
-        scaledAbout(
-          zoom.get(),
-          (from.scale * scale) / from.spread,
-          {x: focalX, y: focalY},
-          limits,
-        ),
-      );
-    })
-    .onEnd(() => scheduleOnRN(onZoomed, zoom.get().scale > 1));
 
   const tap = (): ReturnType<typeof Gesture.Tap> =>
     Gesture.Tap().maxDistance(10).runOnJS(true);
@@ -118,7 +115,7 @@ export function usePagerGestures({
   );
 
   return {
-    gesture: Gesture.Race(Gesture.Simultaneous(pan, pinch), taps),
+    gesture: Gesture.Race(pan, taps),
     position,
     zoom,
     toggleZoom,
