@@ -164,6 +164,8 @@ export async function seed(
   projects,
   {copies = false, shareFiles = false} = {},
 ) {
+  // One visit: a launch that found files and no records would ask for a repair.
+  await page.addInitScript(findSqliteWorker);
   await openHome(page);
   const standard = await targetJpeg();
   const stored = new Map();
@@ -220,7 +222,7 @@ export async function seed(
     }
     seeded.push({...project, photos: rows});
   }
-  await runSql(page, `BEGIN; ${statements.join('\n')} COMMIT;`);
+  await page.evaluate(execute, `BEGIN; ${statements.join('\n')} COMMIT;`);
   await openHome(page);
   return seeded;
 }
