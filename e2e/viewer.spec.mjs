@@ -1,5 +1,6 @@
 import {createHash} from 'node:crypto';
 
+import {moveFingers} from './support/compare.mjs';
 import {
   colourGap,
   CORNERS,
@@ -17,7 +18,6 @@ import {
   press,
   test,
 } from './support/test.mjs';
-import {spreadFingers} from './support/touch.mjs';
 
 async function openViewer(page, photos, index = 0) {
   const [project] = await seed(page, [{photos}], {
@@ -69,7 +69,12 @@ test.describe('with fingers', () => {
 
   test('a pinch follows them, and does not turn the page', async ({page}) => {
     await openViewer(page, 3, 1);
-    await spreadFingers(page, {x: 195, y: 422}, 100, 250);
+    await moveFingers(
+      page,
+      ...[-1, 1].map(side =>
+        [50, 125].map(reach => ({x: 195 + side * reach, y: 422})),
+      ),
+    );
     await expect
       .poll(async () => (await pictureBox(page)).width / 390)
       .toBeCloseTo(2.5, 1);
