@@ -67,11 +67,11 @@ test.describe('allowed', () => {
     await expect(button(page, 'Project menu')).toBeVisible();
   });
 
-  test('projects at one minute are one reminder, which opens the first camera', async ({
+  test('projects at one minute are one reminder, which leads through their cameras', async ({
     page,
   }) => {
     const due = {photos: YESTERDAY, reminderOn: true, reminderTime: '20:00'};
-    const [front] = await seed(page, [
+    const [front, side] = await seed(page, [
       {...due, name: 'Front', createdAt: 1},
       {...due, name: 'Side', createdAt: 2},
     ]);
@@ -84,7 +84,8 @@ test.describe('allowed', () => {
       window.shown[0].dispatchEvent(new Event('click')),
     );
     await expect(page).toHaveURL(`/project/${front.id}/camera`);
-    await expect(button(page, 'Shutter')).toBeVisible();
+    await press(page, 'Shutter', 'Keep and next');
+    await expect(page).toHaveURL(new RegExp(`/project/${side.id}/camera`));
   });
 
   test('a test reminder comes before the project is saved', async ({page}) => {

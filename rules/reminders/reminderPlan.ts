@@ -28,8 +28,8 @@ const NAMES_IN_TITLE = 3;
 const idOf = ({series, when}: Entry): string => `${series.kind}-${when}`;
 
 function take(series: Series): Entry[] {
-  const next = series.slots.next();
-  return next.done ? [] : [{...next.value, series}];
+  const {done, value} = series.slots.next();
+  return done ? [] : [{day: value.day, when: value.when, series}];
 }
 
 /** Every notification that these would ever make, soonest first. */
