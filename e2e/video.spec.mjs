@@ -40,6 +40,12 @@ async function openProject(page, count) {
   await card(page, 'Beard').click();
 }
 
+/** Tries again if a file goes while it is being listed. */
+const expectNoFileLeft = page =>
+  expect(async () => expect(await listFiles(page, 'tmp/')).toEqual([])).toPass({
+    timeout: 20_000,
+  });
+
 const framesOf = (path, count) =>
   Promise.all(
     Array.from({length: count}, (_, i) => frameAt(path, i * 0.5 + 0.15)),
@@ -60,6 +66,7 @@ test('check 7: the free timelapse has photos 1–5 and 10–14, at 720p with a w
     width: 720,
     height: 1280,
     seconds: 5,
+    keyFrameSeconds: [0, 2, 4],
   });
   expect(probeVideo(path).longestFrame).toBeLessThan(0.101);
   const frames = await framesOf(path, 10);
@@ -121,6 +128,8 @@ test('without H.264 it is WebM, and a crossfade fits inside the same length', as
   const video = probeVideo(path);
   expect([name, video.codec]).toEqual(['Beard-timelapse.webm', 'vp9']);
   expect(video.seconds).toBeCloseTo(1, 1);
+  // Each photo starts afresh, at full quality, after its fade.
+  expect(video.keyFrameSeconds).toEqual([0, 0.5]);
   expect(video.shortestFrame).toBeCloseTo(1 / 30, 2);
   expect(
     colourGap((await frameAt(path, 0.36)).at(0.5, 0.5), [0, 120, 0]),
@@ -154,7 +163,7 @@ test('a failure keeps the settings and offers Retry; Cancel leaves no file', asy
   );
   await press(page, 'Cancel');
   await expect(button(page, 'Render')).toBeVisible();
-  await expect.poll(() => listFiles(page, 'tmp/')).toEqual([]);
+  await expectNoFileLeft(page);
 });
 
 test('one photo cannot be rendered, and low storage is warned of', async ({
@@ -246,7 +255,7 @@ test('Cancel holds during the last flush, and leaves no file', async ({
   await expect(button(page, 'Render')).toBeVisible();
   expect(await listFiles(page, 'tmp/')).toHaveLength(1);
   await page.evaluate(() => window.endFlush());
-  await expect.poll(() => listFiles(page, 'tmp/')).toEqual([]);
+  await expectNoFileLeft(page);
   await expect(button(page, 'Render')).toBeVisible();
 });
 

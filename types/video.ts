@@ -38,8 +38,8 @@ export type VideoSpec = Size & {
 
 export type VideoPlan = {spec: VideoSpec; background: string; stills: Still[]};
 
-/** RGBA bytes, or a JPEG in base64 where it must cross into a web view. */
-export type FramePixels = Uint8Array<ArrayBuffer> | string;
+/** A frame, or a JPEG in base64 where it must cross into a web view. */
+export type FramePixels = VideoFrame | string;
 export type PaintedStill = Timing & {pixels: FramePixels};
 export type VideoFormat = 'mp4' | 'webm';
 

@@ -56,8 +56,8 @@ export default function Timelapse({project}: Props): ReactElement {
         <Notice text="A timelapse needs at least two photos. Take or import more first." />
       ) : (
         <View className="gap-4">
-          <PlanPreview plan={preview} share={0.28} />
           {allowance.watermark && <FreeNotice runs={runs} />}
+          <PlanPreview plan={preview} share={0.28} />
         </View>
       )}
       {settings && <TimelapseOptions settings={settings} change={change} />}

@@ -84,7 +84,7 @@ const servicesFor = ({width, height}) => ({
 async function encodeInPage(context, plan, name) {
   let file = Buffer.alloc(0);
   let sentBytes = 0;
-  const stills = await app.openStills(servicesFor(plan.spec), plan, 'job');
+  const stills = app.openStills(servicesFor(plan.spec), plan, 'job');
   const encoding = app.encode(
     {
       spec: plan.spec,

@@ -21,7 +21,7 @@ export function probeVideo(path) {
       '-show_streams',
       '-show_format',
       '-show_entries',
-      'packet=pts_time',
+      'packet=pts_time,flags',
       path,
     ]),
   );
@@ -37,6 +37,9 @@ export function probeVideo(path) {
     width,
     height,
     seconds,
+    keyFrameSeconds: packets
+      .filter(({flags}) => flags.startsWith('K'))
+      .map(packet => Number(packet.pts_time)),
     longestFrame: Math.max(...gaps),
     shortestFrame: Math.min(...gaps),
   };

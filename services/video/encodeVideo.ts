@@ -11,28 +11,22 @@ import {
 } from 'mediabunny';
 
 import {LONGEST_FRAME_TICKS, TICKS_PER_SECOND} from '@/constants/limits';
-import type {Size} from '@/types/geometry';
 import type {Bytes} from '@/types/services';
 import type {EncodeJob, FramePixels, VideoFormat} from '@/types/video';
 import {JournalError} from '@/utils/errors';
 
-import {createMixer, type StillImage} from './mixer';
+import {createMixer} from './mixer';
 
 const CHUNK_BYTES = 1024 * 1024;
 const REPORT_TICKS = 15;
 
-async function imageOf(
-  pixels: FramePixels,
-  {width, height}: Size,
-): Promise<StillImage> {
-  return typeof pixels === 'string'
-    ? createImageBitmap(new Blob([toByteArray(pixels) as Bytes]))
-    : new VideoFrame(pixels, {
-        format: 'RGBX',
-        codedWidth: width,
-        codedHeight: height,
-        timestamp: 0,
-      });
+async function frameOf(pixels: FramePixels): Promise<VideoFrame> {
+  if (typeof pixels !== 'string') return pixels;
+  const jpeg = new Blob([toByteArray(pixels) as Bytes]);
+  const bitmap = await createImageBitmap(jpeg);
+  const frame = new VideoFrame(bitmap, {timestamp: 0});
+  bitmap.close();
+  return frame;
 }
 
 async function addStills(
@@ -43,14 +37,20 @@ async function addStills(
   let tick = 0;
   let reported = 0;
 
-  async function show(frame: VideoFrame, length: number): Promise<void> {
+  async function show(
+    frame: VideoFrame,
+    length: number,
+    afresh = false,
+  ): Promise<void> {
     const sample = new VideoSample(frame);
     try {
       for (const end = tick + length; tick < end;) {
         const ticks = Math.min(LONGEST_FRAME_TICKS, end - tick);
         sample.setTimestamp(tick / TICKS_PER_SECOND);
         sample.setDuration(ticks / TICKS_PER_SECOND);
-        await source.add(sample);
+        // `false` would also forbid the regular key frames that seeking needs.
+        const first = end - tick === length;
+        await source.add(sample, afresh && first ? {keyFrame: true} : {});
         tick += ticks;
       }
     } finally {
@@ -59,18 +59,18 @@ async function addStills(
     if (tick - reported >= REPORT_TICKS) await reached((reported = tick));
   }
 
-  let under: StillImage | undefined;
-  let over: StillImage | undefined;
+  let under: VideoFrame | undefined;
+  let over: VideoFrame | undefined;
   try {
     for (let still; (still = await nextStill());) {
       under?.close();
       under = over;
-      over = await imageOf(still.pixels, spec);
+      over = await frameOf(still.pixels);
       if (under && still.entry) {
-        for (const step of still.entry.steps)
-          await show(mix(under, over, still.entry.effect, step), 1);
+        for (const frame of mix(under, over, still.entry)) await show(frame, 1);
       }
-      await show(new VideoFrame(over, {timestamp: 0}), still.ticks);
+      // Or the still would keep the coarseness of the last frame of its fade.
+      await show(over.clone(), still.ticks, Boolean(still.entry));
     }
   } finally {
     under?.close();

@@ -12,22 +12,19 @@ import type {FramePixels} from '@/types/video';
 
 export type FrameSurface = {
   surface: SkSurface;
+  /** In sRGB. `wanted` is the size at which it will be drawn, which a decoder may give it. */
+  decode(jpeg: Bytes, wanted: Size): Promise<SkImage>;
   pixels(): FramePixels;
   close(): void;
 };
 
 const FRAME_QUALITY = 95;
 
-/** `wanted` is the size at which it will be drawn, which a decoder may give it. */
-export const decodePhoto: (
-  jpeg: Bytes,
-  wanted: Size,
-) => Promise<SkImage> = async jpeg => decodeInSrgb(jpeg);
-
 export function openFrameSurface(size: Size): FrameSurface {
   const surface = makeSurface(size);
   return {
     surface,
+    decode: async jpeg => decodeInSrgb(jpeg),
     pixels() {
       const frame = surface.makeImageSnapshot();
       const jpeg = frame.encodeToBase64(ImageFormat.JPEG, FRAME_QUALITY);

@@ -3,9 +3,8 @@ import {loadData, Skia} from '@shopify/react-native-skia';
 import {FONTS} from '@/constants/fonts';
 import {decodeSize} from '@/rules/video/videoFrame';
 import type {VideoTools} from '@/types/video';
-import {JournalError} from '@/utils/errors';
 
-import {decodePhoto, openFrameSurface} from './frameSurface';
+import {openFrameSurface} from './frameSurface';
 import {drawStill} from './still';
 
 export const openPainter: VideoTools['openPainter'] = async plan => {
@@ -16,11 +15,7 @@ export const openPainter: VideoTools['openPainter'] = async plan => {
   const frame = openFrameSurface(plan.spec);
   return {
     async paint(still, jpeg) {
-      const image = await decodePhoto(jpeg, decodeSize(still)).catch(cause => {
-        throw cause instanceof JournalError
-          ? cause
-          : new JournalError('photoUnreadable', {cause});
-      });
+      const image = await frame.decode(jpeg, decodeSize(still));
       try {
         drawStill(frame.surface.getCanvas(), plan, still, image, font);
       } finally {

@@ -33,20 +33,20 @@ async function encodeTo(
 ): Promise<VideoFormat> {
   const total = planTicks(plan);
   const writer = await services.files.openWriter(path);
+  const stills = openStills(services, plan, jobId);
+  const job: EncodeJob = {
+    spec: plan.spec,
+    nextStill: stills.next,
+    write: writer.write,
+    async reached(ticks) {
+      stopIfCancelled(signal);
+      onProgress(ticks, total);
+    },
+  };
   try {
-    const stills = await openStills(services, plan, jobId);
-    const job: EncodeJob = {
-      spec: plan.spec,
-      nextStill: stills.next,
-      write: writer.write,
-      async reached(ticks) {
-        stopIfCancelled(signal);
-        onProgress(ticks, total);
-      },
-    };
-    return await services.video.encode(job, signal).finally(stills.close);
+    return await services.video.encode(job, signal);
   } finally {
-    await writer.close();
+    await Promise.all([stills.close(), writer.close()]);
   }
 }
 

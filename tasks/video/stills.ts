@@ -53,17 +53,20 @@ function sourcesOf(
 }
 
 /** Paints a plan's stills in order. Files that it needs go under the job's folder. */
-export async function openStills(
+export function openStills(
   services: Services,
   plan: VideoPlan,
   jobId: string,
-): Promise<Stills> {
-  const painter = await services.video.openPainter(plan);
+): Stills {
+  // Not awaited, so that Skia and the encoder load side by side.
+  const opening = services.video.openPainter(plan);
+  opening.catch(() => {});
   const painting: Promise<PaintedStill>[] = [];
   let started = 0;
   let closed = false;
 
   async function paint(still: Still): Promise<PaintedStill> {
+    const painter = await opening;
     let cause: unknown;
     for (const read of sourcesOf(services, jobId, still)) {
       try {
@@ -97,7 +100,7 @@ export async function openStills(
     async close() {
       closed = true;
       await Promise.allSettled(painting);
-      painter.close();
+      (await opening.catch(() => null))?.close();
     },
   };
 }
