@@ -12,3 +12,4 @@ export const COPIES_BYTES = 0.7 * MB;
 
 /** How many of the latest photos the progress screen shows. */
 export const ARRIVALS_SHOWN = 12;
+export const ARRIVAL_PAUSE_MS = 400;

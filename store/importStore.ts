@@ -1,6 +1,6 @@
 import {createStore, type StoreApi} from 'zustand';
 
-import {ARRIVALS_SHOWN} from '@/constants/importLimits';
+import {ARRIVAL_PAUSE_MS, ARRIVALS_SHOWN} from '@/constants/importLimits';
 import {filesToRetry, needsReview, tallyOf} from '@/rules/import/importReview';
 import {services} from '@/services/device';
 import type {ImportControl} from '@/tasks/import/eachFile';
@@ -70,11 +70,18 @@ function createImport(projectId: string): ImportSession {
     onEnd(outcome);
   };
 
-  const onArrive = (photo: Match): void =>
-    arrivals.setState(({latest, count}) => ({
+  let shownAt = 0;
+  const onArrive = (photo: Match): void => {
+    const {latest, count} = arrivals.getState();
+    const now = services.clock.now();
+    // Once the sheet is full, a faster change would only flicker.
+    if (count >= ARRIVALS_SHOWN && now - shownAt < ARRIVAL_PAUSE_MS) return;
+    shownAt = now;
+    arrivals.setState({
       latest: [...latest, photo].slice(-ARRIVALS_SHOWN),
       count: count + 1,
-    }));
+    });
+  };
 
   const run = (total: number, step: Step): void =>
     void job.run(async control => {

@@ -9,8 +9,8 @@ export type PictureFormat = 'jpeg' | 'heic' | 'avif' | 'png' | 'webp' | 'other';
 /** A JPEG outside the journal. */
 export type OutsideJpeg = {
   read(): Promise<Bytes>;
-  /** Rejects when the picture cannot be decoded. */
-  makeCopies(copies: (Size & {path: string})[]): Promise<void>;
+  /** Rejects when the picture cannot be decoded. `bytes` are its own, already read. */
+  makeCopies(copies: (Size & {path: string})[], bytes: Bytes): Promise<void>;
   /** Drops a temporary copy, never the gallery's own file. */
   release(): void;
 };

@@ -1,36 +1,36 @@
-import {COPY_QUALITY, ORIGINAL_QUALITY} from '@/constants/limits';
+import {COPY_QUALITY} from '@/constants/limits';
 import {EXIF_MARKER, jpegHeader, orientedSize} from '@/rules/formats/jpegFacts';
 import {replaceSegments} from '@/rules/formats/jpegRewrite';
 import {END_OF_IMAGE} from '@/rules/formats/jpegSegments';
-import {
-  turnedOrientation,
-  turnedSize,
-  uprightMatrix,
-} from '@/rules/formats/orientation';
+import {turnedOrientation, turnedSize} from '@/rules/formats/orientation';
 import type {Size} from '@/types/geometry';
+import type {Bytes} from '@/types/services';
 
-import {type Canvas, canvasOf, jpegOf} from './canvas';
-import type {ConvertJob, CopyJob, PictureReply} from './pictureWorkers';
-import {writeFile} from './privateFiles';
+import {type Canvas, canvasOf, drawUpright, jpegOnWhite} from './canvas';
+import type {ConvertJob, CopyJob} from './pictureWorkers';
+import {writeInWorker} from './privateFiles';
+import {answerJobs} from './workerPool';
 
 type Decoded = {image: ImageBitmap | VideoFrame; orientation: number};
 
 /** Decodes at a half, a quarter or an eighth where that still covers `wanted`. */
-async function decodeFor(file: Blob, wanted: Size): Promise<Decoded> {
-  // Browsers refuse a JPEG that lacks its end marker, and do not mind a second.
-  const jpeg = new Blob([file, Uint8Array.of(0xff, END_OF_IMAGE)]);
-  const bytes = new Uint8Array(await jpeg.arrayBuffer());
-  const header = jpegHeader(bytes);
-  const divisor =
-    header && [8, 4, 2].find(each => header.width / each >= wanted.width);
-  // Safari has no ImageDecoder.
-  if (!divisor || typeof ImageDecoder === 'undefined') {
-    return {image: await createImageBitmap(jpeg), orientation: 1};
-  }
-  const {orientation} = header;
-  const stored = orientedSize(header, orientation);
+async function decodeFor(file: Bytes, wanted: Size): Promise<Decoded> {
+  const header = jpegHeader(file);
+  const ended = file.at(-2) === 0xff && file.at(-1) === END_OF_IMAGE;
   // Browsers differ on whether a frame obeys EXIF, so it is turned here.
-  const data = orientation === 1 ? bytes : replaceSegments(bytes, EXIF_MARKER);
+  // They also refuse a JPEG without its end marker, which this adds.
+  const data =
+    !header || (ended && header.orientation === 1)
+      ? file
+      : replaceSegments(file, EXIF_MARKER);
+  const orientation = header?.orientation ?? 1;
+  // Safari has no ImageDecoder.
+  if (!header || typeof ImageDecoder === 'undefined') {
+    return {image: await createImageBitmap(new Blob([data])), orientation};
+  }
+  const divisor =
+    [8, 4, 2].find(each => header.width / each >= wanted.width) ?? 1;
+  const stored = orientedSize(header, orientation);
   const decoder = new ImageDecoder({
     type: 'image/jpeg',
     data,
@@ -45,19 +45,15 @@ async function decodeFor(file: Blob, wanted: Size): Promise<Decoded> {
   }
 }
 
-function draw(
-  canvas: Canvas,
-  image: ImageBitmap | VideoFrame | OffscreenCanvas,
-  orientation = 1,
-): Canvas {
-  const {width, height} = orientedSize(canvas.canvas, orientation);
-  const from = 'displayWidth' in image ? image.displayWidth : image.width;
-  // Plain interpolation skips pixels, and so shimmers, beyond a halving.
-  canvas.imageSmoothingQuality = from > width * 2 ? 'medium' : 'low';
-  canvas.setTransform(...uprightMatrix(orientation, canvas.canvas));
-  canvas.drawImage(image, 0, 0, width, height);
-  if ('close' in image) image.close();
-  return canvas;
+/** A series has one size, and fresh pixels for each photo cost more than drawing it. */
+const canvases: Canvas[] = [];
+
+function canvasFor(index: number, size: Size): Canvas {
+  const kept = canvases[index];
+  const fits =
+    kept?.canvas.width === size.width && kept.canvas.height === size.height;
+  if (kept && !fits) kept.canvas.width = 0;
+  return fits ? kept : (canvases[index] = canvasOf(size));
 }
 
 async function copy({
@@ -68,36 +64,30 @@ async function copy({
   const [largest, ...smaller] = copies;
   if (!largest) return;
   const {image, orientation} = await decodeFor(
-    jpeg,
+    jpeg instanceof Blob ? new Uint8Array(await jpeg.arrayBuffer()) : jpeg,
     turnedSize(largest, quarterTurns),
   );
-  const first = draw(
-    canvasOf(largest),
+  const first = drawUpright(
+    canvasFor(0, largest),
     image,
     turnedOrientation(orientation, quarterTurns),
   );
-  const rest = smaller.map(size => draw(canvasOf(size), first.canvas));
+  const rest = smaller.map((size, index) =>
+    drawUpright(canvasFor(index + 1, size), first.canvas),
+  );
   await Promise.all(
-    [first, ...rest].map(async (canvas, index) =>
-      writeFile(copies[index]!.path, await jpegOf(canvas, COPY_QUALITY)),
-    ),
+    [first, ...rest].map(async ({canvas}, index) => {
+      const made = await canvas.convertToBlob({
+        type: 'image/jpeg',
+        quality: COPY_QUALITY,
+      });
+      await writeInWorker(copies[index]!.path, await made.arrayBuffer());
+    }),
   );
 }
 
-async function convert({picture, orientation}: ConvertJob): Promise<Blob> {
-  const image =
-    picture instanceof Blob ? await createImageBitmap(picture) : picture;
-  const size = orientedSize(image, orientation);
-  const canvas = canvasOf(size);
-  canvas.fillStyle = 'white';
-  canvas.fillRect(0, 0, size.width, size.height);
-  return jpegOf(draw(canvas, image, orientation), ORIGINAL_QUALITY);
-}
-
-const reply = (message: PictureReply): void => self.postMessage(message);
-
-self.onmessage = ({data}: MessageEvent<CopyJob | ConvertJob>) =>
-  ('copies' in data ? copy(data) : convert(data)).then(
-    jpeg => reply({jpeg}),
-    error => reply({error: String(error)}),
-  );
+answerJobs(async (job: CopyJob | ConvertJob) =>
+  'copies' in job
+    ? copy(job)
+    : jpegOnWhite(await createImageBitmap(job.picture), job.orientation),
+);

@@ -1,29 +1,53 @@
 import {folderOf, nameOf} from '@/rules/photo/paths';
 import type {FileReader} from '@/types/files';
 
-let journal: FileSystemDirectoryHandle | undefined;
+/** The DOM's types leave out what only a worker has. */
+type WorkerFile = {
+  createSyncAccessHandle(): Promise<{
+    write(content: ArrayBuffer): number;
+    truncate(size: number): void;
+    close(): void;
+  }>;
+};
 
-/** A folder of the origin's private file system. */
+/** Each look-up is a trip to another process, so folders are remembered. */
+const known = new Map<string, FileSystemDirectoryHandle>();
+
+/** A folder of the origin's private file system, looked up afresh. */
 export async function folderHandle(
   path: string,
   create = false,
 ): Promise<FileSystemDirectoryHandle> {
-  journal ??= await (
-    await navigator.storage.getDirectory()
-  ).getDirectoryHandle('journal', {create: true});
-  let folder = journal;
-  for (const name of path.split('/').filter(Boolean)) {
+  let folder = await navigator.storage.getDirectory();
+  for (const name of ['journal', ...path.split('/').filter(Boolean)]) {
     folder = await folder.getDirectoryHandle(name, {create});
   }
+  known.set(path, folder);
   return folder;
 }
 
-export async function fileHandle(
+/** A remembered folder may have been removed since, and is then looked up again. */
+export async function inFolder<T>(
+  path: string,
+  create: boolean,
+  work: (folder: FileSystemDirectoryHandle) => Promise<T>,
+): Promise<T> {
+  const afresh = async (): Promise<T> => work(await folderHandle(path, create));
+  const folder = known.get(path);
+  if (!folder) return afresh();
+  return work(folder).catch(error => {
+    if (error.name !== 'NotFoundError') throw error;
+    return afresh();
+  });
+}
+
+export function fileHandle(
   path: string,
   create = false,
 ): Promise<FileSystemFileHandle> {
-  const folder = await folderHandle(folderOf(path), create);
-  return folder.getFileHandle(nameOf(path), {create});
+  return inFolder(folderOf(path), create, folder =>
+    folder.getFileHandle(nameOf(path), {create}),
+  );
 }
 
 export async function fileAt(path: string): Promise<File> {
@@ -38,6 +62,23 @@ export async function writeFile(
   const stream = await (await fileHandle(path, true)).createWritable();
   await stream.write(content);
   await stream.close();
+}
+
+/** The same in one direct write, at a fraction of the cost. A failure leaves it empty. */
+export async function writeInWorker(
+  path: string,
+  content: ArrayBuffer,
+): Promise<void> {
+  const handle = (await fileHandle(path, true)) as unknown as WorkerFile;
+  const file = await handle.createSyncAccessHandle();
+  let whole = false;
+  try {
+    whole = file.write(content) === content.byteLength;
+    if (!whole) throw new Error('ENOSPC: the write was cut short');
+  } finally {
+    file.truncate(whole ? content.byteLength : 0);
+    file.close();
+  }
 }
 
 export function readerOf(blob: Blob): FileReader {

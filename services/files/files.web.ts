@@ -3,6 +3,7 @@ import {
   fileAt,
   fileHandle,
   folderHandle,
+  inFolder,
   readerOf,
   writeFile,
 } from '@/services/browser/privateFiles';
@@ -57,7 +58,7 @@ export const files: Files = {
   list: folder => filesUnder(folder).catch(whenAbsent([])),
   async move(from, to) {
     const file = (await fileHandle(from)) as unknown as Movable;
-    await file.move(await folderHandle(folderOf(to), true), nameOf(to));
+    await inFolder(folderOf(to), true, folder => file.move(folder, nameOf(to)));
   },
   async remove(path) {
     const folder = await folderHandle(folderOf(path)).catch(whenAbsent(null));

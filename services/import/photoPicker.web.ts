@@ -1,32 +1,51 @@
 import {launchImageLibraryAsync} from 'expo-image-picker';
 
+import {MB} from '@/constants/limits';
 import {withProfile} from '@/rules/formats/jpegRewrite';
 import {heicProfile} from '@/rules/formats/pictureContainers';
-import {inPictureWorker, WORKER_COUNT} from '@/services/browser/pictureWorkers';
+import {
+  inHeicWorker,
+  inPictureWorker,
+  WORKER_COUNT,
+} from '@/services/browser/pictureWorkers';
 import {readerOf} from '@/services/browser/privateFiles';
-import type {OutsideJpeg, PhotoPicker} from '@/types/import';
+import type {Conversion, OutsideJpeg, PhotoPicker} from '@/types/import';
 import type {Bytes} from '@/types/services';
 import {createQueue} from '@/utils/async';
+
+/** Up to about 12 megapixels, of which several fit in memory at once. */
+const SMALL_HEIC_BYTES = 4 * MB;
 
 const conversions = createQueue();
 
 function outsideJpeg(jpeg: Blob): OutsideJpeg {
   return {
     read: async () => new Uint8Array(await jpeg.arrayBuffer()),
-    makeCopies: async copies => void (await inPictureWorker({jpeg, copies})),
+    makeCopies: async (copies, bytes) =>
+      void (await inPictureWorker({jpeg: bytes, copies})),
     release() {},
   };
 }
 
 async function heicToJpeg(bytes: Bytes): Promise<Blob> {
-  const {heicTo} = await import('heic-to');
-  const picture = await heicTo({blob: new Blob([bytes]), type: 'bitmap'});
-  const jpeg = (await inPictureWorker({picture, orientation: 1}))!;
+  const jpeg = await inHeicWorker(new Blob([bytes]));
   // The decoder ignores the profile, which would leave wide-gamut photos dull.
   const profile = heicProfile(bytes);
   return profile
     ? new Blob([withProfile(await outsideJpeg(jpeg).read(), profile)])
     : jpeg;
+}
+
+async function convert({
+  format,
+  bytes,
+  orientation,
+}: Conversion): Promise<OutsideJpeg> {
+  return outsideJpeg(
+    format === 'heic'
+      ? await heicToJpeg(bytes)
+      : (await inPictureWorker({picture: new Blob([bytes]), orientation}))!,
+  );
 }
 
 export const picker: PhotoPicker = {
@@ -56,12 +75,9 @@ export const picker: PhotoPicker = {
       readStart: length => readerOf(file).read(0, length),
     }));
   },
-  toJpeg: ({format, bytes, orientation}) =>
-    conversions(async () =>
-      outsideJpeg(
-        format === 'heic'
-          ? await heicToJpeg(bytes)
-          : (await inPictureWorker({picture: new Blob([bytes]), orientation}))!,
-      ),
-    ),
+  toJpeg(picture) {
+    const alone =
+      picture.format !== 'heic' || picture.bytes.length > SMALL_HEIC_BYTES;
+    return alone ? conversions(() => convert(picture)) : convert(picture);
+  },
 };

@@ -36,6 +36,7 @@ export async function preparePicked(
         path: waitingCopy(id, kind),
         ...shrinkTo({width, height}, COPY_EDGE_PX[kind]),
       })),
+      bytes,
     );
     return {prepared: {jpeg, converted, width, height}, bytes};
   } catch (error) {
