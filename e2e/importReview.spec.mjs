@@ -119,7 +119,9 @@ test('a wrong clock is pointed out, and shifted in one step', async ({
   await pick(page, await shots(6, '2018:04'));
   await expect(page.getByText('Long before the rest (6)')).toBeVisible();
   await expectAccessible(page);
-  await press(page, 'Shift together', 'Save', 'Add photos');
+  await press(page, 'Shift together', 'Save');
+  await expect(page.getByText('Dated by you (6)')).toBeVisible();
+  await press(page, 'Add photos');
   await expect(status(page)).toHaveText('Added 6 photos');
   expect((await walls(page)).slice(3)).toEqual(
     [1, 2, 3, 4, 5, 6].map(day => `2024-04-0${day}T09:00:00`),

@@ -27,6 +27,7 @@ const WORDS: Record<Doubt, [title: string, hint: string]> = {
   guessed: ['Guessed dates', 'Tap a photo to change its date.'],
   sameFile: ['Exact copies', 'Keep one only if you want it twice.'],
 };
+const ANSWERED = ['Dated by you', WORDS.guessed[1]];
 const FILES_HINT =
   'The gallery can hide a photo’s name and date. Pick the same photos from Files to bring them, or tap one to set its date.';
 
@@ -34,12 +35,17 @@ export default function SectionHead({
   section: {doubt, items},
   review,
 }: Props): ReactElement {
-  const [title, hint] = WORDS[doubt];
   const kept = items.filter(({keep}) => keep);
   const several = items.length > 1;
   const aboutDates = doubt !== 'sameMoment' && doubt !== 'sameFile';
-  const stray = doubt === 'before' || doubt === 'after';
-  const fromFiles = doubt === 'undated' && review.pickFromFiles;
+  const answered =
+    aboutDates &&
+    kept.length > 0 &&
+    kept.every(({date}) => date.origin === 'chosen');
+  const [title, hint] = answered ? ANSWERED : WORDS[doubt];
+  const asked = answered ? null : doubt;
+  const stray = asked === 'before' || asked === 'after';
+  const fromFiles = asked === 'undated' && review.pickFromFiles;
   const allSelected = items.every(review.isSelected);
   const link = (label: string, onPress: () => void): ReactElement => (
     <Button kind="link" label={label} onPress={onPress} />
@@ -69,7 +75,7 @@ export default function SectionHead({
             )}
             {fromFiles && link('Pick from Files', fromFiles)}
             {several &&
-              doubt === 'eitherWay' &&
+              asked === 'eitherWay' &&
               link('Swap all', () => review.swap(items))}
             {several &&
               !aboutDates &&

@@ -23,13 +23,12 @@ export async function jpegOf({canvas}: Canvas, quality: number): Promise<Blob> {
 /** Fills the canvas with the picture, upright, and frees the picture. */
 export function drawUpright(
   canvas: Canvas,
-  image: ImageBitmap | VideoFrame | OffscreenCanvas,
+  image: ImageBitmap | OffscreenCanvas,
   orientation = 1,
 ): Canvas {
   const {width, height} = orientedSize(canvas.canvas, orientation);
-  const from = 'displayWidth' in image ? image.displayWidth : image.width;
   // Plain interpolation skips pixels, and so shimmers, beyond a halving.
-  canvas.imageSmoothingQuality = from > width * 2 ? 'medium' : 'low';
+  canvas.imageSmoothingQuality = image.width > width * 2 ? 'medium' : 'low';
   canvas.setTransform(...uprightMatrix(orientation, canvas.canvas));
   canvas.drawImage(image, 0, 0, width, height);
   if ('close' in image) image.close();

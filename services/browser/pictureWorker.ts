@@ -11,7 +11,7 @@ import type {ConvertJob, CopyJob} from './pictureWorkers';
 import {writeInWorker} from './privateFiles';
 import {answerJobs} from './workerPool';
 
-type Decoded = {image: ImageBitmap | VideoFrame; orientation: number};
+type Decoded = {image: ImageBitmap; orientation: number};
 
 /** Decodes at a half, a quarter or an eighth where that still covers `wanted`. */
 async function decodeFor(file: Bytes, wanted: Size): Promise<Decoded> {
@@ -39,7 +39,10 @@ async function decodeFor(file: Bytes, wanted: Size): Promise<Decoded> {
     desiredHeight: Math.ceil(stored.height / divisor),
   });
   try {
-    return {image: (await decoder.decode()).image, orientation};
+    const {image: frame} = await decoder.decode();
+    // A bitmap of it is drawn twice as fast as the frame itself.
+    const image = await createImageBitmap(frame).finally(() => frame.close());
+    return {image, orientation};
   } finally {
     decoder.close();
   }

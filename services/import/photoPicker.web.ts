@@ -21,8 +21,10 @@ const conversions = createQueue();
 function outsideJpeg(jpeg: Blob): OutsideJpeg {
   return {
     read: async () => new Uint8Array(await jpeg.arrayBuffer()),
-    makeCopies: async (copies, bytes) =>
-      void (await inPictureWorker({jpeg: bytes, copies})),
+    async makeCopies(copies, bytes) {
+      const moved = bytes.slice();
+      await inPictureWorker({jpeg: moved, copies}, [moved.buffer]);
+    },
     release() {},
   };
 }
