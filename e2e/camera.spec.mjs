@@ -1,11 +1,6 @@
 import sharp from 'sharp';
 
-import {
-  colourGap,
-  pixelsOf,
-  solidJpeg,
-  targetJpeg,
-} from './support/pictures.mjs';
+import {colourGap, pixelsOf, solidJpeg} from './support/pictures.mjs';
 import {listFiles, readFile, seed} from './support/seed.mjs';
 import {
   button,

@@ -1,4 +1,4 @@
 import type {Lens} from '@/types/camera';
 
 /** A phone's camera starts with its view, and cannot be started ahead of it. */
-export function warmCamera(_lens: Lens): void {}
+export const warmCamera: (lens: Lens) => void = () => {};
