@@ -1,7 +1,7 @@
 import {useIsFocused} from 'expo-router';
 import {StatusBar} from 'expo-status-bar';
 import type {ReactElement} from 'react';
-import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
 
 import DiscardSheet from '@/components/common/DiscardSheet';
@@ -10,9 +10,6 @@ import Notice from '@/components/common/Notice';
 import PaletteScope from '@/components/common/PaletteScope';
 import ToastSlot from '@/components/common/ToastSlot';
 import {useGhostCamera} from '@/hooks/camera/useGhostCamera';
-import {useSize} from '@/hooks/common/useSize';
-import {frameWithin} from '@/rules/camera/capture';
-import {isLandscape} from '@/rules/photo/geometry';
 import type {ProjectSummary} from '@/types/records';
 
 import CameraBar from './CameraBar';
@@ -24,28 +21,18 @@ import ProjectCaption from './ProjectCaption';
 import ReviewControls from './ReviewControls';
 import ShootControls from './ShootControls';
 import ShutterRow from './ShutterRow';
+import {useStageLayout} from './useStageLayout';
 
 type Props = {project: ProjectSummary};
-
-/** The name, and two lines of the note. */
-const CAPTION_PT = 56;
 
 export default function CameraStage({project}: Props): ReactElement {
   const camera = useGhostCamera(project);
   const {review, countdown, taking} = camera;
   const {shot} = review;
   const opacity = useSharedValue(camera.settings.opacity);
-  const window = useWindowDimensions();
-  const sideways = isLandscape(window);
-  const [space, measureSpace] = useSize();
-  const [panel, measurePanel] = useSize();
-  // The frame is mounted before it is measured, so that the camera starts at once.
-  const frame = frameWithin(space ?? {width: 4, height: 4}, camera.landscape);
-  const band = sideways || !space ? 0 : space.height - frame.height;
-  const captionInBand = band >= CAPTION_PT * window.fontScale;
-  const caption = space && !captionInBand && (
-    <ProjectCaption project={project} />
-  );
+  const {sideways, frame, panel, hasBand, measureSpace, measurePanel} =
+    useStageLayout(camera.landscape);
+  const caption = <ProjectCaption project={project} />;
   const lit = camera.light === 'screen';
   const error = shot
     ? review.saving.error &&
@@ -65,7 +52,7 @@ export default function CameraStage({project}: Props): ReactElement {
           >
             <View className="absolute inset-0 items-center justify-center">
               <CameraFrame camera={camera} opacity={opacity} size={frame} />
-              {captionInBand && (
+              {hasBand && (
                 <View className="max-h-32 flex-1 justify-center px-6">
                   <ProjectCaption centred project={project} />
                 </View>
@@ -99,7 +86,7 @@ export default function CameraStage({project}: Props): ReactElement {
                   // As tall as the controls it replaces, so that the frame stays put.
                   <View
                     className="grow"
-                    style={!sideways && {minHeight: panel?.height}}
+                    style={!sideways && {minHeight: panel.height}}
                   >
                     <ReviewControls
                       camera={camera}
@@ -118,7 +105,7 @@ export default function CameraStage({project}: Props): ReactElement {
                       <View className="grow justify-end py-3">{caption}</View>
                     ) : (
                       <ShutterRow camera={camera}>
-                        {captionInBand ? (
+                        {hasBand ? (
                           <GhostThumb ghost={camera.ghost} />
                         ) : (
                           caption
@@ -131,7 +118,7 @@ export default function CameraStage({project}: Props): ReactElement {
             </View>
             {sideways && !shot && <ShutterRow upright camera={camera} />}
           </View>
-          {countdown.left !== null && panel && (
+          {countdown.left !== null && (
             <CountdownOverlay
               left={countdown.left}
               room={panel}

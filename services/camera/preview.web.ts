@@ -4,8 +4,10 @@ import {flushSync} from 'react-dom';
 import {createRoot} from 'react-dom/client';
 
 import type {CameraFault, Lens} from '@/types/camera';
+import {pause} from '@/utils/async';
 
 const FILL = {position: 'absolute', width: '100%', height: '100%'} as const;
+const HEAD_START_MS = 40;
 const UNCLAIMED_MS = 3000;
 
 const FAULTS: Record<string, CameraFault> = {
@@ -58,10 +60,17 @@ function startPreview(lens: Lens): Preview {
 
 let warm: Preview | null = null;
 
-/** Starts the stream at the tap, for the screen that is about to open. */
-export function warmCamera(lens: Lens): void {
-  if (warm) return;
+/**
+ * Starts the stream at the tap, then has the screen shown. The browser needs this
+ * thread to open the camera, so drawing first would hold that up.
+ */
+export function warmCamera(lens: Lens, show: () => void): void {
+  if (warm) return show();
   const started = (warm = flushSync(() => startPreview(lens)));
+  const loading = new Promise(resolve =>
+    started.element.addEventListener('loadstart', resolve, true),
+  );
+  void Promise.race([loading, pause(HEAD_START_MS)]).then(show);
   setTimeout(() => {
     if (warm !== started) return;
     warm = null;
