@@ -110,7 +110,7 @@ async function encodeInPage(context, plan, name) {
     names: Object.keys(job).filter(name => job[name] instanceof Function),
     props: {spec: job.spec},
   });
-  await page.goto(pathToFileURL(exported(/\.html$/)[0]).href);
+  await page.goto(pathToFileURL(exported(/www\.bundle.*\.html$/)[0]).href);
   expect(await encoding).toBe('mp4');
   const path = test.info().outputPath(`${name}.mp4`);
   writeFileSync(path, file);
