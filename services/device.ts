@@ -3,6 +3,7 @@ import {CryptoDigestAlgorithm, digest, getRandomValues} from 'expo-crypto';
 import {v4 as uuid} from 'uuid';
 
 import {zipFor} from '@/services/backup/zipFor';
+import {db} from '@/services/db/journal';
 import {crc32} from '@/services/files/checksum';
 import {files} from '@/services/files/files';
 import {picker} from '@/services/import/photoPicker';
@@ -14,13 +15,11 @@ import {log} from '@/services/shell/log';
 import type {Services} from '@/types/services';
 import {hexOf} from '@/utils/bytes';
 
-import {connector} from './db/connection';
-import {createDatabase} from './db/database';
 import {video} from './video/tools';
 
 /** The set that tasks are given. */
 export const services: Services = {
-  db: createDatabase(connector),
+  db,
   files,
   imaging,
   digests: {

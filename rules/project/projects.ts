@@ -61,12 +61,16 @@ export function firstProblem(draft: ProjectDraft): string | undefined {
 
 type Ordered = Pick<Project, 'id' | 'pinned' | 'createdAt'> & {
   latest: Dated | null;
+  latestPast?: Dated | null;
 };
 
-/** Pinned first, then by the instant of the last photo, or of creation without one. */
+/** Pinned first, then by the instant of the last photo that is not in the future, or of creation without one. */
 export function byHomeOrder(a: Ordered, b: Ordered): number {
-  const recency = ({latest, createdAt}: Ordered): Instant =>
-    latest?.takenAt ?? createdAt;
+  const recency = ({
+    latest,
+    latestPast = latest,
+    createdAt,
+  }: Ordered): Instant => latestPast?.takenAt ?? createdAt;
   return (
     Number(b.pinned) - Number(a.pinned) ||
     recency(b) - recency(a) ||
