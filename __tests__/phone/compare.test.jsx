@@ -126,6 +126,7 @@ test('a step keeps the last photo until the next is drawn', async () => {
   const uris = () => shown().map(image => image.props.source.uri);
   await settle();
   const [first, latest] = uris();
+  await press(/^Second photo/, 'radio');
   await press('Previous photo');
   await settle();
   const next = uris()[2];

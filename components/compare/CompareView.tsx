@@ -60,7 +60,7 @@ export default function CompareView({
   const picture = (
     <View className="min-h-[140px] flex-1">
       {!full && stage}
-      <ToastSlot floating />
+      <ToastSlot />
     </View>
   );
   const modes = (
