@@ -16,6 +16,14 @@ test('the browser’s files meet the same contract as the phone’s', async ({
     write: false,
     globalName: 'contract',
   });
+  const [worker] = buildSync({
+    entryPoints: ['services/browser/fileWorker.ts'],
+    bundle: true,
+    write: false,
+  }).outputFiles;
+  await page.route('**/fileWorker', route =>
+    route.fulfill({body: worker.text, contentType: 'text/javascript'}),
+  );
   await openHome(page);
   await page.addScriptTag({content: outputFiles[0].text});
   expect(await page.evaluate('contract.observeFiles(contract.files)')).toEqual(

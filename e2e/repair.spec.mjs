@@ -156,9 +156,7 @@ test('a project can be deleted after a launch with no free space, and leaves not
 }) => {
   let page = await device.start();
   const [{id}] = await seed(page, [{photos: 3}], {copies: true});
-  await putFile(page, `photos/${id}/killed.jpg.crswap`, Buffer.alloc(9)).catch(
-    () => {},
-  );
+  await putFile(page, `photos/${id}/killed.jpg.crswap`, Buffer.alloc(9));
   await expect
     .poll(() => listFiles(page, 'reserve').catch(() => []))
     .toMatchObject([{size: 4e6}]);
@@ -166,7 +164,7 @@ test('a project can be deleted after a launch with no free space, and leaves not
   page = await device.start();
   const session = await page.context().newCDPSession(page);
   const {origin} = new URL(server.url);
-  await page.goto('/favicon.ico');
+  await page.goto('/metadata.json');
   const {usage} = await session.send('Storage.getUsageAndQuota', {origin});
   await session.send('Storage.overrideQuotaForOrigin', {
     origin,
@@ -178,6 +176,7 @@ test('a project can be deleted after a launch with no free space, and leaves not
   await page.getByRole('textbox').fill('Beard');
   await press(page, 'Delete project');
   await expect(status(page, 'Project deleted')).toBeVisible();
+  expect(await listFiles(page, 'reserve')).toEqual([]);
   const folders = () =>
     page.evaluate(async () => {
       const journal = await (

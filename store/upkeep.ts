@@ -47,16 +47,15 @@ export function copyWaiting(): void {
 /** Checks the database, then sees to the copy of its records and to the reserve. */
 export function startUpkeep(cleanedUp: Promise<void>): void {
   running = true;
-  launchTimer = setTimeout(
-    () =>
-      void quietly(async () => {
-        await services.db.verify('quick');
-        await cleanedUp;
-        (await uncopiedProjects(services)).forEach(copyNow);
-        await keepReserve(services);
-      }),
-    AFTER_LAUNCH_MS,
-  );
+  launchTimer = setTimeout(async () => {
+    await quietly(() => services.db.verify('quick'));
+    // A removal that is still under way may take a copy with it.
+    await cleanedUp;
+    await quietly(async () => {
+      (await uncopiedProjects(services)).forEach(copyNow);
+      await keepReserve(services);
+    });
+  }, AFTER_LAUNCH_MS);
 }
 
 /** Nothing is copied from a journal that has failed. */

@@ -300,3 +300,20 @@ test.each([10_001, 700_000])(
     parse.mockRestore();
   },
 );
+
+test('a journal in which the first release stored the year 24 is mended as it opens', async () => {
+  const sqlite = openSqlite(readFileSync('__tests__/fixtures/journal-v1.db'));
+  const [stored, typed] = ['1924-03-05T14:00Z', '0024-03-05T09:00Z'].map(
+    Date.parse,
+  );
+  sqlite
+    .prepare('UPDATE photos SET takenAt = ?, utcOffsetMin = ? WHERE rowid = 1')
+    .run(stored, (typed - stored) / 60_000);
+  const {services} = await deviceOn(LIBRARIES[0][1], sqlite);
+  expect(await services.db.projects.summaries()).toMatchObject([
+    {
+      photoCount: 2,
+      first: {takenAt: Date.parse('2024-03-05T14:00Z'), utcOffsetMin: -300},
+    },
+  ]);
+});

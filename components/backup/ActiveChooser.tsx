@@ -11,7 +11,6 @@ import {FREE_ACTIVE_PROJECTS} from '@/constants/limits';
 import {boundForMemories} from '@/rules/backup/restorePlan';
 import type {ActiveRoom, RestoreMode} from '@/types/backup';
 import {nameList} from '@/utils/nameList';
-import {counted} from '@/utils/text';
 
 type Props = {
   room: Record<RestoreMode, ActiveRoom>;
@@ -50,7 +49,7 @@ export default function ActiveChooser({
   return (
     <View className="gap-4">
       {slots > 0 && (
-        <Group title={`Choose ${counted(slots, 'project')} to keep active`}>
+        <Group title={`Choose ${slots} to keep active on the free plan`}>
           <View>
             {candidates.slice(0, OFFERED).map(({id, name}) => (
               <Tap

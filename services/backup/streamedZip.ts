@@ -12,6 +12,7 @@ import {
 } from '@zip.js/zip.js/lib/zip-core-native.js';
 
 import {MB} from '@/constants/limits';
+import {viewOf} from '@/rules/formats/jpegFacts';
 import type {ZipLibrary} from '@/types/backup';
 import type {FileReader} from '@/types/files';
 import type {Bytes} from '@/types/services';
@@ -20,7 +21,8 @@ import {JournalError} from '@/utils/errors';
 import {entryBuffer} from './entryBuffer';
 
 const STORED = 0;
-/** Most photos then pass in one piece, and are never copied. */
+const LOCAL_HEADER_BYTES = 30;
+/** Most photos are then written in one piece. */
 const STORED_CHUNK_BYTES = 8 * MB;
 /** A deflated chunk can grow a thousandfold before its size is checked. */
 const DEFLATED_CHUNK_BYTES = 64 * 1024;
@@ -35,10 +37,25 @@ function writerFor(write: (bytes: Bytes) => unknown) {
   return Object.assign(new Writer(), {writeUint8Array: write});
 }
 
-async function read(entry: FileEntry): Promise<Bytes> {
+/** Straight from the file, since zip.js's streams would copy every photo once more. */
+async function readStored(file: FileReader, entry: FileEntry): Promise<Bytes> {
+  const {offset, compressedSize, uncompressedSize} = entry;
+  if (compressedSize !== uncompressedSize)
+    throw new JournalError('zipEntrySize');
+  const header = viewOf(await file.read(offset, LOCAL_HEADER_BYTES));
+  // The header ends with the lengths of the name and the extra field that follow it.
+  const [name, extra] = [4, 2].map(back =>
+    header.getUint16(LOCAL_HEADER_BYTES - back, true),
+  );
+  return file.read(
+    offset + LOCAL_HEADER_BYTES + name! + extra!,
+    uncompressedSize,
+  );
+}
+
+async function inflate(entry: FileEntry): Promise<Bytes> {
   const buffer = entryBuffer(entry.uncompressedSize);
-  const stored = entry.compressionMethod === STORED;
-  configure({chunkSize: stored ? STORED_CHUNK_BYTES : DEFLATED_CHUNK_BYTES});
+  configure({chunkSize: DEFLATED_CHUNK_BYTES});
   await entry.getData(writerFor(buffer.append)).catch((error: Error) => {
     if (error.message === ERR_UNSUPPORTED_COMPRESSION)
       throw new JournalError('zipMethod');
@@ -63,7 +80,10 @@ export const streamedZip: ZipLibrary = {
         name: entry.filename,
         size: entry.uncompressedSize,
         crc32: (entry.crc32 ?? 0) >>> 0,
-        read: () => read(entry),
+        read: () =>
+          entry.compressionMethod === STORED
+            ? readStored(file, entry)
+            : inflate(entry),
       }));
   },
   build(write) {

@@ -2,13 +2,12 @@ import {folderOf, nameOf} from '@/rules/photo/paths';
 import type {FileReader} from '@/types/files';
 
 /** The DOM's types leave out what only a worker has. */
-type WorkerFile = {
-  createSyncAccessHandle(): Promise<{
-    write(content: ArrayBuffer): number;
-    truncate(size: number): void;
-    close(): void;
-  }>;
+export type DirectAccess = {
+  write(content: ArrayBuffer | Uint8Array, options?: {at: number}): number;
+  truncate(size: number): void;
+  close(): void;
 };
+export type WorkerFile = {createSyncAccessHandle(): Promise<DirectAccess>};
 
 /** Each look-up is a trip to another process, so folders are remembered. */
 const known = new Map<string, FileSystemDirectoryHandle>();

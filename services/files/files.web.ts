@@ -1,4 +1,5 @@
-import {folderOf, nameOf} from '@/rules/photo/paths';
+import {folderOf, nameOf, TEMP_FOLDER} from '@/rules/photo/paths';
+import {openDirectWriter} from '@/services/browser/directWrites';
 import {
   fileAt,
   fileHandle,
@@ -40,19 +41,14 @@ export const files: Files = {
     void navigator.storage.persist();
   },
   read: async path => new Uint8Array(await (await fileAt(path)).arrayBuffer()),
-  write: writeFile,
-  openReader: async path => readerOf(await fileAt(path)),
-  async openWriter(path) {
-    const stream = await (await fileHandle(path, true)).createWritable();
-    let end = 0;
-    return {
-      write(data, position = end) {
-        end = Math.max(end, position + data.length);
-        return stream.write({type: 'write', position, data});
-      },
-      close: () => stream.close(),
-    };
+  async write(path, bytes) {
+    // Outside tmp/, a file must appear whole or not at all.
+    if (!path.startsWith(`${TEMP_FOLDER}/`)) return writeFile(path, bytes);
+    const writer = await openDirectWriter(path);
+    await writer.write(bytes).finally(writer.close);
   },
+  openReader: async path => readerOf(await fileAt(path)),
+  openWriter: openDirectWriter,
   size: path => fileAt(path).then(file => file.size, whenAbsent(0)),
   modifiedAt: async path => (await fileAt(path)).lastModified,
   list: folder => filesUnder(folder).catch(whenAbsent([])),

@@ -12,10 +12,13 @@ import {discardTemp} from '@/tasks/shell/storage';
 import type {RestoreMode, RestoreResult, UnpackedBackup} from '@/types/backup';
 import type {Photo} from '@/types/records';
 import type {JobControl, Services} from '@/types/services';
+import {withTimeout} from '@/utils/async';
 import {readAhead} from '@/utils/readAhead';
 
 import {photosOf} from './snapshot';
 import {switchRecords} from './switchRecords';
+
+const REMOVAL_WAIT_MS = 1000;
 
 type Options = {
   /** The projects that the user chose to stay active, where not all can. */
@@ -76,7 +79,11 @@ export async function restore(
     });
     // The restore stands whatever happens here; the next launch tries again.
     await finishValues(services).catch(services.log.catcher('stored values'));
-    await finishRemovals(services, unwanted);
+    // A long series' old files go on being removed behind the restored journal.
+    await withTimeout(
+      finishRemovals(services, unwanted),
+      REMOVAL_WAIT_MS,
+    ).catch(() => {});
     return result;
   } catch (error) {
     await takeBack(services, notes);
