@@ -54,7 +54,9 @@ export default function Page({
           </View>
         </ScrollView>
         <ToastSlot />
-        {footer && <View className="gap-2 px-6 py-3">{footer}</View>}
+        {footer && (
+          <View className="gap-2 border-t border-rule px-6 py-3">{footer}</View>
+        )}
       </Ground>
     </KeyboardAvoidingView>
   );
