@@ -59,6 +59,13 @@ for (const gapMs of [200, 550]) {
       expect(downloads).toHaveLength(1);
     });
 
+    test('on Timelapse does not start the render', async ({page}) => {
+      const [{id}] = await seed(page, [{photos: 2}], {shareFiles: true});
+      await page.goto(`/project/${id}`);
+      await tapTwice(page, button(page, 'Timelapse'), gapMs);
+      await expect(button(page, 'Render')).toBeEnabled();
+    });
+
     test('on Move to Memories moves one project', async ({page}) => {
       await seed(
         page,

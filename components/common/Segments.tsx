@@ -14,6 +14,7 @@ type Props<T> = {
 };
 
 const FONT = {fontFamily: 'Inter600', fontSize: 14, fontWeight: '400'} as const;
+const MAX_FONT_SCALE = 1.15;
 const OUT_OF_TAB_ORDER = Platform.OS === 'web' && {inert: true};
 
 export default function Segments<T>({
@@ -24,6 +25,10 @@ export default function Segments<T>({
 }: Props<T>): ReactElement {
   const palette = usePalette();
   const {fontScale} = useWindowDimensions();
+  // Only Android enlarges these labels, and they have no room to wrap.
+  const shrink =
+    Platform.OS === 'android' ? Math.min(1, MAX_FONT_SCALE / fontScale) : 1;
+  const font = {...FONT, fontSize: FONT.fontSize * shrink};
   const control = (
     <SegmentedControl
       values={options.map(([, name]) => name)}
@@ -34,9 +39,9 @@ export default function Segments<T>({
       appearance={useScheme()}
       backgroundColor={palette.folder}
       tintColor={palette.pill}
-      fontStyle={{...FONT, color: palette.ink}}
-      activeFontStyle={{...FONT, color: palette['on-pill']}}
-      style={{height: Math.max(44, 38 * fontScale)}}
+      fontStyle={{...font, color: palette.ink}}
+      activeFontStyle={{...font, color: palette['on-pill']}}
+      style={{height: 44}}
     />
   );
   if (Platform.OS === 'ios') return control;

@@ -43,7 +43,7 @@ export default function PhotoTools({
           : 'w-full max-w-[560px] self-center px-1 pb-2'
       }
     >
-      <View className={column ? 'flex-1' : 'flex-row'}>
+      <View className={column ? 'flex-1' : 'flex-row flex-wrap'}>
         <IconButton
           label="Compare with this"
           caption="Compare"
