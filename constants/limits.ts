@@ -35,3 +35,6 @@ export const ALIGN_RANGES = {
 export const LOCK_AFTER_MS = 30_000;
 
 export const EARLIEST_DATE_MS = Date.UTC(1900, 0, 1);
+
+/** A screen lower than this is a phone on its side. */
+export const LOW_SCREEN_PT = 500;

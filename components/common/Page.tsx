@@ -1,5 +1,12 @@
 import type {ReactElement, ReactNode} from 'react';
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+
+import {LOW_SCREEN_PT} from '@/constants/limits';
 
 import Ground from './Ground';
 import ToastSlot from './ToastSlot';
@@ -28,27 +35,44 @@ export default function Page({
   children,
 }: Props): ReactElement {
   const {reveal, content, scrollProps} = useRevealing(attempt);
+  const {width, height} = useWindowDimensions();
+  // On its side, a phone has no room for the large title.
+  const low = onBack && width > height && height < LOW_SCREEN_PT;
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1">
       <Ground>
-        {onBack ? <TopBar onBack={onBack} /> : <View className="h-[52px]" />}
+        {onBack ? (
+          <TopBar onBack={onBack}>
+            {low && (
+              <Txt kind="figure" role="heading" className="flex-1">
+                {title}
+              </Txt>
+            )}
+          </TopBar>
+        ) : (
+          <View className="h-[52px]" />
+        )}
         <ScrollView
           keyboardShouldPersistTaps="handled"
           tabIndex={0}
           {...scrollProps}
         >
           <View ref={content} collapsable={false}>
-            <View className="gap-1 border-b border-rule px-6 pb-4">
-              <Txt kind="title" role="heading">
-                {title}
-              </Txt>
+            <View
+              className={`gap-1 px-6 ${low ? '' : 'border-b border-rule pb-4'}`}
+            >
+              {!low && (
+                <Txt kind="title" role="heading">
+                  {title}
+                </Txt>
+              )}
               {subtitle && (
                 <Txt kind="detail" tone="quiet">
                   {subtitle}
                 </Txt>
               )}
             </View>
-            <View className="gap-8 p-6">
+            <View className={low ? 'gap-5 px-6 py-3' : 'gap-8 p-6'}>
               <RevealContext value={reveal}>{children}</RevealContext>
             </View>
           </View>

@@ -3,6 +3,7 @@ import {FlatList, useWindowDimensions, View} from 'react-native';
 
 import Notice from '@/components/common/Notice';
 import OverLimitNotice from '@/components/paywall/OverLimitNotice';
+import {LOW_SCREEN_PT} from '@/constants/limits';
 import {useJournalStore} from '@/store/journalStore';
 import type {Project} from '@/types/records';
 
@@ -18,12 +19,11 @@ const EMPTY = {
     'When a series is finished, move it here from its menu. Memories keep every photo and do not count towards the free limit.',
 };
 const TWO_COLUMNS_PT = 560;
-const LOW_PT = 500;
 
 export default function ProjectList({status}: Props): ReactElement {
   const projects = useJournalStore(state => state.projects);
   const {width, height} = useWindowDimensions();
-  const low = width >= TWO_COLUMNS_PT && height < LOW_PT;
+  const low = width >= TWO_COLUMNS_PT && height < LOW_SCREEN_PT;
   const wide = width >= TWO_COLUMNS_PT && !low;
   if (status === 'active' && projects.length === 0) return <Welcome />;
   return (

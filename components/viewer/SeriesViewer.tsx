@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import IconButton from '@/components/common/IconButton';
 import ToastSlot from '@/components/common/ToastSlot';
 import SeriesFailure from '@/components/photo/SeriesFailure';
+import {LOW_SCREEN_PT} from '@/constants/limits';
 import {useSize} from '@/hooks/common/useSize';
 import {useViewer} from '@/hooks/viewer/useViewer';
 import {isLandscape} from '@/rules/photo/geometry';
@@ -24,7 +25,8 @@ export default function SeriesViewer({project, start}: Props): ReactElement {
   const {index, count, photo, show} = viewer;
   const [room, measure] = useSize();
   const [bare, setBare] = useState(false);
-  const sideways = room !== null && isLandscape(room) && room.height < 600;
+  const sideways =
+    room !== null && isLandscape(room) && room.height < LOW_SCREEN_PT;
   const tools = (
     <PhotoTools project={project} viewer={viewer} column={sideways} />
   );
