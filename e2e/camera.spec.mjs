@@ -206,6 +206,9 @@ test('the outline traces the ghost at any opacity, and settings are remembered',
   await choice(page, 'Outline').click();
   await press(page, 'Timer, off');
   await page.getByTestId('guide-outline').locator('img').waitFor();
+  // Opened anew, the camera shows only what is stored, so this waits for the write.
+  await press(page, 'Back', 'Camera');
+  await expect(button(page, 'Timer, 3 s')).toBeVisible();
   await page.reload();
   await expect(choice(page, 'Outline')).toBeChecked();
   await expect(button(page, 'Timer, 3 s')).toBeVisible();
