@@ -241,6 +241,17 @@ test('a series of 1,100 draws few cells, and any of it is a key away', async ({
   await expectDays(page, 1, 551);
 });
 
+test('a photo whose file has gone is named, and another can be picked', async ({
+  page,
+}) => {
+  await openCompare(page, {photos: [{}, {}, {fileUri: 'photos/gone.jpg'}]});
+  await expect(page.getByRole('alert')).toContainText(
+    'The photo of Day 3 cannot be shown.',
+  );
+  await press(page, 'Previous photo');
+  await expectColour(page, 0.8, 0.3, [80, 80, 80]);
+});
+
 test('with one photo it says so, and offers Camera and Import', async ({
   page,
 }) => {

@@ -1,10 +1,14 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
+import Button from '@/components/common/Button';
+import ReadFailure from '@/components/common/ReadFailure';
 import Slider from '@/components/common/Slider';
 import {useSize} from '@/hooks/common/useSize';
 import type {StageState} from '@/hooks/compare/useStageGestures';
+import {usePhotoUri} from '@/hooks/photo/usePhotoUri';
 import {NO_ZOOM, stageLayout} from '@/rules/compare/compareStage';
+import {SIDES} from '@/rules/compare/comparison';
 import type {CompareMode, Pair, Zoom} from '@/types/compare';
 import type {Photo} from '@/types/records';
 
@@ -41,11 +45,33 @@ export default function Stage({
     setZoomed(!zoomed);
   };
 
+  // Inside the picture, the divider would cut a photo's own message in half.
+  const files = {
+    a: usePhotoUri(photos.a, 'screen'),
+    b: usePhotoUri(photos.b, 'screen'),
+  };
+  const failed = SIDES.find(side => files[side].error);
+
   return (
     <View className="flex-1">
       <View testID="compare-room" onLayout={measure} className="flex-1">
         <View className="absolute inset-0 items-center justify-center">
-          {layout && (
+          {failed && (
+            <View className="w-full max-w-[560px] px-6">
+              <ReadFailure
+                lead={`The photo of ${labels[failed]} cannot be shown.`}
+                read={files[failed]}
+              />
+              {full && (
+                <Button
+                  kind="link"
+                  label="Leave full screen"
+                  onPress={() => onFull(false)}
+                />
+              )}
+            </View>
+          )}
+          {layout && !failed && (
             <View style={layout.size}>
               <StageFrame
                 photos={photos}
