@@ -5,11 +5,8 @@ import {filesToRetry, needsReview, tallyOf} from '@/rules/import/importReview';
 import {services} from '@/services/device';
 import type {ImportControl} from '@/tasks/import/eachFile';
 import {discardCandidates} from '@/tasks/import/importCandidate';
-import {
-  importPicked,
-  importReviewed,
-  NOTHING_IMPORTED,
-} from '@/tasks/import/importPhotos';
+import {importPicked, NOTHING_IMPORTED} from '@/tasks/import/importPhotos';
+import {importReviewed} from '@/tasks/import/importReviewed';
 import type {
   ImportOutcome,
   Match,

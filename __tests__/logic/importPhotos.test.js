@@ -1,7 +1,8 @@
 import sharp from 'sharp';
 
 import {reviewSections, tallyOf} from '@/rules/import/importReview';
-import {importPicked, importReviewed} from '@/tasks/import/importPhotos';
+import {importPicked} from '@/tasks/import/importPhotos';
+import {importReviewed} from '@/tasks/import/importReviewed';
 import {readPictureTags} from '@/tasks/import/pictureTags';
 import {pause} from '@/utils/async';
 
@@ -281,4 +282,16 @@ test('a photo that was turned is still matched', async () => {
   expect(doubts(await pick([fileOf(await takenOn(11))]))).toEqual([
     ['sameMoment', 1],
   ]);
+});
+
+test('photos that are stored together share a commit', async () => {
+  const {device, fileOf, pick, series} = await prepare();
+  device.services.picker.lanes = 12;
+  const commits = jest.spyOn(device.services.db, 'transaction');
+  const files = [];
+  for (let day = 10; day < 22; day++) files.push(fileOf(await takenOn(day)));
+  await pick(files);
+  expect(await series()).toHaveLength(12);
+  expect(commits.mock.calls.length).toBeLessThan(12);
+  device.expectConsistent();
 });

@@ -51,8 +51,8 @@ async function convert({
 }
 
 export const picker: PhotoPicker = {
-  // Two more than the workers, which then never wait for a photo to be stored.
-  lanes: WORKER_COUNT + 2,
+  // Enough that the workers never wait for photos to be read or stored.
+  lanes: WORKER_COUNT * 3,
   hasFiles: false,
   async pick() {
     let files: File[] = [];

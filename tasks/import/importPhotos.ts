@@ -2,24 +2,16 @@ import {COPIES_BYTES, FILE_MAX_BYTES} from '@/constants/importLimits';
 import {indexDuplicates} from '@/rules/import/importDuplicates';
 import {doubtOf} from '@/rules/import/importReview';
 import {requireSpace} from '@/tasks/shell/storage';
-import type {
-  Candidate,
-  ImportOutcome,
-  PickedFile,
-  ReviewItem,
-} from '@/types/import';
+import type {Candidate, ImportOutcome, PickedFile} from '@/types/import';
 import type {Photo} from '@/types/records';
 import type {Services} from '@/types/services';
 import {createQueue} from '@/utils/async';
 
 import {eachFile, type ImportControl} from './eachFile';
-import {
-  addCandidate,
-  discardCandidates,
-  discardPrepared,
-  preparePicked,
-} from './importCandidate';
+import {addCandidate, discardPrepared, preparePicked} from './importCandidate';
+import {withStoredMatch} from './importReviewed';
 import {mendFrom, openPicked} from './pickedPicture';
+import {withSharedCommits} from './sharedCommits';
 import {surveyBatch} from './surveyBatch';
 
 export const NOTHING_IMPORTED: ImportOutcome = {
@@ -39,9 +31,6 @@ function spaceNeeded(files: PickedFile[], series: Photo[]): number {
     .filter(({size}) => size <= FILE_MAX_BYTES && !stored.has(size))
     .reduce((sum, {size}) => sum + size + COPIES_BYTES, 0);
 }
-
-const idsOf = (stored: Map<string, Photo>): string[] =>
-  [...stored.values()].map(({id}) => id);
 
 /**
  * Adds each photo that leaves nothing to decide, and holds the others for the
@@ -74,6 +63,7 @@ export async function importPicked(
   }));
   const held = new Map(earlier.held.map(each => [each.id, each]));
   const stored = new Map<string, Photo>();
+  const storing = withSharedCommits(services);
   const inOrder = createQueue();
   let {mended} = earlier;
 
@@ -149,7 +139,7 @@ export async function importPicked(
       if (!sure) return;
       try {
         const photo = await addCandidate(
-          services,
+          storing,
           projectId,
           sure.candidate,
           sure.bytes,
@@ -166,53 +156,12 @@ export async function importPicked(
   const waiting = new Set([...held.keys(), ...unreached.map(({id}) => id)]);
   for (const {id, file} of items) if (!waiting.has(id)) file.release();
   return {
-    added: [...earlier.added, ...idsOf(stored)],
+    added: [...earlier.added, ...[...stored.values()].map(({id}) => id)],
     mended,
     held: [...held.values()].map(each => withStoredMatch(each, stored)),
     unread: [...earlier.unread, ...unread],
     unreached: unreached.map(({file}) => file),
     range: survey.range,
-    error,
-  };
-}
-
-/** A match that went in has taken its thumbnail with it. */
-function withStoredMatch(
-  held: ReviewItem,
-  stored: Map<string, Photo>,
-): ReviewItem {
-  const {duplicate} = held;
-  if (!duplicate || 'photo' in duplicate.match) return held;
-  const photo = stored.get(duplicate.match.candidate.id);
-  return photo ? {...held, duplicate: {...duplicate, match: {photo}}} : held;
-}
-
-/** Adds what the review kept. After a failure or Cancel, the rest are still held. */
-export async function importReviewed(
-  services: Services,
-  projectId: string,
-  earlier: ImportOutcome,
-  control: ImportControl,
-): Promise<ImportOutcome> {
-  const stored = new Map<string, Photo>();
-  const {unread, unreached, error} = await eachFile(
-    services,
-    earlier.held.filter(({keep}) => keep),
-    control,
-    async each => {
-      const photo = await addCandidate(services, projectId, each);
-      stored.set(each.id, photo);
-      control.onArrive?.({photo});
-    },
-  );
-  const rest = earlier.held.filter(({id}) => !stored.has(id));
-  const goesOn = unreached.length > 0;
-  if (!goesOn) await discardCandidates(services, rest);
-  return {
-    ...earlier,
-    added: [...earlier.added, ...idsOf(stored)],
-    held: goesOn ? rest.map(each => withStoredMatch(each, stored)) : [],
-    unread,
     error,
   };
 }
