@@ -14,6 +14,7 @@ export async function readAhead<Item extends {byteSize: number}, Loaded>(
   items: Item[],
   load: (item: Item) => Promise<Loaded>,
   consume: (loaded: Loaded, item: Item) => Promise<void> | void,
+  aheadBytes = AHEAD_BYTES,
 ): Promise<void> {
   const loading: Promise<Loaded>[] = [];
   let started = 0;
@@ -21,7 +22,7 @@ export async function readAhead<Item extends {byteSize: number}, Loaded>(
   let sinceBreath = 0;
   const fits = (next: Item): boolean =>
     loading.length === 0 ||
-    (loading.length < AHEAD_ITEMS && heldBytes + next.byteSize <= AHEAD_BYTES);
+    (loading.length < AHEAD_ITEMS && heldBytes + next.byteSize <= aheadBytes);
   try {
     for (const item of items) {
       for (let next; (next = items[started]) && fits(next); started++) {

@@ -1,7 +1,7 @@
 import {getDocumentAsync} from 'expo-document-picker';
 
 import {ZIP_MIME_TYPE} from '@/constants/backup';
-import {readerOf} from '@/services/browser/privateFiles';
+import {readerOf} from '@/services/browser/fileWorkers';
 import type {FileReader} from '@/types/files';
 
 export {downloadFile as saveBackupFile} from '@/services/browser/download';

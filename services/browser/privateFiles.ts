@@ -1,5 +1,4 @@
 import {folderOf, nameOf} from '@/rules/photo/paths';
-import type {FileReader} from '@/types/files';
 
 /** The DOM's types leave out what only a worker has. */
 export type DirectAccess = {
@@ -78,13 +77,4 @@ export async function writeInWorker(
     file.truncate(whole ? content.byteLength : 0);
     file.close();
   }
-}
-
-export function readerOf(blob: Blob): FileReader {
-  return {
-    size: blob.size,
-    read: async (offset, length) =>
-      new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
-    close: async () => {},
-  };
 }

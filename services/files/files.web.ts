@@ -1,11 +1,14 @@
 import {folderOf, nameOf, TEMP_FOLDER} from '@/rules/photo/paths';
-import {openDirectWriter} from '@/services/browser/directWrites';
+import {
+  bytesOf,
+  openDirectWriter,
+  readerOf,
+} from '@/services/browser/fileWorkers';
 import {
   fileAt,
   fileHandle,
   folderHandle,
   inFolder,
-  readerOf,
   writeFile,
 } from '@/services/browser/privateFiles';
 import type {Files} from '@/types/files';
@@ -40,7 +43,7 @@ export const files: Files = {
     // Firefox asks the user, so this must not hold up the start.
     void navigator.storage.persist();
   },
-  read: async path => new Uint8Array(await (await fileAt(path)).arrayBuffer()),
+  read: async path => bytesOf(await fileAt(path)),
   async write(path, bytes) {
     // Outside tmp/, a file must appear whole or not at all.
     if (!path.startsWith(`${TEMP_FOLDER}/`)) return writeFile(path, bytes);

@@ -3,12 +3,12 @@ import {launchImageLibraryAsync} from 'expo-image-picker';
 import {MB} from '@/constants/limits';
 import {withProfile} from '@/rules/formats/jpegRewrite';
 import {heicProfile} from '@/rules/formats/pictureContainers';
+import {readerOf} from '@/services/browser/fileWorkers';
 import {
   inHeicWorker,
   inPictureWorker,
   WORKER_COUNT,
 } from '@/services/browser/pictureWorkers';
-import {readerOf} from '@/services/browser/privateFiles';
 import type {Conversion, OutsideJpeg, PhotoPicker} from '@/types/import';
 import type {Bytes} from '@/types/services';
 import {createQueue} from '@/utils/async';

@@ -54,9 +54,12 @@ export async function restore(
     const arrived: Photo[] = [];
     let done = 0;
     await readAhead(
-      backup.photos,
-      async photo => {
+      backup.photos.map(photo => {
         const twin = twins.get(photo.id);
+        // Only a twin is read. A move holds nothing in memory.
+        return {photo, twin, byteSize: twin?.byteSize ?? 0};
+      }),
+      async ({photo, twin}) => {
         if (twin && !(await needsMending(services, twin))) return null;
         const fileUri = `${homeOf(photo.projectId)}/${nameOf(photo.fileUri)}`;
         await files.move(photo.fileUri, fileUri);

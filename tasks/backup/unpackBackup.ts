@@ -1,4 +1,5 @@
 import {FILE_MAX_BYTES, JPEG_MAX_MEGAPIXELS} from '@/constants/importLimits';
+import {MB} from '@/constants/limits';
 import {photoNamer, withoutLooseEnds} from '@/rules/backup/manifest';
 import {isWholeJpeg, jpegHeader} from '@/rules/formats/jpegFacts';
 import {turnedSize} from '@/rules/formats/orientation';
@@ -24,6 +25,9 @@ export class BadPhotos extends JournalError<'backupPhotos'> {
     super('backupPhotos', {faults});
   }
 }
+
+/** Enough photos for reading, hashing and writing each to have one in hand. */
+const IN_FLIGHT_BYTES = 24 * MB;
 
 type Checked = {photo: Photo; bytes: Bytes} | PhotoFault;
 
@@ -115,6 +119,7 @@ export async function unpackBackup(
         else photos.push(outcome);
         onProgress(photos.length + faults.length, wanted.length);
       },
+      IN_FLIGHT_BYTES,
     );
     stopIfCancelled(signal);
     if (faults.length > 0 && !rescuing)
