@@ -15,7 +15,7 @@ import {frameAt} from './support/video.mjs';
 
 const slider = (page, name) => page.getByRole('slider', {name});
 const squareLeft = pixels =>
-  pixels.boxOf((r, g, b) => Math.min(r, g, b) > 230).left / pixels.width;
+  pixels.boxOf((r, g, b) => Math.min(r, g, b) > 230)?.left / pixels.width;
 
 test('lining up moves the photo in the viewer and the video, never the original', async ({
   page,
@@ -39,8 +39,10 @@ test('lining up moves the photo in the viewer and the video, never the original'
   await press(page, 'Save');
 
   // The target's square starts 25% across, and PageUp adds 20%.
+  // This band holds the square and none of the viewer's white controls.
+  const clip = {x: 0, y: 200, width: 390, height: 180};
   const inViewer = async () =>
-    squareLeft(await pixelsOf(await page.getByTestId('pager').screenshot()));
+    squareLeft(await pixelsOf(await page.screenshot({clip})));
   await expect.poll(inViewer).toBeCloseTo(0.45, 1);
   await press(page, 'Back', 'Timelapse');
   await page.getByRole('switch', {name: 'Day labels'}).click();
