@@ -203,7 +203,14 @@ test('the outline traces the ghost at any opacity, and settings are remembered',
   await aimCamera(await solidJpeg([0, 0, 0], 640, 480));
   await openProjectCamera(page, {photos: 1});
   await opacity(page).press('Home');
+  let loadSkia;
+  const allowed = new Promise(resolve => (loadSkia = resolve));
+  await page.route(/canvaskit.*wasm/, route =>
+    allowed.then(() => route.continue()),
+  );
   await choice(page, 'Outline').click();
+  await expect(page.getByText('Drawing the outline…')).toBeVisible();
+  loadSkia();
   await press(page, 'Timer, off');
   await page.getByTestId('guide-outline').locator('img').waitFor();
   // Opened anew, the camera shows only what is stored, so this waits for the write.
