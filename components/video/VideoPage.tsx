@@ -68,7 +68,11 @@ export default function VideoPage({
       {result ? (
         <>
           <Notice text={note} />
-          <VideoResult path={result.path} onChange={exporter.clear} />
+          <VideoResult
+            path={result.path}
+            unsaved={exporter.unsaved}
+            onChange={exporter.clear}
+          />
         </>
       ) : busy ? (
         <>
