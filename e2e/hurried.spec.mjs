@@ -1,14 +1,22 @@
 import {seed} from './support/seed.mjs';
 import {button, card, cells, expect, press, test} from './support/test.mjs';
 
-/** Two taps on one spot, whatever has come to lie there meanwhile. */
+/** Two taps on one spot, whatever has come to lie there. The page times them, so load cannot stretch the gap. */
 async function tapTwice(page, target, gapMs) {
   await target.hover();
-  const {x, y, width, height} = await target.boundingBox();
-  await page.mouse.click(x + width / 2, y + height / 2);
-  await page.waitForTimeout(gapMs);
-  await page.mouse.click(x + width / 2, y + height / 2);
-  await page.waitForTimeout(700);
+  await target.evaluate(async (element, gap) => {
+    const {x, y, width, height} = element.getBoundingClientRect();
+    const at = {clientX: x + width / 2, clientY: y + height / 2};
+    const tap = () =>
+      document
+        .elementFromPoint(at.clientX, at.clientY)
+        .dispatchEvent(new MouseEvent('click', {bubbles: true, ...at}));
+    const pause = ms => new Promise(done => setTimeout(done, ms));
+    const second = pause(gap).then(tap);
+    tap();
+    await second;
+    await pause(700);
+  }, gapMs);
 }
 
 /** The names of the controls on show that the toast lies on. */

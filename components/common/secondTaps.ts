@@ -5,6 +5,8 @@ import type {Point} from '@/types/geometry';
 
 /** A little longer than the slowest double tap. */
 const SECOND_TAP_MS = 650;
+/** What appears within this time is taken to be the tap's doing. */
+const ANSWER_MS = 1500;
 
 /** Where a finger has just acted, while a second tap there would be a slip. */
 export const useShieldedPoint = create<{point: Point | null}>(() => ({
@@ -22,7 +24,7 @@ export function noteTap(event?: GestureResponderEvent): void {
 
 /** Makes the spot of the last tap inert for a moment. Every other spot keeps working. */
 export function shieldLastTap(): void {
-  if (!lastTap || Date.now() - lastTap.at > SECOND_TAP_MS) return;
+  if (!lastTap || Date.now() - lastTap.at > ANSWER_MS) return;
   useShieldedPoint.setState({point: lastTap});
   lastTap = null;
   clearTimeout(timer);

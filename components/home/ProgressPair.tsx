@@ -1,23 +1,23 @@
 import type {ReactElement} from 'react';
 import {PixelRatio, View} from 'react-native';
 
-import Txt from '@/components/common/Txt';
+import Icon from '@/components/common/Icon';
 import PhotoImage from '@/components/photo/PhotoImage';
 import PhotoTag from '@/components/photo/PhotoTag';
 import {dayLabel} from '@/rules/photo/days';
 import {tileShape} from '@/rules/photo/tiles';
 import type {Photo, ProjectSummary} from '@/types/records';
 
-type Props = {project: ProjectSummary; first: Photo};
+type Props = {project: ProjectSummary; first: Photo; after?: Photo};
 
 /** On a dense screen a card is larger than the small copy. */
 const SHARP = PixelRatio.get() >= 2;
 
-/** The first photo beside the cover, or beside the latest where the first is the cover. */
-export default function ProgressPair({project, first}: Props): ReactElement {
-  const after = [project.cover, project.latest].find(
-    each => each && each.id !== first.id,
-  );
+export default function ProgressPair({
+  project,
+  first,
+  after,
+}: Props): ReactElement {
   const style = {aspectRatio: tileShape(project)};
   return (
     <View className="flex-row gap-1.5">
@@ -45,14 +45,10 @@ export default function ProgressPair({project, first}: Props): ReactElement {
         ) : (
           <View
             key={side}
-            className="flex-1 justify-center rounded-[10px] bg-folder"
+            className="flex-1 items-center justify-center rounded-[10px] bg-folder"
             style={style}
           >
-            <Txt kind="hint" tone="quiet" className="px-3 text-center">
-              {project.status === 'active'
-                ? 'Your next photo goes here'
-                : 'One photo only'}
-            </Txt>
+            <Icon name="image-outline" size={28} />
           </View>
         ),
       )}

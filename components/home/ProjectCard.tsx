@@ -7,7 +7,7 @@ import Tap from '@/components/common/Tap';
 import Txt from '@/components/common/Txt';
 import DueLine from '@/components/project/DueLine';
 import {openCamera} from '@/hooks/camera/openCamera';
-import {wallTimeOf} from '@/rules/photo/days';
+import {dayLabel, wallTimeOf} from '@/rules/photo/days';
 import {dueState, isPhotoDue} from '@/rules/project/due';
 import {seriesSummary} from '@/rules/project/projects';
 import {useTodayStore} from '@/store/todayStore';
@@ -34,6 +34,13 @@ export default memo(function ProjectCard({project, low}: Props): ReactElement {
           ...new Set([first, latest].map(each => dateText(wallTimeOf(each)))),
         ].join(' – ')
       : null;
+  // The cover, or the latest where the first is the cover.
+  const after =
+    [project.cover, latest].find(each => each && each.id !== first?.id) ??
+    undefined;
+  const days = [first, after].map(
+    each => each && dayLabel(each, first ?? each),
+  );
   const wanted = !first || isPhotoDue(project, today);
 
   return (
@@ -41,17 +48,19 @@ export default memo(function ProjectCard({project, low}: Props): ReactElement {
       className={`rounded-[14px] border border-rule shadow-soft ${active ? 'bg-tint' : 'bg-card'}`}
     >
       <Tap
-        aria-label={[name, pinned && 'pinned', summary, dates, due?.text]
+        aria-label={[
+          name,
+          summary,
+          dates,
+          due?.text,
+          ...days,
+          pinned && 'pinned',
+        ]
           .filter(Boolean)
           .join(', ')}
         onPress={() => router.navigate(`/project/${id}`)}
-        className={`gap-[10px] px-4 py-[14px] ${low ? 'flex-row' : ''}`}
+        className={`gap-[10px] px-4 py-[14px] ${low ? 'flex-row-reverse' : 'flex-col-reverse'}`}
       >
-        {first && (
-          <View className={low ? 'w-[250px]' : ''}>
-            <ProgressPair project={project} first={first} />
-          </View>
-        )}
         <View
           className={`min-h-12 justify-center gap-0.5 ${active ? 'pr-14' : ''} ${low ? 'flex-1 pl-2' : ''}`}
         >
@@ -71,6 +80,11 @@ export default memo(function ProjectCard({project, low}: Props): ReactElement {
           )}
           <DueLine due={due} />
         </View>
+        {first && (
+          <View className={low ? 'w-[250px]' : ''}>
+            <ProgressPair project={project} first={first} after={after} />
+          </View>
+        )}
       </Tap>
       {active && (
         <Tap
