@@ -89,6 +89,27 @@ async function gapBetween({data, ...size}, lefts, width) {
   return farthest(...(await Promise.all(parts)));
 }
 
+/** The same for a saved image, whose photos may be stacked: one must be the other, slid along an axis. */
+async function gapInImage(bytes, pixels) {
+  const boxes = GROUNDS.map(ground => pixels.boxOf(near(ground, 8)));
+  const [first, second] = await Promise.all(
+    boxes.map(async ({left, top, right, bottom}) => {
+      const [width, height] = [right - left, bottom - top];
+      const part = sharp(bytes).extract({left, top, width, height}).png();
+      return marksIn(await pixelsOf(await part.toBuffer())).map(
+        (share, index) =>
+          index % 2 ? top + share * height : left + share * width,
+      );
+    }),
+  );
+  const slides = second.map((value, index) => value - first[index]);
+  const along =
+    Math.abs(slides[0]) > Math.abs(slides[1]) ? [slides[0], 0] : [0, slides[1]];
+  return (
+    farthest(slides, [...along, ...along]) / (boxes[0].right - boxes[0].left)
+  );
+}
+
 const slider = (page, name) => page.getByRole('slider', {name, exact: true});
 const valueOf = async (page, name) =>
   Number(await slider(page, name).getAttribute('aria-valuenow'));
@@ -132,9 +153,8 @@ for (const [name, {size, centres, transform = null}] of Object.entries(
       })
       .toBeLessThan(0.01);
 
-    // In a post, each photo's box is 498 px wide, inside margins of 36.
-    const {pixels} = await saveImage(page, 'Post');
-    expect(await gapBetween(pixels, [36, 546], 498)).toBeLessThan(0.01);
+    const {bytes, pixels} = await saveImage(page, 'Post');
+    expect(await gapInImage(bytes, pixels)).toBeLessThan(0.01);
   });
 }
 
