@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {CryptoDigestAlgorithm, digest, getRandomValues} from 'expo-crypto';
+import {getRandomValues} from 'expo-crypto';
 import {v4 as uuid} from 'uuid';
 
 import {zipFor} from '@/services/backup/zipFor';
 import {db} from '@/services/db/journal';
 import {crc32} from '@/services/files/checksum';
 import {files} from '@/services/files/files';
+import {sha256} from '@/services/files/sha256';
 import {picker} from '@/services/import/photoPicker';
 import {billing} from '@/services/paywall/billing';
 import {imaging} from '@/services/photo/imaging';
@@ -13,7 +14,6 @@ import {notifier} from '@/services/reminders/notifier';
 import {clock} from '@/services/shell/clock';
 import {log} from '@/services/shell/log';
 import type {Services} from '@/types/services';
-import {hexOf} from '@/utils/bytes';
 
 import {video} from './video/tools';
 
@@ -23,8 +23,7 @@ export const services: Services = {
   files,
   imaging,
   digests: {
-    sha256: async bytes =>
-      hexOf(await digest(CryptoDigestAlgorithm.SHA256, bytes)),
+    sha256,
     crc32,
   },
   keyValues: AsyncStorage,

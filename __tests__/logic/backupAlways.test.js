@@ -317,3 +317,25 @@ test('a journal in which the first release stored the year 24 is mended as it op
     },
   ]);
 });
+
+test('a project that 1.0.0 stored as "new" gets an address of its own, and keeps everything', async () => {
+  const sqlite = openSqlite(readFileSync('__tests__/fixtures/journal-v1.db'));
+  sqlite.exec(`PRAGMA foreign_keys = OFF;
+    UPDATE projects SET id = 'new';
+    UPDATE photos SET projectId = 'new';
+    UPDATE comparisons SET projectId = 'new';`);
+  const [project] = sqlite
+    .prepare('SELECT name, coverPhotoId FROM projects')
+    .all();
+  const [sides] = sqlite
+    .prepare('SELECT photoAId, photoBId FROM comparisons')
+    .all();
+  const {db} = (await deviceOn(LIBRARIES[0][1], sqlite)).services;
+  expect(await db.projects.summaries()).toMatchObject([
+    {...project, id: 'new-1', photoCount: 2},
+  ]);
+  expect(await db.comparisons.get('new-1')).toMatchObject(sides);
+  expect(
+    (await db.photos.months('new-1')).reduce((sum, {count}) => sum + count, 0),
+  ).toBe(2);
+});

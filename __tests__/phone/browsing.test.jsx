@@ -71,3 +71,13 @@ test('the calendar opens a day’s photo, which can become the ghost', async () 
     quarterTurns: 1,
   });
 });
+
+test('Share refuses an original that is cut off', async () => {
+  const id = await storeProject({photos: 1});
+  const [photo] = await services.db.photos.series(id);
+  await services.files.write(photo.fileUri, new Uint8Array());
+  await launch(`/project/${id}/photo/${photo.id}`);
+  await press('Share');
+  expect(screen.getByText(/damaged/)).toBeOnTheScreen();
+  expect(shareAsync).not.toHaveBeenCalled();
+});

@@ -3,6 +3,7 @@ import type {Sql} from '@/types/database';
 import {JournalError} from '@/utils/errors';
 
 import {photoTable} from './photoTable';
+import {projectRecords} from './projectRecords';
 
 const monthOf = (row: string): string => {
   const part = (code: string): string =>
@@ -133,6 +134,16 @@ async function mendShortYears(sql: Sql): Promise<void> {
     await photoTable.update(sql, photo.id, withFullYear(photo, Date.now()));
 }
 
+/** Release 1.0.0 could restore a project as "new", which is the editor's address. */
+async function renameReservedId(sql: Sql): Promise<void> {
+  const project = await projectRecords(sql).get('new');
+  if (!project || (await projectRecords(sql).get('new-1'))) return;
+  await projectRecords(sql).add([{...project, id: 'new-1'}]);
+  await sql.script(`UPDATE comparisons SET projectId = 'new-1' WHERE projectId = 'new';
+    UPDATE photos SET projectId = 'new-1' WHERE projectId = 'new';
+    DELETE FROM projects WHERE id = 'new';`);
+}
+
 /** Call inside a transaction, so that a failed upgrade changes nothing. */
 export async function migrate(sql: Sql): Promise<void> {
   const [row] = await sql.all<{user_version: number}>('PRAGMA user_version');
@@ -145,5 +156,7 @@ export async function migrate(sql: Sql): Promise<void> {
     `${MIGRATIONS.slice(version).join('\n')}
      PRAGMA user_version = ${MIGRATIONS.length};`,
   );
-  if (version === 1) await mendShortYears(sql);
+  if (version !== 1) return;
+  await mendShortYears(sql);
+  await renameReservedId(sql);
 }
