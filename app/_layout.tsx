@@ -11,6 +11,7 @@ import {ToastContext} from '@/components/common/ToastSlot';
 import LockGate from '@/components/lock/LockGate';
 import Journal from '@/components/shell/Journal';
 import OpenFailure from '@/components/shell/OpenFailure';
+import ScreenChanges from '@/components/shell/ScreenChanges';
 import Toast from '@/components/shell/Toast';
 import {useStartup} from '@/hooks/shell/useStartup';
 
@@ -30,6 +31,7 @@ export default function RootLayout(): ReactElement {
             <LockGate>
               <ToastContext value={<Toast />}>
                 <OverlayHost>
+                  <ScreenChanges />
                   {status === 'ready' ? (
                     <Journal />
                   ) : (

@@ -1,5 +1,5 @@
-import {useIsFocused} from 'expo-router';
-import {type RefObject, useEffect, useRef, useState} from 'react';
+import {useFocusEffect} from 'expo-router';
+import {type RefObject, useCallback, useRef, useState} from 'react';
 import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
@@ -45,21 +45,21 @@ export function useGridScroll(
   const current =
     layout.sections.reduce((sum, {count}) => sum + count, 0) ===
     project.photoCount;
-  const inFront = useIsFocused();
 
-  useEffect(() => {
-    if (!inFront || !current || place === undefined || headHeight === null)
-      return;
-    const row = rowOfPlace(layout, place);
-    pointAt(null);
-    if (!row) return;
-    const bottom = headHeight + row.top + row.height;
-    wanted.current =
-      bottom <= viewHeight ? 0 : bottom - (viewHeight + row.height) / 2;
-    list.current?.scrollToOffset({offset: wanted.current, animated: false});
-    // The list's length may still be catching up.
-    setTimeout(() => (wanted.current = null), 1000);
-  }, [inFront, current, place, layout, headHeight, viewHeight]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!current || place === undefined || headHeight === null) return;
+      const row = rowOfPlace(layout, place);
+      pointAt(null);
+      if (!row) return;
+      const bottom = headHeight + row.top + row.height;
+      wanted.current =
+        bottom <= viewHeight ? 0 : bottom - (viewHeight + row.height) / 2;
+      list.current?.scrollToOffset({offset: wanted.current, animated: false});
+      // The list's length may still be catching up.
+      setTimeout(() => (wanted.current = null), 1000);
+    }, [current, place, layout, headHeight, viewHeight]),
+  );
 
   return {
     list,

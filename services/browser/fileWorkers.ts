@@ -25,7 +25,7 @@ function fileWorker(): Ask {
     const started = new Worker(new URL('./fileWorker', window.location.href));
     started.onmessage = ({data}: MessageEvent<FileReply>) =>
       waiting.get(data.id)?.(data);
-    started.onerror = () => {
+    started.onerror = started.onmessageerror = () => {
       started.terminate();
       worker = undefined;
       waiting.forEach(settle => settle({error: 'The file worker stopped'}));

@@ -5,6 +5,8 @@ type Reply<Result> = {result?: Result; error?: string};
 type Pool<Job, Result> = (job: Job, moved?: Transferable[]) => Promise<Result>;
 
 const IDLE_MS = 10_000;
+/** A worker's small heap is seldom collected, so the pictures that it is done with pile up. */
+const JOBS_PER_WORKER = 20;
 
 /** Runs jobs on up to `count` workers, which are let go once there is no more to do. */
 export function createWorkerPool<Job, Result>(
@@ -13,6 +15,7 @@ export function createWorkerPool<Job, Result>(
 ): Pool<Job, Result> {
   const turns = createQueue(count);
   const idle: Worker[] = [];
+  const served = new WeakMap<Worker, number>();
   let retirement: ReturnType<typeof setTimeout> | undefined;
   return (job, moved = []) =>
     turns(async () => {
@@ -27,7 +30,9 @@ export function createWorkerPool<Job, Result>(
           worker.postMessage(job, moved);
         },
       );
-      idle.push(worker);
+      served.set(worker, (served.get(worker) ?? 0) + 1);
+      if (served.get(worker)! < JOBS_PER_WORKER) idle.push(worker);
+      else worker.terminate();
       clearTimeout(retirement);
       retirement = setTimeout(
         () => idle.splice(0).forEach(each => each.terminate()),

@@ -3,7 +3,7 @@ import {launchImageLibraryAsync} from 'expo-image-picker';
 import {MB} from '@/constants/limits';
 import {withProfile} from '@/rules/formats/jpegRewrite';
 import {heicProfile} from '@/rules/formats/pictureContainers';
-import {readerOf} from '@/services/browser/fileWorkers';
+import {bytesOf, readerOf} from '@/services/browser/fileWorkers';
 import {
   inHeicWorker,
   inPictureWorker,
@@ -20,7 +20,7 @@ const conversions = createQueue();
 
 function outsideJpeg(jpeg: Blob): OutsideJpeg {
   return {
-    read: async () => new Uint8Array(await jpeg.arrayBuffer()),
+    read: () => bytesOf(jpeg),
     async makeCopies(copies, bytes) {
       const moved = bytes.slice();
       await inPictureWorker({jpeg: moved, copies}, [moved.buffer]);
