@@ -19,10 +19,7 @@ test.each([
 test('the log keeps codes and causes, and no name, note or path', async () => {
   const {log} = (await createTestDevice()).services;
   const cause = new Error('ENOENT file:///tmp/1/Secret-day-1.png: open failed');
-  log.note(
-    'restore',
-    new JournalError('zipNotSaved', {name: 'Secret', cause}),
-  );
+  log.note('restore', new JournalError('zipNotSaved', {name: 'Secret', cause}));
   log.note(
     'read',
     new SyntaxError(

@@ -1,9 +1,4 @@
-import {
-  folderOf,
-  nameOf,
-  PHOTOS_FOLDER,
-  TEMP_FOLDER,
-} from '@/rules/photo/paths';
+import {folderOf, nameOf, TEMP_FOLDER} from '@/rules/photo/paths';
 import {
   bytesOf,
   openDirectWriter,
@@ -50,10 +45,8 @@ export const files: Files = {
   },
   read: async path => bytesOf(await fileAt(path)),
   async write(path, bytes) {
-    // An original is recorded for removal until it is whole. Any other lasting
-    // file must appear whole or not at all.
-    if (![TEMP_FOLDER, PHOTOS_FOLDER].includes(path.split('/')[0]!))
-      return writeFile(path, bytes);
+    // Outside tmp/, a file must appear whole or not at all.
+    if (!path.startsWith(`${TEMP_FOLDER}/`)) return writeFile(path, bytes);
     const writer = await openDirectWriter(path);
     await writer.write(bytes).finally(writer.close);
   },
