@@ -118,7 +118,7 @@ test('pinning, editing and deleting a project', async ({page}) => {
   await expect(heading(page, `<b>O'Hara</b>`)).toBeVisible();
   await press(page, 'Back');
   await page
-    .getByRole('button', {name: /photos?/})
+    .getByRole('button', {name: /, \d+ photos?/})
     .first()
     .click();
 
