@@ -5,7 +5,7 @@ import {expect, test} from '../support/test.mjs';
 
 for (const platform of ['ios', 'android']) {
   test(`the ${platform} bundle holds no demo store and no browser twin`, () => {
-    const [map] = exported(new RegExp(`js/${platform}/entry.*\\.map$`));
+    const [map] = exported(new RegExp(`js/${platform}/index.*\\.map$`));
     const {sources} = JSON.parse(readFileSync(map, 'utf8'));
     const own = sources.filter(path => !path.includes('node_modules'));
     expect(own).toContainEqual(
