@@ -1,6 +1,6 @@
 import {createHash} from 'node:crypto';
 
-import {moveFingers} from './support/compare.mjs';
+import {moveFingers, near, saveImage} from './support/compare.mjs';
 import {
   colourGap,
   CORNERS,
@@ -174,4 +174,20 @@ test('the viewer runs in the grid’s order, and compares its photo with the lat
   await expect(page.getByRole('heading', {name: 'Day 2'})).toBeVisible();
   await press(page, 'Compare with this');
   await expect(page.getByTestId('compare-stage')).toContainText(/Day 2.*Day 3/);
+});
+
+test('a turned photo is turned in a saved comparison', async ({page}) => {
+  await openViewer(page, [
+    {jpeg: await targetJpeg()},
+    {jpeg: await solidJpeg([90, 90, 90], 800, 600)},
+  ]);
+  await press(page, 'Rotate');
+  await expect.poll(() => pictureBox(page)).toMatchObject({height: 293});
+  await press(page, 'Compare with this');
+  const {pixels} = await saveImage(page);
+  const [red, green] = [CORNERS.topLeft, CORNERS.topRight].map(colour =>
+    pixels.boxOf(near(colour)),
+  );
+  expect(Math.abs(red.left - green.left)).toBeLessThan(4);
+  expect(green.top).toBeGreaterThan(red.bottom);
 });

@@ -10,6 +10,14 @@ import {
 import {movePhotos, redatePhotos, turnPhoto} from '@/tasks/photo/editPhoto';
 import {changeProject, setProjectStatus} from '@/tasks/project/projects';
 
+import {
+  addSeries,
+  deviceOn,
+  journalOf,
+  LIBRARIES,
+  restoreZip,
+  zipOf,
+} from './backupSupport';
 import {atEveryStep, createTestDevice} from '../support/testDevice';
 
 const METRICS = {
@@ -206,4 +214,23 @@ test('a quarter turn swaps the size and carries a line-up along, and four undo i
   for (let turns = 1; turns < 4; turns++) await turnPhoto(services, id);
   expect(await services.db.photos.get(id)).toEqual(before);
   device.expectConsistent();
+});
+
+test('a photo that was moved and turned comes back from a backup as it was', async () => {
+  const [device, other] = [
+    await deviceOn(LIBRARIES[0][1]),
+    await deviceOn(LIBRARIES[0][1]),
+  ];
+  const {
+    photos: [{id}],
+  } = await addSeries(device, 'Fern');
+  const target = await device.addProject();
+  await movePhotos(device.services, [id], target);
+  await turnPhoto(device.services, id);
+  await restoreZip(other, await zipOf(device));
+  expect(await journalOf(other)).toEqual(await journalOf(device));
+  expect(await other.services.db.photos.get(id)).toMatchObject({
+    projectId: target,
+    quarterTurns: 1,
+  });
 });
