@@ -269,14 +269,15 @@ test('on a full disk the shot stays on screen, and Retry saves it', async ({
   await page.evaluate(() => {
     const {prototype} = FileSystemFileHandle;
     const {createWritable} = prototype;
+    window.freeSpace = () => (prototype.createWritable = createWritable);
     prototype.createWritable = async () => {
-      prototype.createWritable = createWritable;
       throw new DOMException('Full', 'QuotaExceededError');
     };
   });
   await press(page, 'Keep');
   await expect(page.getByRole('alert')).toContainText('not enough free space');
   expect(await listFiles(page, 'photos/')).toEqual([]);
+  await page.evaluate(() => window.freeSpace());
   await press(page, 'Retry');
   await expect(cells(page)).toHaveCount(1);
 });

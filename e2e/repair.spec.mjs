@@ -83,7 +83,7 @@ test('Restore from the repair screen keeps newer photos, and a kill after Keep l
     expect(await hashes(page, 'photos/')).toHaveLength(count);
     if (count === 4) break;
     await press(page, 'Take photo: Fern', 'Shutter', 'Keep');
-    await expect(button(page, 'Keep')).toBeHidden();
+    await expect(page.getByText(/^Day \d+ kept$/)).toBeVisible();
   }
 });
 

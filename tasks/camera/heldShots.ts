@@ -1,3 +1,4 @@
+import {withCaptureDate} from '@/rules/formats/captureDate';
 import type {Shot} from '@/types/camera';
 import type {Services} from '@/types/services';
 
@@ -43,9 +44,14 @@ async function heldShot(services: Services, id: string): Promise<Shot | null> {
   ) as Facts;
   if (size !== byteSize || !(await db.projects.get(facts.projectId)))
     return null;
-  const sha256 = await digests.sha256(await files.read(path));
+  const jpeg = await files.read(path);
+  const sha256 = await digests.sha256(jpeg);
+  // A record that was rebuilt from its file has only that file's checksum.
+  const asKept = await digests.sha256(withCaptureDate(jpeg, facts));
   const kept = (await db.photos.series(facts.projectId)).some(
-    photo => photo.createdAt === facts.shotAt && photo.sourceSha256 === sha256,
+    photo =>
+      photo.sha256 === asKept ||
+      (photo.createdAt === facts.shotAt && photo.sourceSha256 === sha256),
   );
   return kept ? null : {...facts, uri: await files.uri(path)};
 }
