@@ -5,6 +5,7 @@ import Animated, {
   useAnimatedStyle,
 } from 'react-native-reanimated';
 
+import Deferred from '@/components/common/Deferred';
 import Txt from '@/components/common/Txt';
 import Picture from '@/components/photo/Picture';
 import type {GhostCamera} from '@/hooks/camera/useGhostCamera';
@@ -97,7 +98,9 @@ export default function CameraFrame({
       {fault && !shot ? (
         <CameraState fault={status} onRetry={session.retry} />
       ) : (
-        <FrameGestures zoom={zoom} zoomable={aiming} onHold={setHeld} />
+        <Deferred>
+          <FrameGestures zoom={zoom} zoomable={aiming} onHold={setHeld} />
+        </Deferred>
       )}
     </View>
   );

@@ -1,9 +1,10 @@
 import {useIsFocused} from 'expo-router';
 import {StatusBar} from 'expo-status-bar';
 import type {ReactElement} from 'react';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
 
+import Deferred from '@/components/common/Deferred';
 import DiscardSheet from '@/components/common/DiscardSheet';
 import Ground from '@/components/common/Ground';
 import Notice from '@/components/common/Notice';
@@ -14,13 +15,10 @@ import type {ProjectSummary} from '@/types/records';
 
 import CameraBar from './CameraBar';
 import CameraFrame from './CameraFrame';
+import CameraPanel from './CameraPanel';
 import ClockNotice from './ClockNotice';
 import CountdownOverlay from './CountdownOverlay';
-import GhostThumb from './GhostThumb';
 import ProjectCaption from './ProjectCaption';
-import ReviewControls from './ReviewControls';
-import ShootControls from './ShootControls';
-import ShutterRow from './ShutterRow';
 import {useStageLayout} from './useStageLayout';
 
 type Props = {project: ProjectSummary};
@@ -30,9 +28,9 @@ export default function CameraStage({project}: Props): ReactElement {
   const {review, countdown, taking} = camera;
   const {shot} = review;
   const opacity = useSharedValue(camera.settings.opacity);
-  const {sideways, frame, panel, hasBand, measureSpace, measurePanel} =
-    useStageLayout(camera.landscape);
-  const caption = <ProjectCaption project={project} />;
+  const layout = useStageLayout(camera.landscape);
+  const {sideways, frame, panel, hasBand, measureSpace} = layout;
+
   const lit = camera.light === 'screen';
   const error = shot
     ? review.saving.error &&
@@ -71,53 +69,12 @@ export default function CameraStage({project}: Props): ReactElement {
               )}
             </View>
           </View>
-          <View
-            onLayout={shot ? undefined : measurePanel}
-            className={
-              sideways
-                ? 'w-[300px] flex-row'
-                : 'w-full max-w-[480px] self-center'
-            }
+          {/* The camera starts while its controls are drawn. */}
+          <Deferred
+            room={sideways ? {width: panel.width} : {height: panel.height}}
           >
-            <View className={sideways ? 'flex-1' : ''}>
-              {sideways && <CameraBar sideways camera={camera} />}
-              <ScrollView contentContainerClassName="grow px-3">
-                {shot ? (
-                  // As tall as the controls it replaces, so that the frame stays put.
-                  <View
-                    className="grow"
-                    style={!sideways && {minHeight: panel.height}}
-                  >
-                    <ReviewControls
-                      camera={camera}
-                      opacity={opacity}
-                      sideways={sideways}
-                    />
-                  </View>
-                ) : (
-                  <>
-                    <ShootControls
-                      camera={camera}
-                      opacity={opacity}
-                      sideways={sideways}
-                    />
-                    {sideways ? (
-                      <View className="grow justify-end py-3">{caption}</View>
-                    ) : (
-                      <ShutterRow camera={camera}>
-                        {hasBand ? (
-                          <GhostThumb ghost={camera.ghost} />
-                        ) : (
-                          caption
-                        )}
-                      </ShutterRow>
-                    )}
-                  </>
-                )}
-              </ScrollView>
-            </View>
-            {sideways && !shot && <ShutterRow upright camera={camera} />}
-          </View>
+            <CameraPanel camera={camera} opacity={opacity} layout={layout} />
+          </Deferred>
           {countdown.left !== null && (
             <CountdownOverlay
               left={countdown.left}

@@ -14,7 +14,7 @@ const CAPTION_PT = 56;
 
 type Measure = (event: LayoutChangeEvent) => void;
 
-type StageLayout = {
+export type StageLayout = {
   sideways: boolean;
   frame: Size;
   panel: Size;
