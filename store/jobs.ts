@@ -3,6 +3,7 @@ import {createStore, type StoreApi} from 'zustand';
 import {stayAwake} from '@/services/shell/keepAwake';
 import {log} from '@/services/shell/log';
 import type {JobControl} from '@/types/services';
+import {throttle} from '@/utils/async';
 import {Cancelled} from '@/utils/errors';
 
 export type JobState<Result> = {
@@ -40,8 +41,8 @@ export type Job<Result> = {
 };
 
 const IDLE = {phase: 'idle', done: 0, total: 0} as const;
-/** A screen is drawn this often during a job, however many steps it has. */
-const PROGRESS_STEPS = 200;
+/** A screen is drawn at most this often during a job, however many steps it has. */
+const PROGRESS_MS = 100;
 
 export function isRunning({phase}: JobState<unknown>): boolean {
   return phase === 'running' || phase === 'stopping';
@@ -91,15 +92,12 @@ export function createJob<Result>({
         controller: new AbortController(),
         letSleep: long ? stayAwake() : undefined,
       });
-      let step = -1;
-      const onProgress = (done: number, total: number): void => {
-        const reached = Math.floor(
-          (PROGRESS_STEPS * done) / Math.max(total, 1),
-        );
-        if (current !== mine || reached === step) return;
-        step = reached;
-        state.setState({done, total});
-      };
+      const onProgress = throttle(
+        PROGRESS_MS,
+        (done: number, total: number) => {
+          if (current === mine) state.setState({done, total});
+        },
+      );
       show({...IDLE, phase: 'running'});
       try {
         const result = await work({signal: mine.controller.signal, onProgress});

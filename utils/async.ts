@@ -27,3 +27,24 @@ export function withTimeout<T>(work: Promise<T>, ms: number): Promise<T> {
     work.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }
+
+/** Passes a call on at once, and after that only the latest of each interval. */
+export function throttle<Args extends unknown[]>(
+  ms: number,
+  act: (...args: Args) => void,
+): (...args: Args) => void {
+  let latest: Args | null = null;
+  let resting = false;
+  const flush = (): void => {
+    const args = latest;
+    latest = null;
+    resting = args !== null;
+    if (!args) return;
+    setTimeout(flush, ms);
+    act(...args);
+  };
+  return (...args) => {
+    latest = args;
+    if (!resting) flush();
+  };
+}

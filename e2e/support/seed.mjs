@@ -60,9 +60,14 @@ export const putFile = (page, path, bytes) =>
 export const listFiles = (page, under = '') =>
   page.evaluate(async prefix => {
     const found = [];
+    // The app may be removing a folder meanwhile.
+    const unlessGone = error => {
+      if (error.name !== 'NotFoundError') throw error;
+    };
     const walk = async (folder, path) => {
       for await (const [name, entry] of folder) {
-        if (entry.kind === 'directory') await walk(entry, `${path}${name}/`);
+        if (entry.kind === 'directory')
+          await walk(entry, `${path}${name}/`).catch(unlessGone);
         else if (
           (path + name).startsWith(prefix) &&
           (prefix || !/^(records\/|reserve$)/.test(path + name)) &&

@@ -13,7 +13,7 @@ import {
 
 import {MB} from '@/constants/limits';
 import {viewOf} from '@/rules/formats/jpegFacts';
-import type {ZipLibrary} from '@/types/backup';
+import type {ZipEntry, ZipLibrary} from '@/types/backup';
 import type {FileReader} from '@/types/files';
 import type {Bytes} from '@/types/services';
 import {JournalError} from '@/utils/errors';
@@ -37,9 +37,13 @@ function writerFor(write: (bytes: Bytes) => unknown) {
   return Object.assign(new Writer(), {writeUint8Array: write});
 }
 
+type Place = Pick<FileEntry, 'offset' | 'compressedSize' | 'uncompressedSize'>;
+
 /** Straight from the file, since zip.js's streams would copy every photo once more. */
-async function readStored(file: FileReader, entry: FileEntry): Promise<Bytes> {
-  const {offset, compressedSize, uncompressedSize} = entry;
+async function readStored(
+  file: FileReader,
+  {offset, compressedSize, uncompressedSize}: Place,
+): Promise<Bytes> {
   if (compressedSize !== uncompressedSize)
     throw new JournalError('zipEntrySize');
   const header = viewOf(await file.read(offset, LOCAL_HEADER_BYTES));
@@ -66,25 +70,36 @@ async function inflate(entry: FileEntry): Promise<Bytes> {
   return buffer.whole();
 }
 
+/** zip.js's record of an entry takes kilobytes, so a stored one keeps only its place. */
+function entryOf(file: FileReader, entry: FileEntry): ZipEntry {
+  const {offset, compressedSize, uncompressedSize} = entry;
+  return {
+    name: entry.filename,
+    size: uncompressedSize,
+    crc32: (entry.crc32 ?? 0) >>> 0,
+    read:
+      entry.compressionMethod === STORED
+        ? readStored.bind(null, file, {
+            offset,
+            compressedSize,
+            uncompressedSize,
+          })
+        : inflate.bind(null, entry),
+  };
+}
+
 export const streamedZip: ZipLibrary = {
   async list(file) {
+    const entries: ZipEntry[] = [];
     // Names are only looked up, never used as paths.
-    const entries = await new ZipReader(readerFor(file)).getEntries({
+    const listed = new ZipReader(readerFor(file)).getEntriesGenerator({
       filenameValidation: 'tolerant',
     });
-    if (entries.some(entry => entry.encrypted))
-      throw new JournalError('zipLocked');
-    return entries
-      .filter((entry): entry is FileEntry => !entry.directory)
-      .map(entry => ({
-        name: entry.filename,
-        size: entry.uncompressedSize,
-        crc32: (entry.crc32 ?? 0) >>> 0,
-        read: () =>
-          entry.compressionMethod === STORED
-            ? readStored(file, entry)
-            : inflate(entry),
-      }));
+    for await (const entry of listed) {
+      if (entry.encrypted) throw new JournalError('zipLocked');
+      if (!entry.directory) entries.push(entryOf(file, entry));
+    }
+    return entries;
   },
   build(write) {
     configure({chunkSize: STORED_CHUNK_BYTES});

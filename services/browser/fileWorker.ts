@@ -1,33 +1,24 @@
-// Moves large files off the page's thread. Only a worker may write a file
-// directly, which is twice as fast as a page's stream.
-import type {FileJob, FileReply} from './fileWorkers';
-import {type DirectAccess, fileHandle, type WorkerFile} from './privateFiles';
+// Reads, checks and writes files off the page's thread. Only a worker may write
+// a file directly, which takes a third of the time of a page's stream.
+import {type DirectFile, openDirect, writeWhole} from './directFiles';
+import type {FileJob} from './fileWorkers';
+import {answerJobs} from './workerLink';
 
-const open = new Map<string, DirectAccess>();
+let open: DirectFile;
 
-async function serve(job: FileJob): Promise<ArrayBuffer | undefined> {
-  if ('read' in job) return job.read.arrayBuffer();
-  const {path, step} = job;
-  if (step === 'open') {
-    const handle = (await fileHandle(path, true)) as unknown as WorkerFile;
-    const access = await handle.createSyncAccessHandle();
-    open.set(path, access);
-    access.truncate(0);
-  } else if (step === 'close') {
-    open.get(path)?.close();
-    open.delete(path);
-  } else if (open.get(path)!.write(step.bytes, step) !== step.bytes.length) {
-    throw new Error('ENOSPC: the write was cut short');
+answerJobs(async (job: FileJob, bytes) => {
+  switch (job.kind) {
+    case 'read':
+      return job.blob.arrayBuffer();
+    case 'sha256':
+      return crypto.subtle.digest('SHA-256', bytes);
+    case 'write':
+      return writeWhole(job.path, bytes);
+    case 'open':
+      return void (open = await openDirect(job.path));
+    case 'put':
+      return open.write(bytes, job.at);
+    case 'close':
+      return open.close();
   }
-  return undefined;
-}
-
-function reply(message: FileReply): void {
-  self.postMessage(message, {transfer: message.buffer ? [message.buffer] : []});
-}
-
-self.onmessage = ({data}: MessageEvent<FileJob & {id: number}>) =>
-  serve(data).then(
-    buffer => reply({id: data.id, buffer}),
-    error => reply({id: data.id, error: String(error)}),
-  );
+});

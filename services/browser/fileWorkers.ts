@@ -2,55 +2,31 @@ import {MB} from '@/constants/limits';
 import type {FileReader, FileWriter} from '@/types/files';
 import type {Bytes} from '@/types/services';
 
+import {linkTo} from './workerLink';
+import {createWorkerPool} from './workerPool';
+
 export type FileJob =
-  | {read: Blob}
-  | {path: string; step: 'open' | 'close' | {bytes: Uint8Array; at: number}};
-export type FileReply = {id: number; buffer?: ArrayBuffer; error?: string};
+  | {kind: 'read'; blob: Blob}
+  | {kind: 'write' | 'open'; path: string}
+  | {kind: 'put'; at: number}
+  | {kind: 'sha256' | 'close'};
 
-type Ask = (
-  job: FileJob,
-  moved?: ArrayBuffer[],
-) => Promise<ArrayBuffer | undefined>;
+/** Below this, the trip to a worker costs more than the work. */
+export const WORKER_BYTES = MB;
+/** A ZIP's entry is two writes, its header and its photo. */
+const WRITES_BEHIND = 6;
 
-/** Below this, the trip to a worker costs more than the read. */
-const WORKER_READ_BYTES = MB;
+const start = (): Worker =>
+  new Worker(new URL('./fileWorker', window.location.href));
 
-/** A worker that starts when it is first asked. */
-function fileWorker(): Ask {
-  const waiting = new Map<number, (reply: Omit<FileReply, 'id'>) => void>();
-  let worker: Worker | undefined;
-  let lastId = 0;
-
-  const start = (): Worker => {
-    const started = new Worker(new URL('./fileWorker', window.location.href));
-    started.onmessage = ({data}: MessageEvent<FileReply>) =>
-      waiting.get(data.id)?.(data);
-    started.onerror = started.onmessageerror = () => {
-      started.terminate();
-      worker = undefined;
-      waiting.forEach(settle => settle({error: 'The file worker stopped'}));
-    };
-    return started;
-  };
-
-  return (job, moved = []) =>
-    new Promise((resolve, reject) => {
-      const id = ++lastId;
-      waiting.set(id, ({buffer, error}) => {
-        waiting.delete(id);
-        if (error) reject(new Error(error));
-        else resolve(buffer);
-      });
-      (worker ??= start()).postMessage({...job, id}, moved);
-    });
-}
-
-const [reading, writing] = [fileWorker(), fileWorker()];
+export const inFileWorker = createWorkerPool<FileJob, ArrayBuffer>(4, start);
 
 export async function bytesOf(blob: Blob): Promise<Bytes> {
   const buffer =
-    blob.size < WORKER_READ_BYTES ? blob.arrayBuffer() : reading({read: blob});
-  return new Uint8Array((await buffer)!);
+    blob.size < WORKER_BYTES
+      ? blob.arrayBuffer()
+      : inFileWorker({kind: 'read', blob});
+  return new Uint8Array(await buffer);
 }
 
 export function readerOf(blob: Blob): FileReader {
@@ -61,17 +37,28 @@ export function readerOf(blob: Blob): FileReader {
   };
 }
 
-/** Writes in place, so a kill leaves part of the file. */
+/** Writes in place and behind its caller, so a failure shows at a later write or at the close. */
 export async function openDirectWriter(path: string): Promise<FileWriter> {
-  await writing({path, step: 'open'});
+  const {ask, stop} = linkTo<FileJob, void>(start());
+  await ask({kind: 'open', path}).catch(error => {
+    stop();
+    throw error;
+  });
   let end = 0;
+  const unwritten: Promise<unknown>[] = [];
+  let failure: unknown;
   return {
-    async write(source, at = end) {
-      end = Math.max(end, at + source.length);
-      // One copy to hand over, where posting the bytes themselves would make two.
-      const bytes = new Uint8Array(source);
-      await writing({path, step: {bytes, at}}, [bytes.buffer]);
+    async write(bytes, at = end) {
+      end = Math.max(end, at + bytes.length);
+      unwritten.push(
+        ask({kind: 'put', at}, bytes).catch(error => (failure ??= error)),
+      );
+      if (unwritten.length > WRITES_BEHIND) await unwritten.shift();
+      if (failure) throw failure;
     },
-    close: async () => void (await writing({path, step: 'close'})),
+    async close() {
+      await ask({kind: 'close'}).finally(stop);
+      if (failure) throw failure;
+    },
   };
 }

@@ -7,9 +7,9 @@ import type {Size} from '@/types/geometry';
 import type {Bytes} from '@/types/services';
 
 import {type Canvas, canvasOf, drawUpright, jpegOnWhite} from './canvas';
+import {writeWhole} from './directFiles';
 import type {ConvertJob, CopyJob} from './pictureWorkers';
-import {writeInWorker} from './privateFiles';
-import {answerJobs} from './workerPool';
+import {answerJobs} from './workerLink';
 
 type Decoded = {image: ImageBitmap; orientation: number};
 
@@ -34,7 +34,7 @@ async function decodeFor(file: Bytes, wanted: Size): Promise<Decoded> {
   const decoder = new ImageDecoder({
     type: 'image/jpeg',
     data,
-    transfer: [data.buffer],
+    transfer: data === file ? [] : [data.buffer],
     desiredWidth: Math.ceil(stored.width / divisor),
     desiredHeight: Math.ceil(stored.height / divisor),
   });
@@ -59,15 +59,14 @@ function canvasFor(index: number, size: Size): Canvas {
   return fits ? kept : (canvases[index] = canvasOf(size));
 }
 
-async function copy({
-  jpeg,
-  copies,
-  quarterTurns = 0,
-}: CopyJob): Promise<undefined> {
+async function copy(
+  {jpeg, copies, quarterTurns = 0}: CopyJob,
+  bytes: Bytes,
+): Promise<undefined> {
   const [largest, ...smaller] = copies;
   if (!largest) return;
   const {image, orientation} = await decodeFor(
-    jpeg instanceof Blob ? new Uint8Array(await jpeg.arrayBuffer()) : jpeg,
+    jpeg ? new Uint8Array(await jpeg.arrayBuffer()) : bytes,
     turnedSize(largest, quarterTurns),
   );
   const first = drawUpright(
@@ -84,13 +83,16 @@ async function copy({
         type: 'image/jpeg',
         quality: COPY_QUALITY,
       });
-      await writeInWorker(copies[index]!.path, await made.arrayBuffer());
+      await writeWhole(
+        copies[index]!.path,
+        new Uint8Array(await made.arrayBuffer()),
+      );
     }),
   );
 }
 
-answerJobs(async (job: CopyJob | ConvertJob) =>
+answerJobs(async (job: CopyJob | ConvertJob, bytes) =>
   'copies' in job
-    ? copy(job)
+    ? copy(job, bytes)
     : jpegOnWhite(await createImageBitmap(job.picture), job.orientation),
 );

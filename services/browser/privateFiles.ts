@@ -1,12 +1,12 @@
 import {folderOf, nameOf} from '@/rules/photo/paths';
 
-/** The DOM's types leave out what only a worker has. */
-export type DirectAccess = {
-  write(content: ArrayBuffer | Uint8Array, options?: {at: number}): number;
-  truncate(size: number): void;
-  close(): void;
+/** A file is written beside its place under this ending, and a kill leaves it there. */
+export const SWAP = '.crswap';
+
+/** The DOM's types leave this out. */
+type Movable = {
+  move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
 };
-export type WorkerFile = {createSyncAccessHandle(): Promise<DirectAccess>};
 
 /** Each look-up is a trip to another process, so folders are remembered. */
 const known = new Map<string, FileSystemDirectoryHandle>();
@@ -52,29 +52,7 @@ export async function fileAt(path: string): Promise<File> {
   return (await fileHandle(path)).getFile();
 }
 
-/** The browser swaps the content in at the close, so it is whole or empty. */
-export async function writeFile(
-  path: string,
-  content: Blob | BufferSource,
-): Promise<void> {
-  const stream = await (await fileHandle(path, true)).createWritable();
-  await stream.write(content);
-  await stream.close();
-}
-
-/** The same in one direct write, at a fraction of the cost. A failure leaves it empty. */
-export async function writeInWorker(
-  path: string,
-  content: ArrayBuffer,
-): Promise<void> {
-  const handle = (await fileHandle(path, true)) as unknown as WorkerFile;
-  const file = await handle.createSyncAccessHandle();
-  let whole = false;
-  try {
-    whole = file.write(content) === content.byteLength;
-    if (!whole) throw new Error('ENOSPC: the write was cut short');
-  } finally {
-    file.truncate(whole ? content.byteLength : 0);
-    file.close();
-  }
+export async function moveFile(from: string, to: string): Promise<void> {
+  const file = (await fileHandle(from)) as unknown as Movable;
+  await inFolder(folderOf(to), true, folder => file.move(folder, nameOf(to)));
 }

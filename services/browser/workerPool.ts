@@ -1,56 +1,36 @@
 import {createQueue} from '@/utils/async';
 
-type Reply<Result> = {result?: Result; error?: string};
-
-type Pool<Job, Result> = (job: Job, moved?: Transferable[]) => Promise<Result>;
+import {type Ask, linkTo, type WorkerLink} from './workerLink';
 
 const IDLE_MS = 10_000;
-/** A worker's small heap is seldom collected, so the pictures that it is done with pile up. */
-const JOBS_PER_WORKER = 20;
 
-/** Runs jobs on up to `count` workers, which are let go once there is no more to do. */
+/**
+ * Runs jobs on up to `count` workers, which are let go once there is no more to
+ * do, or when they have done `jobsEach`.
+ */
 export function createWorkerPool<Job, Result>(
   count: number,
   start: () => Worker,
-): Pool<Job, Result> {
+  jobsEach = Infinity,
+): Ask<Job, Result> {
   const turns = createQueue(count);
-  const idle: Worker[] = [];
-  const served = new WeakMap<Worker, number>();
+  const idle: {link: WorkerLink<Job, Result>; served: number}[] = [];
   let retirement: ReturnType<typeof setTimeout> | undefined;
-  return (job, moved = []) =>
+  return (job, bytes) =>
     turns(async () => {
-      const worker = idle.pop() ?? start();
-      const {result, error} = await new Promise<Reply<Result>>(
-        (resolve, reject) => {
-          worker.onmessage = event => resolve(event.data);
-          worker.onerror = () => {
-            worker.terminate();
-            reject(new Error('A worker stopped'));
-          };
-          worker.postMessage(job, moved);
-        },
-      );
-      served.set(worker, (served.get(worker) ?? 0) + 1);
-      if (served.get(worker)! < JOBS_PER_WORKER) idle.push(worker);
-      else worker.terminate();
-      clearTimeout(retirement);
-      retirement = setTimeout(
-        () => idle.splice(0).forEach(each => each.terminate()),
-        IDLE_MS,
-      );
-      if (error) throw new Error(error);
-      return result as Result;
+      let worker = idle.pop();
+      if (!worker || worker.link.stopped)
+        worker = {link: linkTo(start()), served: 0};
+      try {
+        return await worker.link.ask(job, bytes);
+      } finally {
+        if (++worker.served < jobsEach) idle.push(worker);
+        else worker.link.stop();
+        clearTimeout(retirement);
+        retirement = setTimeout(
+          () => idle.splice(0).forEach(({link}) => link.stop()),
+          IDLE_MS,
+        );
+      }
     });
-}
-
-/** The worker's side. */
-export function answerJobs<Job, Result>(
-  work: (job: Job) => Promise<Result>,
-): void {
-  const reply = (message: Reply<Result>): void => self.postMessage(message);
-  self.onmessage = ({data}: MessageEvent<Job>) =>
-    work(data).then(
-      result => reply({result}),
-      error => reply({error: String(error)}),
-    );
 }

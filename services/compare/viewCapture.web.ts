@@ -1,7 +1,7 @@
 import {toByteArray} from 'base64-js';
 import type {View} from 'react-native';
 
-import {writeFile} from '@/services/browser/privateFiles';
+import {files} from '@/services/files/files';
 import type {Size} from '@/types/geometry';
 import type {Bytes} from '@/types/services';
 
@@ -41,5 +41,5 @@ export async function captureView(
   });
   // A canvas that is too large for the browser gives this, and no error.
   if (base64 === 'data:,') throw new Error('the image is too large to draw');
-  await writeFile(path, toByteArray(base64) as Bytes);
+  await files.write(path, toByteArray(base64) as Bytes);
 }

@@ -1,24 +1,17 @@
-import {folderOf, nameOf, TEMP_FOLDER} from '@/rules/photo/paths';
+import {folderOf, nameOf} from '@/rules/photo/paths';
 import {
   bytesOf,
+  inFileWorker,
   openDirectWriter,
   readerOf,
 } from '@/services/browser/fileWorkers';
 import {
   fileAt,
-  fileHandle,
   folderHandle,
-  inFolder,
-  writeFile,
+  moveFile,
+  SWAP,
 } from '@/services/browser/privateFiles';
 import type {Files} from '@/types/files';
-
-/** Chromium writes a file beside its place under this ending, and a kill leaves it there. */
-const SWAP = '.crswap';
-
-type Movable = {
-  move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
-};
 
 function whenAbsent<T>(value: T): (error: Error) => T {
   return error => {
@@ -44,21 +37,14 @@ export const files: Files = {
     void navigator.storage.persist();
   },
   read: async path => bytesOf(await fileAt(path)),
-  async write(path, bytes) {
-    // Outside tmp/, a file must appear whole or not at all.
-    if (!path.startsWith(`${TEMP_FOLDER}/`)) return writeFile(path, bytes);
-    const writer = await openDirectWriter(path);
-    await writer.write(bytes).finally(writer.close);
-  },
+  write: async (path, bytes) =>
+    void (await inFileWorker({kind: 'write', path}, bytes)),
   openReader: async path => readerOf(await fileAt(path)),
   openWriter: openDirectWriter,
   size: path => fileAt(path).then(file => file.size, whenAbsent(0)),
   modifiedAt: async path => (await fileAt(path)).lastModified,
   list: folder => filesUnder(folder).catch(whenAbsent([])),
-  async move(from, to) {
-    const file = (await fileHandle(from)) as unknown as Movable;
-    await inFolder(folderOf(to), true, folder => file.move(folder, nameOf(to)));
-  },
+  move: moveFile,
   async remove(path) {
     const folder = await folderHandle(folderOf(path)).catch(whenAbsent(null));
     await Promise.all(

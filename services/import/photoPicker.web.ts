@@ -21,10 +21,8 @@ const conversions = createQueue();
 function outsideJpeg(jpeg: Blob): OutsideJpeg {
   return {
     read: () => bytesOf(jpeg),
-    async makeCopies(copies, bytes) {
-      const moved = bytes.slice();
-      await inPictureWorker({jpeg: moved, copies}, [moved.buffer]);
-    },
+    makeCopies: async (copies, bytes) =>
+      void (await inPictureWorker({copies}, bytes)),
     release() {},
   };
 }
