@@ -3,16 +3,16 @@ import '@/global.css';
 import {StatusBar} from 'expo-status-bar';
 import type {ReactElement} from 'react';
 import {useColorScheme, View} from 'react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
 
 import OverlayHost from '@/components/common/OverlayHost';
 import PaletteScope from '@/components/common/PaletteScope';
 import {ToastContext} from '@/components/common/ToastSlot';
 import LockGate from '@/components/lock/LockGate';
+import GestureRoot from '@/components/shell/GestureRoot';
 import Journal from '@/components/shell/Journal';
-import OpenFailure from '@/components/shell/OpenFailure';
 import ScreenChanges from '@/components/shell/ScreenChanges';
 import Toast from '@/components/shell/Toast';
+import {screenNamed} from '@/components/shell/screenNamed';
 import {useStartup} from '@/hooks/shell/useStartup';
 
 export {default as ErrorBoundary} from '@/components/shell/Crash';
@@ -20,10 +20,12 @@ export {default as ErrorBoundary} from '@/components/shell/Crash';
 /** A screen opened by a link has Home behind it. */
 export const unstable_settings = {anchor: 'index'};
 
+const OpenFailure = screenNamed('OpenFailure');
+
 export default function RootLayout(): ReactElement {
   const {status, error, retry} = useStartup();
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <PaletteScope scheme={useColorScheme() === 'dark' ? 'dark' : 'light'}>
         <StatusBar style="auto" />
         {status !== 'opening' && (
@@ -43,6 +45,6 @@ export default function RootLayout(): ReactElement {
           </View>
         )}
       </PaletteScope>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -1,6 +1,8 @@
 import type {ReactElement} from 'react';
 
-import LegalText from '@/components/legal/LegalText';
+import {screenNamed} from '@/components/shell/screenNamed';
+
+const LegalText = screenNamed('LegalText');
 
 export default function PrivacyScreen(): ReactElement {
   return <LegalText name="privacy" />;

@@ -1,6 +1,8 @@
 import type {ReactElement} from 'react';
 
-import ProjectEditor from '@/components/editor/ProjectEditor';
+import {screenNamed} from '@/components/shell/screenNamed';
+
+const ProjectEditor = screenNamed('ProjectEditor');
 
 export default function NewProjectScreen(): ReactElement {
   return <ProjectEditor />;

@@ -1,35 +1,3 @@
-import {router} from 'expo-router';
-import type {ReactElement} from 'react';
+import {screenNamed} from '@/components/shell/screenNamed';
 
-import BackupRows from '@/components/backup/BackupRows';
-import Page from '@/components/common/Page';
-import About from '@/components/settings/About';
-import PremiumSwitches from '@/components/settings/PremiumSwitches';
-import SettingsCard from '@/components/settings/SettingsCard';
-import SettingsRow from '@/components/settings/SettingsRow';
-import {goBack} from '@/hooks/common/navigation';
-import {usePlanSummary} from '@/hooks/paywall/usePlanSummary';
-
-export default function SettingsScreen(): ReactElement {
-  const plan = usePlanSummary();
-  return (
-    <Page title="Settings" onBack={goBack}>
-      <SettingsCard title="Your photos">
-        <BackupRows />
-      </SettingsCard>
-      <SettingsCard title="Your plan">
-        <SettingsRow
-          label="Premium"
-          detail={
-            plan
-              ? `${plan.name}. ${plan.standing}`
-              : 'Not active: you are on the free plan'
-          }
-          onPress={() => router.navigate('/paywall')}
-        />
-      </SettingsCard>
-      <PremiumSwitches />
-      <About />
-    </Page>
-  );
-}
+export default screenNamed('SettingsPage');

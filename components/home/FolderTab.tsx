@@ -1,5 +1,5 @@
-import type {ReactElement} from 'react';
-import Animated, {useAnimatedStyle, withSpring} from 'react-native-reanimated';
+import {type ReactElement, useEffect, useState} from 'react';
+import {Animated} from 'react-native';
 
 import Tap from '@/components/common/Tap';
 import Txt from '@/components/common/Txt';
@@ -17,11 +17,15 @@ export default function FolderTab({
   className,
   onPress,
 }: Props): ReactElement {
-  const share = useAnimatedStyle(() => ({
-    flexGrow: withSpring(selected ? 52 : 48),
-  }));
+  // React Native's own Animated, so that Home starts without Reanimated.
+  const toValue = selected ? 52 : 48;
+  const [flexGrow] = useState(() => new Animated.Value(toValue));
+  useEffect(
+    () => Animated.spring(flexGrow, {toValue, useNativeDriver: false}).start(),
+    [flexGrow, toValue],
+  );
   return (
-    <Animated.View style={[{flexBasis: 0, zIndex: Number(selected)}, share]}>
+    <Animated.View style={{flexBasis: 0, flexGrow, zIndex: Number(selected)}}>
       <Tap
         role="tab"
         aria-label={label}

@@ -7,6 +7,8 @@ export const JOURNAL_ERRORS = {
     'There is not enough free space on this device. Free some up and try again.',
   needsSpace: ({needed, free}: {needed: number; free: number}): string =>
     `This needs about ${sizeText(needed)} of free space, and the device has ${sizeText(free)}. Free some up and try again.`,
+  screenNotLoaded:
+    'This part of the app did not load. Check your connection and retry.',
   openElsewhere:
     'The journal is open in another tab. Close that tab, then retry.',
   journalClosed: 'The journal is not open.',

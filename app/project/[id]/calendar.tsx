@@ -1,7 +1,9 @@
 import type {ReactElement} from 'react';
 
-import ProjectCalendar from '@/components/calendar/ProjectCalendar';
 import WithProject from '@/components/shell/WithProject';
+import {screenNamed} from '@/components/shell/screenNamed';
+
+const ProjectCalendar = screenNamed('ProjectCalendar');
 
 export default function CalendarScreen(): ReactElement {
   return <WithProject view={ProjectCalendar} />;

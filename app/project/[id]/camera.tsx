@@ -1,7 +1,9 @@
 import type {ReactElement} from 'react';
 
-import ProjectCamera from '@/components/camera/ProjectCamera';
 import WithProject from '@/components/shell/WithProject';
+import {screenNamed} from '@/components/shell/screenNamed';
+
+const ProjectCamera = screenNamed('ProjectCamera');
 
 export default function CameraScreen(): ReactElement {
   return <WithProject view={ProjectCamera} />;

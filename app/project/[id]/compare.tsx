@@ -1,7 +1,9 @@
 import type {ReactElement} from 'react';
 
-import ProjectCompare from '@/components/compare/ProjectCompare';
 import WithProject from '@/components/shell/WithProject';
+import {screenNamed} from '@/components/shell/screenNamed';
+
+const ProjectCompare = screenNamed('ProjectCompare');
 
 export default function CompareScreen(): ReactElement {
   return <WithProject view={ProjectCompare} />;

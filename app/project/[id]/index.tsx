@@ -1,7 +1,9 @@
 import type {ReactElement} from 'react';
 
-import ProjectDetail from '@/components/project/ProjectDetail';
 import WithProject from '@/components/shell/WithProject';
+import {screenNamed} from '@/components/shell/screenNamed';
+
+const ProjectDetail = screenNamed('ProjectDetail');
 
 export default function ProjectScreen(): ReactElement {
   return <WithProject view={ProjectDetail} />;

@@ -1,7 +1,9 @@
 import type {ReactElement} from 'react';
 
 import WithProject from '@/components/shell/WithProject';
-import SliderVideo from '@/components/video/SliderVideo';
+import {screenNamed} from '@/components/shell/screenNamed';
+
+const SliderVideo = screenNamed('SliderVideo');
 
 export default function SliderVideoScreen(): ReactElement {
   return <WithProject view={SliderVideo} />;

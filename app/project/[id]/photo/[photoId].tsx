@@ -1,7 +1,9 @@
 import type {ReactElement} from 'react';
 
 import WithProject from '@/components/shell/WithProject';
-import RouteViewer from '@/components/viewer/RouteViewer';
+import {screenNamed} from '@/components/shell/screenNamed';
+
+const RouteViewer = screenNamed('RouteViewer');
 
 export default function PhotoScreen(): ReactElement {
   return <WithProject view={RouteViewer} />;
