@@ -202,13 +202,13 @@ test('the outline traces the ghost at any opacity, and settings are remembered',
   aimCamera,
 }) => {
   await aimCamera(await solidJpeg([0, 0, 0], 640, 480));
-  await openProjectCamera(page, {photos: 1});
-  await opacity(page).press('Home');
   let loadSkia;
   const allowed = new Promise(resolve => (loadSkia = resolve));
   await page.route(/canvaskit.*wasm/, route =>
     allowed.then(() => route.continue()),
   );
+  await openProjectCamera(page, {photos: 1});
+  await opacity(page).press('Home');
   await choice(page, 'Outline').click();
   await expect(page.getByText('Drawing the outline…')).toBeVisible();
   loadSkia();
@@ -230,6 +230,18 @@ test('the outline traces the ghost at any opacity, and settings are remembered',
   await choice(page, 'Grid').click();
   await expect(page.getByTestId('guide-grid')).toBeVisible();
   await expect(page.getByTestId('guide-outline')).toHaveCount(0);
+});
+
+test('the outline is drawn before it is chosen, and shows only then', async ({
+  page,
+}) => {
+  await openProjectCamera(page, {photos: 1});
+  await expect
+    .poll(() => listFiles(page, 'copies/turned'))
+    .toMatchObject([{path: expect.stringMatching(/png$/)}]);
+  await expect(page.getByTestId('guide-outline')).toHaveCount(0);
+  await choice(page, 'Outline').click();
+  await expect(page.getByTestId('guide-outline').locator('img')).toBeVisible();
 });
 
 test('the timer can be cancelled, the review keeps the frame, and Retake leaves no file', async ({

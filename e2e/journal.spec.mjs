@@ -177,3 +177,19 @@ test('a database that cannot be opened is reported and left alone', async ({
   await expectAccessible(page);
   expect(await listFiles(page, 'photos/')).toHaveLength(1);
 });
+
+test('Home needs no other screen’s script, and Retry fetches it after a failure', async ({
+  page,
+  watchdog,
+}) => {
+  await seed(page, [{photos: MARCH}]);
+  await page.route(/\/screens-\w+\.js/, route => route.abort());
+  await page.reload();
+  await card(page, 'Beard').click();
+  await expect(page.getByRole('alert')).toContainText('did not load');
+  await page.unrouteAll();
+  // The browser has reported the failed load.
+  watchdog.length = 0;
+  await press(page, 'Retry');
+  await expect(cells(page)).toHaveCount(3);
+});

@@ -74,8 +74,8 @@ describe('the outline', () => {
   test.each([
     ['clear', 40, 160, 2],
     ['dim and noisy', 8, 20, 3],
-  ])('of a %s disc is its circle and nothing else', (_, ...picture) => {
-    const points = traceOutline(disc(...picture), size).flat();
+  ])('of a %s disc is its circle and nothing else', async (_, ...picture) => {
+    const points = (await traceOutline(disc(...picture), size)).flat();
     expect(points.length).toBeGreaterThan(250);
     const strays = points.filter(
       ({x, y}) => Math.abs(Math.hypot(x - 0.5, y - 0.5) * 200 - 60) > 2,
@@ -83,7 +83,7 @@ describe('the outline', () => {
     expect(strays).toEqual([]);
   });
 
-  test('of noise alone is empty', () => {
-    expect(traceOutline(disc(100, 0, 12), size)).toEqual([]);
+  test('of noise alone is empty', async () => {
+    expect(await traceOutline(disc(100, 0, 12), size)).toEqual([]);
   });
 });

@@ -9,6 +9,7 @@ import Deferred from '@/components/common/Deferred';
 import Txt from '@/components/common/Txt';
 import Picture from '@/components/photo/Picture';
 import type {GhostCamera} from '@/hooks/camera/useGhostCamera';
+import {useOutlineAhead} from '@/hooks/camera/useOutline';
 import {tiltFor} from '@/rules/camera/ghost';
 import type {Size} from '@/types/geometry';
 
@@ -39,6 +40,8 @@ export default function CameraFrame({
   const fault =
     status === 'denied' || status === 'missing' || status === 'busy';
   const aiming = status === 'live' && !shot;
+  const shooting = camera.taking.busy || camera.countdown.left !== null;
+  useOutlineAhead(aiming && !shooting ? ghost.photo : null);
 
   return (
     <View

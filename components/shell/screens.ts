@@ -1,6 +1,8 @@
-// A browser runs these as the script arrives, and not at the first tap that needs them.
-import 'react-native-gesture-handler';
-import 'react-native-reanimated';
+import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+
+// In a browser a module runs on first use. These are slow to, and the camera's tap should not wait.
+void [Animated.View, useAnimatedStyle, Gesture, GestureDetector];
 
 // Every screen but Home. Routes reach them through `screenNamed`.
 export {default as BackupPage} from '@/components/backup/BackupPage';

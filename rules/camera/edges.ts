@@ -1,4 +1,5 @@
 import type {Size} from '@/types/geometry';
+import {pause} from '@/utils/async';
 
 export type EdgeMap = Size & {
   /** How steeply the colour changes on the crest of each edge; 0 elsewhere. */
@@ -20,7 +21,10 @@ const CHANNELS = [
 type Slopes = {x: Float32Array; y: Float32Array; steep: Float32Array};
 
 /** Sobel slopes, from whichever channel changes most at each pixel. */
-function slopesOf(rgba: Uint8Array, {width, height}: Size): Slopes {
+async function slopesOf(
+  rgba: Uint8Array,
+  {width, height}: Size,
+): Promise<Slopes> {
   const count = width * height;
   const plane = new Float32Array(count);
   const x = new Float32Array(count);
@@ -43,14 +47,18 @@ function slopesOf(rgba: Uint8Array, {width, height}: Size): Slopes {
         steep[i] = slope;
       }
     }
+    await pause(0);
   }
   return {x, y, steep};
 }
 
 /** Thins the slopes of a blurred picture to one-pixel crests. */
-export function findEdges(rgba: Uint8Array, size: Size): EdgeMap {
+export async function findEdges(
+  rgba: Uint8Array,
+  size: Size,
+): Promise<EdgeMap> {
   const {width, height} = size;
-  const {x, y, steep} = slopesOf(rgba, size);
+  const {x, y, steep} = await slopesOf(rgba, size);
   const crest = new Float32Array(steep.length);
   const shiftX = new Float32Array(steep.length);
   const shiftY = new Float32Array(steep.length);

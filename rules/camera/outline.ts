@@ -1,4 +1,5 @@
 import type {Point, Size} from '@/types/geometry';
+import {pause} from '@/utils/async';
 
 import {type EdgeMap, findEdges} from './edges';
 
@@ -60,8 +61,12 @@ function smoothLine(edges: EdgeMap, pixels: number[]): Point[] {
  * Thresholds follow the picture's own noise, and the longest, clearest lines
  * share a fixed amount of ink, so dim and busy photos both come out clean.
  */
-export function traceOutline(rgba: Uint8Array, size: Size): Point[][] {
-  const edges = findEdges(rgba, size);
+export async function traceOutline(
+  rgba: Uint8Array,
+  size: Size,
+): Promise<Point[][]> {
+  const edges = await findEdges(rgba, size);
+  await pause(0);
   const {crest} = edges;
   const floor = Math.max(MIN_SLOPE, edges.noise * 1.4);
 

@@ -16,6 +16,7 @@ import {placePhoto} from '@/rules/photo/geometry';
 import {decodeImage, makeSurface} from '@/services/skia/skiaImages';
 import type {Point, Size} from '@/types/geometry';
 import type {Bytes} from '@/types/services';
+import {pause} from '@/utils/async';
 
 const TRACE_EDGE_PX = 448;
 const BLUR_PX = 1.6;
@@ -58,7 +59,7 @@ function blurredPixels(jpeg: Uint8Array, size: Size): Uint8Array {
   return pixels;
 }
 
-function drawLines(lines: Point[][], size: Size): Bytes {
+async function drawLines(lines: Point[][], size: Size): Promise<Bytes> {
   const builder = Skia.PathBuilder.Make();
   for (const line of lines) {
     builder.addPoly(
@@ -78,6 +79,7 @@ function drawLines(lines: Point[][], size: Size): Bytes {
     paint.setColor(Skia.Color(color));
     paint.setStrokeWidth(width);
     surface.getCanvas().drawPath(path, paint);
+    await pause(0);
   }
   const drawing = surface.makeImageSnapshot();
   const png = drawing.encodeToBytes() as Bytes;
@@ -85,9 +87,18 @@ function drawLines(lines: Point[][], size: Size): Bytes {
   return png;
 }
 
-/** A PNG of light lines with a dark edge on a clear ground, in the photo's own shape. */
-export function drawOutline(jpeg: Uint8Array, shape: Size): Bytes {
+/**
+ * A PNG of light lines with a dark edge on a clear ground, in the photo's own
+ * shape. It is drawn while the camera runs, so taps get through between its steps.
+ */
+export async function drawOutline(
+  jpeg: Uint8Array,
+  shape: Size,
+): Promise<Bytes> {
   const traced = scaledTo(shape, TRACE_EDGE_PX);
-  const lines = traceOutline(blurredPixels(jpeg, traced), traced);
+  const pixels = blurredPixels(jpeg, traced);
+  await pause(0);
+  const lines = await traceOutline(pixels, traced);
+  await pause(0);
   return drawLines(lines, scaledTo(shape, DRAW_EDGE_PX));
 }

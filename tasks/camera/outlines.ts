@@ -4,7 +4,7 @@ import type {Size} from '@/types/geometry';
 import type {Photo} from '@/types/records';
 import type {Bytes, Services} from '@/types/services';
 
-type Drawing = {drawOutline(jpeg: Uint8Array, shape: Size): Bytes};
+type Drawing = {drawOutline(jpeg: Uint8Array, shape: Size): Promise<Bytes>};
 
 /** The path of a photo's outline. It is drawn once, since the ghost is mostly the same photo every day. */
 export async function ensureOutline(
@@ -21,7 +21,7 @@ export async function ensureOutline(
     loadDrawing(),
   ]);
   const drawn = tempPath(services.newId(), 'outline.png');
-  await files.write(drawn, drawOutline(jpeg, photo));
+  await files.write(drawn, await drawOutline(jpeg, photo));
   // The photo may have been deleted meanwhile, or another camera been quicker.
   if (!(await files.size(photo.fileUri)) || (await files.size(path)))
     return drawn;
