@@ -16,7 +16,7 @@ for (const platform of ['ios', 'android']) {
     ).toEqual([]);
     expect(
       sources.filter(path =>
-        /node_modules\/(heic-to|canvaskit-wasm|mediabunny)\//.test(path),
+        /node_modules\/(libheif-js|canvaskit-wasm|mediabunny)\//.test(path),
       ),
     ).toEqual([]);
   });

@@ -26,7 +26,7 @@ export const inPictureWorker = createWorkerPool<
 );
 
 /** Apart from the others, since the decoder is megabytes of script. */
-export const inHeicWorker = createWorkerPool<Blob, Blob>(
+export const inHeicWorker = createWorkerPool<null, Blob>(
   WORKER_COUNT,
   () => new Worker(new URL('./heicWorker', window.location.href)),
   JOBS_EACH,

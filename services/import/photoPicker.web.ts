@@ -28,7 +28,7 @@ function outsideJpeg(jpeg: Blob): OutsideJpeg {
 }
 
 async function heicToJpeg(bytes: Bytes): Promise<Blob> {
-  const jpeg = await inHeicWorker(new Blob([bytes]));
+  const jpeg = await inHeicWorker(null, bytes);
   // The decoder ignores the profile, which would leave wide-gamut photos dull.
   const profile = heicProfile(bytes);
   return profile
