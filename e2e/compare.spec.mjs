@@ -246,7 +246,7 @@ test('a photo whose file has gone is named, and another can be picked', async ({
 }) => {
   await openCompare(page, {photos: [{}, {}, {fileUri: 'photos/gone.jpg'}]});
   await expect(page.getByRole('alert')).toContainText(
-    'The photo of Day 3 cannot be shown.',
+    'The photo of Day 3 cannot be shown. This photo’s file is damaged or missing.',
   );
   await press(page, 'Previous photo');
   await expectColour(page, 0.8, 0.3, [80, 80, 80]);

@@ -135,3 +135,24 @@ test('the browser’s Back does not drop a shot without asking', async ({
   await press(page, 'Cancel', 'Keep');
   await expect(page.getByRole('button', {name: /^Day 1, /})).toBeVisible();
 });
+
+for (const [width, height] of [
+  [320, 568],
+  [844, 390],
+]) {
+  test(`at ${width} by ${height}, an empty screen's buttons need no scrolling`, async ({
+    page,
+  }) => {
+    await page.setViewportSize({width, height});
+    await page.goto('/');
+    await expect(button(page, 'Start your first project')).toBeInViewport({
+      ratio: 1,
+    });
+    await expect(button(page, 'Restore a backup')).toBeInViewport({ratio: 0.7});
+    await seed(page, [{}]);
+    await card(page, 'Beard').click();
+    await expect(button(page, 'Take the first photo')).toBeInViewport({
+      ratio: 1,
+    });
+  });
+}

@@ -191,3 +191,18 @@ test('a turned photo is turned in a saved comparison', async ({page}) => {
   expect(Math.abs(red.left - green.left)).toBeLessThan(4);
   expect(green.top).toBeGreaterThan(red.bottom);
 });
+
+test('a date that is being typed survives turning the phone', async ({
+  page,
+}) => {
+  await openViewer(page, 2);
+  await press(page, 'Edit date');
+  await page.getByLabel('Date and time').fill('2020-02-03T04:05');
+  await page.setViewportSize({width: 844, height: 390});
+  await expect
+    .poll(async () => (await page.getByLabel('Rotate').boundingBox()).x)
+    .toBeGreaterThan(700);
+  await expect(page.getByLabel('Date and time')).toHaveValue(
+    '2020-02-03T04:05',
+  );
+});

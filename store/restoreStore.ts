@@ -14,7 +14,7 @@ import {useJournalStore} from './journalStore';
 import {changePreferences} from './preferencesStore';
 import {syncPremium} from './premiumStore';
 import {repairJournal} from './repairStore';
-import {announce, announceError} from './toastStore';
+import {announce, announceError, dismissToasts} from './toastStore';
 
 /** Unpacks a chosen backup. The unpacked files last as long as its result. */
 export const checkJob = createJob<UnpackedBackup>({
@@ -75,6 +75,7 @@ export function chooseBackup(onChosen?: () => void): void {
   pickBackupFile()
     .then(file => {
       if (!file) return;
+      dismissToasts('restoreInterrupted');
       abandonRestore();
       void check((picked = file), false);
       onChosen?.();

@@ -2,7 +2,7 @@ import {create} from 'zustand';
 
 import {UNDO_MS} from '@/constants/limits';
 import {log} from '@/services/shell/log';
-import {describeError} from '@/utils/errors';
+import {codeOf, describeError} from '@/utils/errors';
 
 export type ToastAction = {label: string; run(): void};
 
@@ -122,5 +122,5 @@ export function announce(text: string): void {
 
 export function announceError(error: unknown): void {
   log.note('toast', error);
-  showToast({text: describeError(error), role: 'alert'});
+  showToast({text: describeError(error), role: 'alert', kind: codeOf(error)});
 }

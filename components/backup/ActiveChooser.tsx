@@ -49,7 +49,9 @@ export default function ActiveChooser({
   return (
     <View className="gap-4">
       {slots > 0 && (
-        <Group title={`Choose ${slots} to keep active on the free plan`}>
+        <Group
+          title={`${room.merge.slots === 0 ? 'For Replace, choose' : 'Choose'} ${slots} to keep active on the free plan`}
+        >
           <View>
             {candidates.slice(0, OFFERED).map(({id, name}) => (
               <Tap

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 
 import Button from '@/components/common/Button';
+import ButtonStack from '@/components/common/ButtonStack';
 import {chooseBackup, rescueIntactPhotos} from '@/store/restoreStore';
 
 type Props = {rescuable: number; onRescued?(): void};
@@ -13,7 +14,7 @@ export default function RefusalButtons({
     if (await rescueIntactPhotos()) onRescued?.();
   };
   return (
-    <>
+    <ButtonStack>
       {rescuable > 0 && (
         <Button label="Rescue intact photos" onPress={rescue} />
       )}
@@ -22,6 +23,6 @@ export default function RefusalButtons({
         kind={rescuable > 0 ? 'second' : 'main'}
         onPress={() => chooseBackup()}
       />
-    </>
+    </ButtonStack>
   );
 }

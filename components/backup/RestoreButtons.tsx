@@ -1,6 +1,7 @@
 import {type ReactElement, useState} from 'react';
 
 import Button from '@/components/common/Button';
+import ButtonStack from '@/components/common/ButtonStack';
 import Sheet from '@/components/common/Sheet';
 import SheetRow from '@/components/common/SheetRow';
 import {replaceText} from '@/rules/backup/backupText';
@@ -18,20 +19,22 @@ export default function RestoreButtons({
   // The two are equal here, and Replace is the word that people expect.
   if (preview.emptyHere) {
     return (
-      <>
+      <ButtonStack>
         <Button label="Replace" onPress={replace} />
         <Button label="Merge" kind="second" onPress={merge} />
-      </>
+      </ButtonStack>
     );
   }
   return (
     <>
-      <Button label="Merge" onPress={merge} />
-      <Button
-        label="Replace"
-        kind="danger"
-        onPress={() => setConfirming(true)}
-      />
+      <ButtonStack>
+        <Button label="Merge" onPress={merge} />
+        <Button
+          label="Replace"
+          kind="danger"
+          onPress={() => setConfirming(true)}
+        />
+      </ButtonStack>
       {confirming && (
         <Sheet
           title="Replace this journal?"

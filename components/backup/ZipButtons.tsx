@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 
 import Button from '@/components/common/Button';
+import ButtonStack from '@/components/common/ButtonStack';
 import type {SendWay, ZipExport} from '@/hooks/backup/useZipExport';
 
 type Props = {job: ZipExport; onSave(way: SendWay): void; onShare(): void};
@@ -11,7 +12,7 @@ export default function ZipButtons({
   onShare,
 }: Props): ReactElement {
   return (
-    <>
+    <ButtonStack>
       {job.offersDownloads && (
         <Button
           label="Save to Downloads"
@@ -31,6 +32,6 @@ export default function ZipButtons({
         busy={job.sending === 'share'}
         onPress={onShare}
       />
-    </>
+    </ButtonStack>
   );
 }

@@ -31,7 +31,7 @@ export default function Strip<T>({
           aria-label={name}
           aria-checked={option === value}
           onPress={() => onChange(option)}
-          className="max-w-[84px] shrink grow justify-center"
+          className="max-w-[96px] shrink grow justify-center"
         >
           <View
             className={`rounded-full px-1 py-[7px] ${option === value ? 'bg-folder' : ''}`}

@@ -38,7 +38,7 @@ export default function DateTimeField({
             ),
           )
         }
-        className="min-h-11 rounded-[14px] border border-rule bg-card px-4 font-inter text-[16px] text-ink"
+        className="min-h-11 max-w-full rounded-[14px] border border-rule bg-card px-4 font-inter text-[16px] text-ink"
         style={{colorScheme: useScheme()}}
       />
     </View>

@@ -1,18 +1,12 @@
 import type {ReactElement, ReactNode} from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  useWindowDimensions,
-  View,
-} from 'react-native';
-
-import {LOW_SCREEN_PT} from '@/constants/limits';
+import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 
 import Ground from './Ground';
 import ToastSlot from './ToastSlot';
 import TopBar from './TopBar';
 import Txt from './Txt';
 import {RevealContext, useRevealing} from './reveal';
+import {useLowScreen} from './useLowScreen';
 
 type Props = {
   title: string;
@@ -35,9 +29,9 @@ export default function Page({
   children,
 }: Props): ReactElement {
   const {reveal, content, scrollProps} = useRevealing(attempt);
-  const {width, height} = useWindowDimensions();
+
   // On its side, a phone has no room for the large title.
-  const low = onBack && width > height && height < LOW_SCREEN_PT;
+  const low = useLowScreen() && onBack;
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1">
       <Ground>

@@ -37,7 +37,7 @@ export default function ProjectEditor({project}: Props): ReactElement {
       )}
       <Field
         label="Name"
-        placeholder="Beard, balcony tomatoes, new kitchen…"
+        placeholder="Beard, fern, kitchen…"
         value={draft.name}
         limit={NAME_MAX_CHARS}
         problem={problems.name}

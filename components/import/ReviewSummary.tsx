@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import Button from '@/components/common/Button';
 import Notice from '@/components/common/Notice';
 import Txt from '@/components/common/Txt';
+import {useLowScreen} from '@/components/common/useLowScreen';
 import {tallyOf} from '@/rules/import/importReview';
 import type {ImportOutcome} from '@/types/import';
 import {counted, grouped} from '@/utils/text';
@@ -36,7 +37,7 @@ export default function ReviewSummary({
   return (
     <View className="gap-3">
       <View className="-mx-6 gap-1 border-b border-rule px-6 pb-4">
-        <Txt kind="title" role="heading">
+        <Txt kind={useLowScreen() ? 'figure' : 'title'} role="heading">
           Review
         </Txt>
         <Txt kind="label">Adding to {projectName}</Txt>

@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
-import {ScrollView, View} from 'react-native';
+import {ScrollView} from 'react-native';
 
 import Button from '@/components/common/Button';
+import Invitation from '@/components/common/Invitation';
 import Txt from '@/components/common/Txt';
 
 import GhostIllustration from './GhostIllustration';
@@ -15,14 +16,13 @@ export default function FirstPhotoInvitation({
   return (
     <ScrollView contentContainerClassName="grow">
       {header}
-      <View className="w-full max-w-[420px] grow justify-center gap-5 self-center p-6">
-        <GhostIllustration />
+      <Invitation picture={<GhostIllustration />}>
         <Txt tone="quiet" className="text-center">
           Your first photo becomes a see-through ghost in the camera. Line the
           next ones up on it, and only the change shows.
         </Txt>
         <Button label="Take the first photo" onPress={onCamera} />
-      </View>
+      </Invitation>
     </ScrollView>
   );
 }

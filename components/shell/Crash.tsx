@@ -4,6 +4,7 @@ import {type ReactElement, useEffect} from 'react';
 import {useColorScheme} from 'react-native';
 
 import Button from '@/components/common/Button';
+import ButtonStack from '@/components/common/ButtonStack';
 import Notice from '@/components/common/Notice';
 import Page from '@/components/common/Page';
 import PaletteScope from '@/components/common/PaletteScope';
@@ -21,7 +22,7 @@ export default function Crash({
       <Page
         title="Something broke"
         footer={
-          <>
+          <ButtonStack>
             <Button label="Retry" onPress={() => void retry()} />
             <Button
               kind="second"
@@ -29,7 +30,7 @@ export default function Crash({
               busy={sharing.busy}
               onPress={sharing.share}
             />
-          </>
+          </ButtonStack>
         }
       >
         <Notice

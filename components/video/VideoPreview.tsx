@@ -4,6 +4,8 @@ import {useWindowDimensions, View} from 'react-native';
 
 type Props = {uri: string};
 
+/** The page's title and buttons. The player's own controls must clear them. */
+const AROUND_PT = 310;
 const FILL = {width: '100%', height: '100%'} as const;
 
 export default function VideoPreview({uri}: Props): ReactElement {
@@ -13,10 +15,13 @@ export default function VideoPreview({uri}: Props): ReactElement {
   });
   // In a browser there is nothing to play until the view is mounted.
   useEffect(() => player.play(), [player]);
+  const {height} = useWindowDimensions();
   return (
     <View
       className="overflow-hidden rounded-[14px] bg-black"
-      style={{height: useWindowDimensions().height * 0.55}}
+      style={{
+        height: Math.max(160, Math.min(height * 0.55, height - AROUND_PT)),
+      }}
     >
       <VideoView
         player={player}

@@ -3,11 +3,10 @@ import {View} from 'react-native';
 
 import IconButton from '@/components/common/IconButton';
 import ToastSlot from '@/components/common/ToastSlot';
+import {useLowScreen} from '@/components/common/useLowScreen';
 import SeriesFailure from '@/components/photo/SeriesFailure';
-import {LOW_SCREEN_PT} from '@/constants/limits';
 import {useSize} from '@/hooks/common/useSize';
 import {useViewer} from '@/hooks/viewer/useViewer';
-import {isLandscape} from '@/rules/photo/geometry';
 import type {ProjectSummary} from '@/types/records';
 
 import Filmstrip from './Filmstrip';
@@ -25,11 +24,7 @@ export default function SeriesViewer({project, start}: Props): ReactElement {
   const {index, count, photo, show} = viewer;
   const [room, measure] = useSize();
   const [bare, setBare] = useState(false);
-  const sideways =
-    room !== null && isLandscape(room) && room.height < LOW_SCREEN_PT;
-  const tools = (
-    <PhotoTools project={project} viewer={viewer} column={sideways} />
-  );
+  const sideways = useLowScreen();
 
   return (
     <View className="flex-1 bg-black" onLayout={measure}>
@@ -42,7 +37,10 @@ export default function SeriesViewer({project, start}: Props): ReactElement {
           onTap={() => setBare(!bare)}
         />
       )}
-      <View pointerEvents="box-none" className="flex-1 flex-row">
+      <View
+        pointerEvents="box-none"
+        className={`flex-1 ${sideways ? 'flex-row' : ''}`}
+      >
         <View pointerEvents="box-none" className="flex-1">
           {!bare && (
             <View className={VEIL}>
@@ -56,27 +54,28 @@ export default function SeriesViewer({project, start}: Props): ReactElement {
             <SeriesFailure projectId={project.id} />
           </View>
           {!bare && (
-            <View className={VEIL}>
-              <View className="flex-row items-center px-1 py-1.5">
-                <IconButton
-                  label="Previous photo"
-                  icon="chevron-back"
-                  disabled={index === 0}
-                  onPress={() => show(index - 1)}
-                />
-                <Filmstrip project={project} viewer={viewer} />
-                <IconButton
-                  label="Next photo"
-                  icon="chevron-forward"
-                  disabled={index >= count - 1}
-                  onPress={() => show(index + 1)}
-                />
-              </View>
-              {!sideways && tools}
+            <View className={`flex-row items-center px-1 py-1.5 ${VEIL}`}>
+              <IconButton
+                label="Previous photo"
+                icon="chevron-back"
+                disabled={index === 0}
+                onPress={() => show(index - 1)}
+              />
+              <Filmstrip project={project} viewer={viewer} />
+              <IconButton
+                label="Next photo"
+                icon="chevron-forward"
+                disabled={index >= count - 1}
+                onPress={() => show(index + 1)}
+              />
             </View>
           )}
         </View>
-        {sideways && !bare && <View className={VEIL}>{tools}</View>}
+        {!bare && (
+          <View className={VEIL}>
+            <PhotoTools project={project} viewer={viewer} column={sideways} />
+          </View>
+        )}
       </View>
     </View>
   );

@@ -7,7 +7,8 @@ export const doubleText = page =>
     for (const element of document.querySelectorAll(
       '[dir=auto], input, textarea',
     )) {
-      if (element.dataset.doubled) continue;
+      // The segmented control sizes its own labels on both phones.
+      if (element.dataset.doubled || element.closest('[inert]')) continue;
       let fiber =
         element[
           Object.keys(element).find(key => key.startsWith('__reactFiber'))

@@ -5,15 +5,15 @@ import {removeCopies} from '@/tasks/shell/pendingWork';
 import type {Photo} from '@/types/records';
 import type {Services} from '@/types/services';
 import {createQueue} from '@/utils/async';
-import {stopIfCancelled} from '@/utils/errors';
+import {JournalError, stopIfCancelled} from '@/utils/errors';
 
-type Original = Pick<Photo, 'fileUri' | 'width' | 'height' | 'quarterTurns'>;
+import {needsMending} from './originals';
 
 const underWay = new Map<string, Promise<void>>();
 const onNeed = createQueue(3);
 
 /** Makes both smaller copies. Callers that overlap share one decode. */
-export function makeCopies(services: Services, photo: Original): Promise<void> {
+export function makeCopies(services: Services, photo: Photo): Promise<void> {
   const {fileUri, width, height, quarterTurns} = photo;
   const key = copyOf(photo, 'thumb');
   const original = {path: fileUri, width, height, quarterTurns};
@@ -27,6 +27,11 @@ export function makeCopies(services: Services, photo: Original): Promise<void> {
           ...shrinkTo(photo, COPY_EDGE_PX[kind]),
         })),
       )
+      .catch(async cause => {
+        throw (await needsMending(services, photo))
+          ? new JournalError('photoDamaged', {cause})
+          : cause;
+      })
       .finally(async () => {
         underWay.delete(key);
         // No copy may outlive a photo that was deleted meanwhile.
@@ -41,7 +46,7 @@ export function makeCopies(services: Services, photo: Original): Promise<void> {
 /** The path of a copy, made now if it is missing and still wanted in its turn. */
 export async function ensureCopy(
   services: Services,
-  photo: Original,
+  photo: Photo,
   kind: CopyKind,
   signal?: AbortSignal,
 ): Promise<string> {

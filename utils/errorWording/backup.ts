@@ -74,6 +74,6 @@ export const BACKUP_ERRORS = {
   zipNotSaved: ({name}: {name: string}): string =>
     `${name} did not arrive whole in that folder. Try another place.`,
   photoDamaged:
-    'This photo’s file is damaged. Merge a backup that has it, or import it again, to mend it.',
+    'This photo’s file is damaged or missing. Merge a backup that has it, or import it again, to mend it.',
   noPhotos: 'There are no photos on this device.',
 };
