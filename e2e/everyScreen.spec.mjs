@@ -28,7 +28,7 @@ const routesOf = ({id, photos}) => [
     '/camera',
     '/compare',
     '/timelapse',
-    '/slider-video',
+    `/slider-video?a=${photos[0].id}&b=${photos[1].id}`,
     `/photo/${photos[1].id}`,
     `/align/${photos[1].id}`,
   ].map(screen => `/project/${id}${screen}`),

@@ -1,7 +1,12 @@
 import fc from 'fast-check';
 
 import {monthOfPhoto, weeksOf} from '@/rules/photo/months';
-import {gridLayout, gridRow, rowOfPlace} from '@/rules/project/gridLayout';
+import {
+  gridLayout,
+  gridRow,
+  rowOfPlace,
+  stuckSection,
+} from '@/rules/project/gridLayout';
 import {
   deletePhotos,
   purgePhotos,
@@ -30,6 +35,19 @@ const monthsOf = counts =>
   counts.map((count, index) => ({month: 2024 * 12 + index, count}));
 const rowsOf = layout =>
   Array.from({length: layout.rows}, (_, row) => gridRow(layout, row));
+
+test.each([
+  [0, undefined],
+  [1, 0],
+  [200, 0],
+  [201, undefined],
+  [240, undefined],
+  [241, 6],
+])('scrolled by %i, the held heading covers no other', (scrolled, start) => {
+  const layout = gridLayout(monthsOf([6, 6]), METRICS);
+  expect(layout.sections[1].top).toBe(240);
+  expect(stuckSection(layout, scrolled)?.start).toBe(start);
+});
 
 test('the grid shows every photo once, in order, in rows that abut', () => {
   fc.assert(

@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {FlatList, useWindowDimensions, View} from 'react-native';
 
 import Notice from '@/components/common/Notice';
+import {useLowScreen} from '@/components/common/useLowScreen';
 import OverLimitNotice from '@/components/paywall/OverLimitNotice';
-import {LOW_SCREEN_PT} from '@/constants/limits';
 import {useJournalStore} from '@/store/journalStore';
 import type {Project} from '@/types/records';
 
@@ -22,8 +22,8 @@ const TWO_COLUMNS_PT = 560;
 
 export default function ProjectList({status}: Props): ReactElement {
   const projects = useJournalStore(state => state.projects);
-  const {width, height} = useWindowDimensions();
-  const low = width >= TWO_COLUMNS_PT && height < LOW_SCREEN_PT;
+  const {width} = useWindowDimensions();
+  const low = useLowScreen();
   const wide = width >= TWO_COLUMNS_PT && !low;
   if (status === 'active' && projects.length === 0) return <Welcome />;
   return (

@@ -12,6 +12,7 @@ import {
   type GridSection,
   rowOfPlace,
   sectionAt,
+  stuckSection,
 } from '@/rules/project/gridLayout';
 import {services} from '@/services/device';
 import {pointAt, usePhotoInView} from '@/store/photoInView';
@@ -65,8 +66,8 @@ export function useGridScroll(
     list,
     stuck: sectionAt(layout, 'top', stuckTop),
     onScroll({nativeEvent}) {
-      const top = nativeEvent.contentOffset.y - (headHeight ?? 0) - 1;
-      setStuckTop(sectionAt(layout, 'top', top)?.top ?? -1);
+      const top = nativeEvent.contentOffset.y - (headHeight ?? 0);
+      setStuckTop(stuckSection(layout, top)?.top ?? -1);
     },
     onContentSizeChange() {
       if (wanted.current !== null)

@@ -89,6 +89,16 @@ export function sectionAt(
   return sections[low - 1];
 }
 
+/** Whose heading is held at the top. None while that would cover the next heading. */
+export function stuckSection(
+  layout: GridLayout,
+  scrolled: number,
+): GridSection | undefined {
+  const section = sectionAt(layout, 'top', scrolled - 1);
+  const below = sectionAt(layout, 'top', scrolled + layout.headingHeight - 1);
+  return section === below ? section : undefined;
+}
+
 export function gridRow(layout: GridLayout, row: number): GridRow {
   const {columns, rowHeight, headingHeight, newestFirst} = layout;
   const section = sectionAt(layout, 'row', row)!;
