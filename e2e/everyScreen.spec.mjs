@@ -55,6 +55,32 @@ const clippedControls = page =>
         .map(control => control.ariaLabel);
     });
 
+/** Words that a line's end cuts in two. */
+const brokenWords = page =>
+  page.evaluate(() => {
+    const texts = document.createTreeWalker(
+      document.body,
+      NodeFilter.SHOW_TEXT,
+    );
+    const broken = [];
+    for (let text; (text = texts.nextNode());)
+      for (const {0: word, index} of text.data.matchAll(/\p{L}+/gu)) {
+        const range = new Range();
+        range.setStart(text, index);
+        range.setEnd(text, index + word.length);
+        const lines = [...range.getClientRects()].map(({top}) => top);
+        if (new Set(lines).size > 1) broken.push(word);
+      }
+    return broken;
+  });
+
+async function expectUnclipped(page) {
+  expect(await clippedControls(page)).toEqual([]);
+  await doubleText(page);
+  expect(await clippedControls(page)).toEqual([]);
+  expect(await brokenWords(page)).toEqual([]);
+}
+
 async function pressByKeyboard(page, target) {
   for (let tabs = 0; tabs < 40; tabs++) {
     if (await target.evaluate(element => element === document.activeElement))
@@ -88,9 +114,7 @@ for (const [width, height, colorScheme] of [
         await button(page, 'Back').waitFor();
         await page.waitForTimeout(400);
         await expectAccessible(page);
-        expect(await clippedControls(page)).toEqual([]);
-        await doubleText(page);
-        expect(await clippedControls(page)).toEqual([]);
+        await expectUnclipped(page);
         const here = page.url();
         await pressByKeyboard(page, button(page, 'Back'));
         if (route === '/settings/backup')
@@ -100,6 +124,15 @@ for (const [width, height, colorScheme] of [
           );
         await expect(page).not.toHaveURL(here);
       });
+    }
+    for (const [screen, action, shown] of [
+      ['compare', 'Save image', 'Share'],
+      ['camera', 'Shutter', 'Retake'],
+    ]) {
+      await page.goto(`/project/${project.id}/${screen}`);
+      await press(page, action);
+      await button(page, shown).waitFor();
+      await expectUnclipped(page);
     }
   });
 }

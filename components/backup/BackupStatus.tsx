@@ -19,7 +19,12 @@ function Line({icon, text, onPress}: LineProps): ReactElement {
       className="shrink flex-row items-center gap-2 px-2"
     >
       <Icon name={icon} size={16} />
-      <Txt kind="detail" tone="quiet" className="shrink">
+      <Txt
+        kind="detail"
+        tone="quiet"
+        maxFontSizeMultiplier={1.4}
+        className="shrink"
+      >
         {text}
       </Txt>
       <Icon name="chevron-forward" size={14} />

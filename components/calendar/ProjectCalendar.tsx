@@ -29,7 +29,12 @@ export default function ProjectCalendar({project}: Props): ReactElement {
   return (
     <Ground>
       <TopBar onBack={() => goBack(`/project/${project.id}`)}>
-        <Txt kind="label" numberOfLines={1} className="flex-1">
+        <Txt
+          kind="label"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          className="flex-1"
+        >
           {project.name}
         </Txt>
       </TopBar>

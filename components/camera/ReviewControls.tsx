@@ -77,13 +77,15 @@ export default function ReviewControls({
             kind="second"
             label="Retake"
             disabled={busy}
-            className="flex-1 !px-2"
+            narrow
+            className="flex-1"
             onPress={review.retake}
           />
           <Button
             label={error ? 'Retry' : 'Keep'}
             busy={busy}
-            className="flex-1 !px-2"
+            narrow
+            className="flex-1"
             onPress={review.keep}
           />
         </View>

@@ -24,6 +24,8 @@ type Props = {
   icon?: IconName;
   busy?: boolean;
   disabled?: boolean;
+  /** For a place that cannot widen. */
+  narrow?: boolean;
   className?: string;
 };
 
@@ -34,6 +36,7 @@ export default function Button({
   icon,
   busy,
   disabled,
+  narrow,
   className = '',
 }: Props): ReactElement {
   const {box, tone} = KINDS[kind];
@@ -45,14 +48,19 @@ export default function Button({
       aria-busy={busy}
       disabled={disabled}
       onPress={() => busy || onPress()}
-      className={`flex-row items-center justify-center gap-2 ${box} ${className}`}
+      className={`flex-row items-center justify-center gap-2 ${box} ${narrow ? '!px-2' : ''} ${className}`}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={palette[tone]} />
       ) : (
         icon && <Icon name={icon} size={18} tone={tone} />
       )}
-      <Txt kind="action" tone={tone} className="shrink text-center">
+      <Txt
+        kind="action"
+        tone={tone}
+        maxFontSizeMultiplier={narrow ? 1.5 : 2}
+        className="shrink text-center"
+      >
         {label}
       </Txt>
     </Tap>

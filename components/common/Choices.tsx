@@ -9,7 +9,7 @@ type Props<T> = {
   options: readonly (readonly [value: T, name: string])[];
   value: T;
   onChange(value: T): void;
-  /** One row of equal parts, where the default wraps. */
+  /** One row that fills the width, where the default wraps. */
   spread?: boolean;
 };
 
@@ -33,7 +33,7 @@ export default function Choices<T>({
           aria-label={name}
           aria-checked={option === value}
           onPress={() => onChange(option)}
-          className={`justify-center py-1 ${spread ? 'flex-1' : ''}`}
+          className={`justify-center py-1 ${spread ? 'grow' : ''}`}
         >
           <View
             className={`rounded-[20px] py-2 ${spread ? 'px-1' : 'px-4'} ${option === value ? 'bg-pill' : 'bg-folder'}`}

@@ -38,7 +38,7 @@ export default function IconButton({
         <Txt
           kind="tag"
           tone={tone}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={1.2}
           className="text-center"
         >
           {caption}

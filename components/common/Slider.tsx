@@ -101,7 +101,12 @@ export default function Slider({
         </View>
       </GestureDetector>
       {format && (
-        <Txt kind="label" aria-hidden className="min-w-11 text-right">
+        <Txt
+          kind="label"
+          maxFontSizeMultiplier={1.4}
+          aria-hidden
+          className="min-w-11 text-right"
+        >
           {format(dragged ?? value)}
         </Txt>
       )}

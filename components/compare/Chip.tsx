@@ -29,7 +29,7 @@ export default function Chip({role, label, on, onPress}: Props): ReactElement {
         {role === 'switch' && (
           <Icon name={on ? 'checkmark' : 'add'} size={14} tone={tone} />
         )}
-        <Txt kind="tag" tone={tone}>
+        <Txt maxFontSizeMultiplier={1.4} kind="tag" tone={tone}>
           {label}
         </Txt>
       </View>

@@ -50,14 +50,23 @@ export default function PairPicker({
         className={`flex-1 items-center justify-center rounded-[14px] border-2 bg-card py-0.5 ${active ? 'border-link' : 'border-transparent'}`}
       >
         <View className="flex-row items-center gap-1">
-          <Txt kind="label" className="shrink text-center">
+          <Txt
+            maxFontSizeMultiplier={1.4}
+            kind="label"
+            className="shrink text-center"
+          >
             {label}
           </Txt>
           {!roomy && (
             <Icon name={active ? 'chevron-up' : 'chevron-down'} size={14} />
           )}
         </View>
-        <Txt kind="hint" tone="quiet" className="text-center">
+        <Txt
+          maxFontSizeMultiplier={1.4}
+          kind="hint"
+          tone="quiet"
+          className="text-center"
+        >
           {date}
         </Txt>
       </Tap>
@@ -66,7 +75,12 @@ export default function PairPicker({
 
   return (
     <View>
-      <Txt kind="tag" tone="quiet" className="py-1 text-center">
+      <Txt
+        maxFontSizeMultiplier={1.4}
+        kind="tag"
+        tone="quiet"
+        className="py-1 text-center"
+      >
         {timeBetween(photos, labelStyle)} apart
       </Txt>
       <View

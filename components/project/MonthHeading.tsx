@@ -11,15 +11,17 @@ import {counted} from '@/utils/text';
 
 type Props = {
   section: GridSection;
-  height: number;
   selection: PhotoSelection;
   /** The copy that sticks, which screen readers and the keyboard pass over. */
   echo?: boolean;
 };
 
+export const HEADING_PT = 44;
+/** The longest month and its count then share one line on a small phone. */
+const TEXT_SCALE = 1.5;
+
 export default function MonthHeading({
   section,
-  height,
   selection,
   echo,
 }: Props): ReactElement {
@@ -32,19 +34,20 @@ export default function MonthHeading({
     <View
       aria-hidden={echo}
       className="flex-row items-center justify-between gap-2 bg-ground px-4"
-      style={{height}}
+      style={{height: HEADING_PT}}
     >
       <Txt
         kind="action"
         role="heading"
         aria-level={2}
         numberOfLines={1}
+        maxFontSizeMultiplier={TEXT_SCALE}
         className="shrink"
       >
         {title}
       </Txt>
       {whole === null ? (
-        <Txt kind="hint" tone="quiet" numberOfLines={1}>
+        <Txt kind="hint" tone="quiet" maxFontSizeMultiplier={TEXT_SCALE}>
           {counted(section.count, 'photo')}
         </Txt>
       ) : (
@@ -54,7 +57,7 @@ export default function MonthHeading({
           className="justify-center"
           onPress={() => selection.toggleSection(section)}
         >
-          <Txt kind="label" tone="link">
+          <Txt kind="label" tone="link" maxFontSizeMultiplier={TEXT_SCALE}>
             {whole ? 'Deselect' : 'Select'}
           </Txt>
         </Tap>

@@ -13,7 +13,7 @@ import {usePreferencesStore} from '@/store/preferencesStore';
 import type {Photo, ProjectSummary} from '@/types/records';
 
 import GridCell from './GridCell';
-import MonthHeading from './MonthHeading';
+import MonthHeading, {HEADING_PT} from './MonthHeading';
 
 type Props = {
   project: ProjectSummary;
@@ -46,16 +46,15 @@ export default function PhotoGrid({
     Math.round(width / Math.sqrt(TILE_AREA_PT2 * shape)),
   );
   const rowHeight = Math.round(width / columns / shape);
-  const headingHeight = Math.round(Math.max(44, 32 * screen.fontScale));
   const layout = useMemo(
     () =>
       gridLayout(months.value ?? [], {
         columns,
         rowHeight,
-        headingHeight,
+        headingHeight: HEADING_PT,
         newestFirst,
       }),
-    [months.value, columns, rowHeight, headingHeight, newestFirst],
+    [months.value, columns, rowHeight, newestFirst],
   );
   const {list, stuck, ...scrolling} = useGridScroll(
     project,
@@ -67,9 +66,7 @@ export default function PhotoGrid({
   const renderRow = ({item}: {item: number}): ReactElement => {
     const {section, places, height} = gridRow(layout, item);
     if (!places)
-      return (
-        <MonthHeading section={section} height={height} selection={selection} />
-      );
+      return <MonthHeading section={section} selection={selection} />;
     return (
       <View className="flex-row px-[14px]" style={{height}}>
         {places.map(place => (
@@ -114,12 +111,7 @@ export default function PhotoGrid({
       />
       {stuck && (
         <View testID="stuck-month" className="absolute inset-x-0 top-0">
-          <MonthHeading
-            section={stuck}
-            height={headingHeight}
-            selection={selection}
-            echo
-          />
+          <MonthHeading section={stuck} selection={selection} echo />
         </View>
       )}
     </View>
