@@ -36,7 +36,7 @@ test('a round: three taps, then the next camera with the timer as it was', async
     {name: 'Side', photos: 1, createdAt: 2, note: 'Heels on the threshold'},
   ]);
   await press(page, 'Take photo: Front', 'Shutter', 'Keep and next');
-  await expect(page.getByRole('status')).toHaveText('Day 3 kept');
+  await expect(page.getByRole('status')).toHaveText('Day 3 kept in Front');
   await expect(page.getByText('Heels on the threshold').last()).toBeVisible();
   await press(page, 'Timer, 3 s', 'Timer, 10 s', 'Shutter');
   await expect(button(page, 'Keep')).toBeVisible();

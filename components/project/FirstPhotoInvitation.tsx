@@ -17,7 +17,7 @@ export default function FirstPhotoInvitation({
     <ScrollView contentContainerClassName="grow">
       {header}
       <Invitation picture={<GhostIllustration />}>
-        <Txt tone="quiet" className="text-center">
+        <Txt tone="quiet" className="py-2 text-center">
           Your first photo becomes a see-through ghost in the camera. Line the
           next ones up on it, and only the change shows.
         </Txt>

@@ -26,17 +26,19 @@ export type Review = {
   retake(): void;
 };
 
-function announceKept(photo: Photo, offerCompare: boolean): void {
+/** Over the next project's camera, it says whose photo that was. */
+function announceKept(photo: Photo, onward: boolean): void {
   const {projects} = useJournalStore.getState();
   const project = projects.find(each => each.id === photo.projectId);
   const compare = {
     label: 'Compare',
     run: () => router.navigate(`/project/${photo.projectId}/compare`),
   };
-  const comparable = offerCompare && (project?.photoCount ?? 0) > 1;
+  const comparable = !onward && (project?.photoCount ?? 0) > 1;
+  const kept = `${dayLabel(photo, project?.first ?? photo)} kept`;
   showToast({
     role: 'status',
-    text: `${dayLabel(photo, project?.first ?? photo)} kept`,
+    text: onward && project ? `${kept} in ${project.name}` : kept,
     ...(comparable && {
       actions: [compare],
       onlyAt: `/project/${photo.projectId}`,
@@ -82,7 +84,7 @@ export function useReview(
         else showProject();
       }
       dropShot(shot);
-      announceKept(photo, !onward);
+      announceKept(photo, Boolean(onward));
       // A copy that fails here is made when it is next needed.
       makeCopies(services, photo).catch(services.log.catcher('copies'));
     });
