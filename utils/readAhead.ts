@@ -2,7 +2,7 @@ import {MB} from '@/constants/limits';
 
 import {pause} from './async';
 
-const AHEAD_BYTES = 16 * MB;
+const AHEAD_BYTES = 10 * MB;
 const AHEAD_ITEMS = 8;
 const BREATHE_AFTER_BYTES = 32 * MB;
 

@@ -22,8 +22,8 @@ import {entryBuffer} from './entryBuffer';
 
 const STORED = 0;
 const LOCAL_HEADER_BYTES = 30;
-/** Most photos are then written in one piece. */
-const STORED_CHUNK_BYTES = 8 * MB;
+/** zip.js copies each chunk twice, and small copies are collected sooner. */
+const STORED_CHUNK_BYTES = MB / 2;
 /** A deflated chunk can grow a thousandfold before its size is checked. */
 const DEFLATED_CHUNK_BYTES = 64 * 1024;
 

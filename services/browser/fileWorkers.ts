@@ -13,7 +13,7 @@ export type FileJob =
 
 /** Below this, the trip to a worker costs more than the work. */
 export const WORKER_BYTES = MB;
-/** A ZIP's entry is two writes, its header and its photo. */
+/** About one photo of a ZIP. */
 const WRITES_BEHIND = 6;
 
 const start = (): Worker =>
