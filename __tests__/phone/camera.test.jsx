@@ -32,7 +32,7 @@ async function openCamera(project) {
   await launch(`/project/${id}`);
   await press('Camera');
   if (screen.queryByTestId('camera-view')) fireEvent(view(), 'cameraReady');
-  await settle();
+  await screen.findByRole('button', {name: 'Shutter'});
   return id;
 }
 
@@ -221,7 +221,9 @@ test('a pinch crops the photo, and the ghost brings that zoom back', async () =>
     ['crop', {originX: 504, originY: 672, width: 2016, height: 2688}],
   ]);
   await reopenCamera();
-  expect(screen.getByRole('button', {name: 'Zoom, 1.5x'})).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', {name: 'Zoom, 1.5x'}),
+  ).toBeOnTheScreen();
 });
 
 test('the light is the torch or the screen, by lens, and the brightness is put back', async () => {

@@ -160,7 +160,9 @@ test('a sheet hides the screen from screen readers, and closes under another scr
   expect(screen.getByLabelText('Project menu', {hidden: true})).toBeTruthy();
   await go(`/project/${id}/camera`);
   expect(screen.queryByText('Move to Memories', {hidden: true})).toBeNull();
-  expect(screen.getByRole('button', {name: 'Shutter'})).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', {name: 'Shutter'}),
+  ).toBeOnTheScreen();
 });
 
 test('a Paywall left underneath closes no other screen', async () => {

@@ -5,7 +5,6 @@ import {View} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
 
 import Deferred from '@/components/common/Deferred';
-import DiscardSheet from '@/components/common/DiscardSheet';
 import Ground from '@/components/common/Ground';
 import Notice from '@/components/common/Notice';
 import PaletteScope from '@/components/common/PaletteScope';
@@ -19,7 +18,8 @@ import CameraPanel from './CameraPanel';
 import ClockNotice from './ClockNotice';
 import CountdownOverlay from './CountdownOverlay';
 import ProjectCaption from './ProjectCaption';
-import {useStageLayout} from './useStageLayout';
+import ReviewGuard from './ReviewGuard';
+import {BAR_PT, useStageLayout} from './useStageLayout';
 
 type Props = {project: ProjectSummary};
 
@@ -41,7 +41,11 @@ export default function CameraStage({project}: Props): ReactElement {
     <PaletteScope scheme={lit ? 'light' : 'dark'}>
       {useIsFocused() && <StatusBar style={lit ? 'dark' : 'light'} />}
       <Ground wide>
-        {!sideways && <CameraBar camera={camera} />}
+        {!sideways && (
+          <Deferred room={{height: BAR_PT}}>
+            <CameraBar camera={camera} />
+          </Deferred>
+        )}
         <View className={`flex-1 ${sideways ? 'flex-row' : ''}`}>
           <View
             testID="camera-space"
@@ -84,10 +88,7 @@ export default function CameraStage({project}: Props): ReactElement {
             />
           )}
         </View>
-        <DiscardSheet
-          title="Leave without keeping this photo?"
-          guard={review.guard}
-        />
+        <ReviewGuard review={review} />
       </Ground>
     </PaletteScope>
   );

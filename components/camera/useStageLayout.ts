@@ -6,7 +6,7 @@ import {frameWithin} from '@/rules/camera/capture';
 import {isLandscape} from '@/rules/photo/geometry';
 import type {Size} from '@/types/geometry';
 
-const BAR_PT = 52;
+export const BAR_PT = 52;
 const PANEL_BELOW = {width: 480, height: 176};
 const PANEL_BESIDE_PT = 300;
 /** The name, and two lines of the note. */

@@ -1,5 +1,5 @@
 import {Image, type ImageProps} from 'expo-image';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 
 type Props = Pick<ImageProps, 'contentFit' | 'onDisplay' | 'onError'> & {
   uri: string;
@@ -7,8 +7,11 @@ type Props = Pick<ImageProps, 'contentFit' | 'onDisplay' | 'onError'> & {
 
 const FILL = {position: 'absolute', width: '100%', height: '100%'} as const;
 
-/** Fills its parent. The parent carries the accessible name. */
-export default function Picture({
+/**
+ * Fills its parent. The parent carries the accessible name. In a browser
+ * expo-image lays out the page each time it renders, hence the memo.
+ */
+export default memo(function Picture({
   uri,
   contentFit = 'fill',
   ...rest
@@ -27,4 +30,4 @@ export default function Picture({
       {...rest}
     />
   );
-}
+});

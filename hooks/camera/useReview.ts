@@ -1,7 +1,8 @@
 import {router, useNavigation} from 'expo-router';
+import {type RefObject, useRef} from 'react';
 
 import {type Action, useAction} from '@/hooks/common/useAction';
-import {type LeaveGuard, useLeaveGuard} from '@/hooks/common/useLeaveGuard';
+import type {LeaveGuard} from '@/hooks/common/useLeaveGuard';
 import {nextDue} from '@/rules/camera/review';
 import {dayLabel} from '@/rules/photo/days';
 import {services} from '@/services/device';
@@ -20,7 +21,10 @@ export type Review = {
   /** Another project whose photo is due. */
   next: ProjectSummary | null;
   saving: Action;
-  guard: LeaveGuard;
+  /** A shot is being made, or waits to be kept. */
+  unkept: boolean;
+  guard: RefObject<LeaveGuard | null>;
+  discard(): void;
   keep(): void;
   keepAndNext(): void;
   retake(): void;
@@ -61,7 +65,7 @@ export function useReview(
     nextDue(projects, project, today),
   );
   const saving = useAction();
-  const guard = useLeaveGuard(shot !== null || taking.busy);
+  const guard = useRef<LeaveGuard>(null);
 
   const showProject = (): void => {
     const behind = navigation.getState()?.routes.at(-2);
@@ -78,7 +82,7 @@ export function useReview(
       const photo = await changeSeries([project.id], s => keepShot(s, shot));
       pointAt(photo);
       if (navigation.isFocused()) {
-        guard.release();
+        guard.current?.release();
         if (onward)
           router.replace(`/project/${onward.id}/camera?timer=${timerSeconds}`);
         else showProject();
@@ -93,13 +97,11 @@ export function useReview(
     shot,
     next,
     saving,
-    guard: {
-      ...guard,
-      leave() {
-        guard.leave();
-        taking.cancel();
-        if (shot) dropShot(shot);
-      },
+    unkept: shot !== null || taking.busy,
+    guard,
+    discard() {
+      taking.cancel();
+      if (shot) dropShot(shot);
     },
     keep: () => keep(null),
     keepAndNext: () => keep(next),
