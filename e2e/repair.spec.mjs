@@ -161,11 +161,13 @@ test('a project can be deleted after a launch with no free space, and leaves not
     .poll(() => listFiles(page, 'reserve').catch(() => []))
     .toMatchObject([{size: 4e6}]);
   await device.kill();
+  device.recountSpace();
   page = await device.start();
   const session = await page.context().newCDPSession(page);
   const {origin} = new URL(server.url);
   await page.goto('/metadata.json');
   const {usage} = await session.send('Storage.getUsageAndQuota', {origin});
+  expect(usage).toBeGreaterThan(4e6);
   await session.send('Storage.overrideQuotaForOrigin', {
     origin,
     quotaSize: usage,

@@ -56,6 +56,11 @@ export const test = base.extend({
         );
         await closed;
       },
+      /** While it is down. Chromium's stored count of space misses what workers wrote. */
+      recountSpace() {
+        for (const name of readdirSync(profile, {recursive: true}))
+          if (name.endsWith('/.usage')) rmSync(join(profile, name));
+      },
       /** While the browser is down. `change` is given the database's bytes, and returns new ones. */
       changeDatabase(change) {
         const path = databaseIn(profile);
