@@ -49,8 +49,8 @@ export type PhotoRecords = SeriesRecords & {
   setDeleted(ids: string[], at: Instant | null): Promise<void>;
   deleted(): Promise<Photo[]>;
   remove(ids: string[]): Promise<void>;
-  /** In every project. */
-  countAddedAfter(instant: Instant): Promise<number>;
+  /** In every project, those added after one moment or at any of the others. */
+  countAdded(after: Instant, at: Instant[]): Promise<number>;
 };
 
 export type ComparisonRecords = {

@@ -185,11 +185,17 @@ test('photos count as at risk until a backup holds them', async () => {
 
   // A later backup of other photos does not hold that one.
   const other = await newDevice();
+  other.now = device.now += DAY_MS;
   await addSeries(other, 'Other');
   other.now = device.now += DAY_MS;
   const later = await zipOf(other);
-  await restoreZip(device, later, 'merge');
-  expect(await photosAtRisk(services)).toBe(1);
+  for (const zip of [later, later, bytes]) {
+    await restoreZip(device, zip, 'merge');
+    expect(await photosAtRisk(services)).toBe(1);
+  }
+  device.now += DAY_MS;
+  await addJpeg(device, series.id, {daysAgo: 1});
+  expect(await photosAtRisk(services)).toBe(2);
   await restoreZip(device, later);
   expect(await photosAtRisk(services)).toBe(0);
 });

@@ -68,12 +68,13 @@ export function photoRecords(sql: Sql): PhotoRecords {
     deleted: () => photoTable.select(sql, 'WHERE deletedAt IS NOT NULL'),
     remove: ids =>
       sql.run(`DELETE FROM photos ${AMONG}`, [JSON.stringify(ids)]),
-    async countAddedAfter(instant) {
+    async countAdded(after, at) {
       // The index holds all three columns, so no photo's row is read.
       const [row] = await sql.all<{n: number}>(
         `SELECT count(*) AS n FROM photos
-         WHERE projectId IN (SELECT id FROM projects) AND deletedAt IS NULL AND createdAt > ?`,
-        [instant],
+         WHERE projectId IN (SELECT id FROM projects) AND deletedAt IS NULL
+           AND (createdAt > ? OR createdAt IN (SELECT value FROM json_each(?)))`,
+        [after, JSON.stringify(at)],
       );
       return row?.n ?? 0;
     },

@@ -12,14 +12,20 @@ import type {Services} from '@/types/services';
 import type {Instant} from '@/types/time';
 
 /**
- * Photos added after this moment are in no backup. It is kept apart from "Last
- * backup", which a merged backup moves without holding the photos that were here.
+ * In no backup are the photos added after `at`, and those added at the `loose`
+ * moments: they were here when a later backup without them was merged. It is kept
+ * apart from "Last backup", which that merge moves.
  */
-export const COVERAGE_KEY = 'backedUpUntil';
+type Coverage = {at: Instant; loose: Instant[]};
 
-export async function backedUpUntil(services: Services): Promise<Instant> {
+const COVERAGE_KEY = 'backedUpUntil';
+
+async function readCoverage(services: Services): Promise<Coverage> {
   const {lastBackupAt} = await readSettings(services);
-  return (await readValue(services, COVERAGE_KEY, {at: lastBackupAt ?? -1})).at;
+  return readValue<Coverage>(services, COVERAGE_KEY, {
+    at: lastBackupAt ?? -1,
+    loose: [],
+  });
 }
 
 export function noteBackedUp(services: Services, at: Instant): Promise<void> {
@@ -27,7 +33,21 @@ export function noteBackedUp(services: Services, at: Instant): Promise<void> {
 }
 
 export async function photosAtRisk(services: Services): Promise<number> {
-  return services.db.photos.countAddedAfter(await backedUpUntil(services));
+  const {at, loose} = await readCoverage(services);
+  return services.db.photos.countAdded(at, loose);
+}
+
+function coveredBy(
+  made: Instant,
+  before: Coverage,
+  onlyHere: Photo[],
+): Coverage {
+  const at = Math.max(before.at, made);
+  const wasLoose = new Set(before.loose);
+  const loose = onlyHere
+    .map(({createdAt}) => createdAt)
+    .filter(added => wasLoose.has(added) || (added > before.at && added <= at));
+  return {at, loose};
 }
 
 /** Records the switches and dates that a restore brings. `onlyHere` stay and are not in the backup. */
@@ -42,19 +62,13 @@ export async function recordStanding(
 ): Promise<void> {
   const here = await readSettings(services);
   const changes = restoredSwitches(here, backup.settings ?? {}, mode);
-  let at = await backedUpUntil(services);
+  let coverage = await readCoverage(services);
   // A damaged backup is not one to rely on.
   if (backup.leftOut === 0) {
     const made = Math.min(backup.exportedAt, services.clock.now());
     changes.lastBackupAt = Math.max(made, here.lastBackupAt ?? made);
-    const covered = at;
-    at = onlyHere
-      .filter(({createdAt}) => createdAt > covered)
-      .reduce(
-        (least, {createdAt}) => Math.min(least, createdAt - 1),
-        Math.max(covered, made),
-      );
+    coverage = coveredBy(made, coverage, onlyHere);
   }
-  await tx.pending.addValue(COVERAGE_KEY, JSON.stringify({at}));
+  await tx.pending.addValue(COVERAGE_KEY, JSON.stringify(coverage));
   await tx.pending.addValue(SETTINGS_CHANGES_KEY, JSON.stringify(changes));
 }
