@@ -107,6 +107,24 @@ test('check 11: a corrupt ZIP is refused and changes nothing, and its intact pho
   await expect(card(page, 'Beard')).toContainText('2 photos');
 });
 
+test('a rescue that would send a project to Memories says so first, and can only merge', async ({
+  page,
+}) => {
+  await seed(page, [{photos: 1}, {name: 'Porch', photos: 1}]);
+  const flipped = readFileSync(FIXTURE);
+  flipped[300] ^= 1;
+  await press(page, 'Settings');
+  await pick(page, 'Restore', flipped);
+  await press(page, 'Rescue intact photos');
+  await expect(page.getByText('Going to Memories: Fern.')).toBeVisible();
+  await expect(page.getByText(/Left out 1 photo/)).toBeVisible();
+  await expect(page.getByText(/replace/i)).toHaveCount(0);
+  expect(await hashes(page, 'photos/')).toHaveLength(2);
+  await press(page, 'Merge');
+  await expect(status(page, 'see Memories')).toBeVisible();
+  expect(await hashes(page, 'photos/')).toHaveLength(3);
+});
+
 test('Merge adds, and Replace names what it removes and asks', async ({
   page,
 }) => {

@@ -1,8 +1,10 @@
 import {RESTORE_UNDER_WAY} from '@/constants/backup';
 import {restoredText} from '@/rules/backup/backupText';
+import {boundForMemories} from '@/rules/backup/restorePlan';
 import {pickBackupFile} from '@/services/backup/backupFile';
 import {services} from '@/services/device';
 import {restore} from '@/tasks/backup/restore';
+import {previewRestore} from '@/tasks/backup/restorePreview';
 import {BadPhotos, unpackBackup} from '@/tasks/backup/unpackBackup';
 import {rebuild} from '@/tasks/repair/rebuild';
 import {discardTemp} from '@/tasks/shell/storage';
@@ -29,6 +31,9 @@ let picked: FileReader | null = null;
 
 const restoring = (): boolean => isRunning(restoreJob.state.getState());
 
+const journalIsOpen = (): boolean =>
+  useJournalStore.getState().status === 'ready';
+
 function closePicked(): void {
   void picked?.close().catch(services.log.catcher('close backup'));
   picked = null;
@@ -36,7 +41,7 @@ function closePicked(): void {
 
 /** Lets the next launch tell that a restore was cut short. */
 function noteUnderWay(underWay: boolean): void {
-  if (useJournalStore.getState().status !== 'ready') return;
+  if (!journalIsOpen()) return;
   const {addRemovals, dropRemovals} = services.db.pending;
   void (underWay ? addRemovals : dropRemovals)([RESTORE_UNDER_WAY]).catch(
     services.log.catcher('restore note'),
@@ -90,7 +95,7 @@ export async function applyRestore(
 ): Promise<boolean> {
   const backup = checkJob.state.getState().result;
   if (!backup) return false;
-  const broken = useJournalStore.getState().status !== 'ready';
+  const broken = !journalIsOpen();
   const ending = await restoreJob.run(async ({onProgress}) => {
     const result = await repairJournal(async () => {
       if (broken) await rebuild(services, {onProgress}, backup);
@@ -103,9 +108,23 @@ export async function applyRestore(
   return ending?.phase === 'done';
 }
 
-/** Merges what is intact in a backup that was refused for some of its photos. */
+/** A journal that is not open has no preview: its projects are known only once it is rebuilt. */
+async function leavesAChoice(): Promise<boolean> {
+  const backup = checkJob.state.getState().result;
+  if (!backup || !journalIsOpen()) return false;
+  return previewRestore(services, backup).then(
+    ({room}) => boundForMemories(room.merge).length > 0,
+    // The preview says what failed, and offers Retry.
+    () => true,
+  );
+}
+
+/**
+ * Merges what is intact in a backup that was refused for some of its photos. It
+ * stops at the preview if a project would go to Memories.
+ */
 export async function rescueIntactPhotos(): Promise<boolean> {
   if (!picked) return false;
   await check(picked, true);
-  return applyRestore('merge');
+  return !(await leavesAChoice()) && applyRestore('merge');
 }

@@ -75,6 +75,8 @@ export type MadeZip = {
 
 export type RestorePreview = {
   emptyHere: boolean;
+  /** Of a backup with photos left out, which may only add to the journal. */
+  mergeOnly: boolean;
   /** What Merge would add. */
   newProjects: number;
   newPhotos: number;

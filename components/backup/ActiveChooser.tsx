@@ -78,7 +78,7 @@ export default function ActiveChooser({
         </Group>
       )}
       <Notice
-        text={`Every photo comes back, but the free plan keeps ${FREE_ACTIVE_PROJECTS} projects active. ${names}`}
+        text={`Every project comes back with its photos, but the free plan keeps ${FREE_ACTIVE_PROJECTS} active. ${names}`}
       >
         <RestorePurchases />
       </Notice>

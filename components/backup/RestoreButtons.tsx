@@ -16,6 +16,7 @@ export default function RestoreButtons({
   const [confirming, setConfirming] = useState(false);
   const replace = (): void => onChoose('replace');
   const merge = (): void => onChoose('merge');
+  if (preview.mergeOnly) return <Button label="Merge" onPress={merge} />;
   // The two are equal here, and Replace is the word that people expect.
   if (preview.emptyHere) {
     return (

@@ -8,6 +8,7 @@ import type {RestorePreview} from '@/types/backup';
 type Props = {preview: RestorePreview};
 
 export default function RestoreChoices({preview}: Props): ReactElement {
+  if (preview.mergeOnly) return <Txt tone="quiet">{mergeText(preview)}</Txt>;
   const loses = preview.lostPhotos + preview.lostProjects.length > 0;
   return (
     <>

@@ -4,6 +4,7 @@ import JobProgress from '@/components/common/JobProgress';
 import Notice from '@/components/common/Notice';
 import Txt from '@/components/common/Txt';
 import type {Restore} from '@/hooks/backup/useRestore';
+import {leftOutText} from '@/rules/backup/backupText';
 import {dateTimeText} from '@/utils/dateText';
 import {localWallTime} from '@/utils/localTime';
 import {counted} from '@/utils/text';
@@ -36,11 +37,12 @@ export default function RestoreStatus({
     return <JobProgress words="Checking the backup" noun="photo" job={check} />;
   if (!check.result)
     return <Txt>Choose a backup ZIP. You see what is in it first.</Txt>;
-  const {projects, photos, exportedAt} = check.result;
+  const {projects, photos, exportedAt, leftOut} = check.result;
+  const state = leftOut > 0 ? leftOutText(leftOut) : 'Every photo is intact.';
   return (
     <FactsCard
       figure={`${counted(projects.length, 'project')}, ${counted(photos.length, 'photo')}`}
-      detail={`Made ${dateTimeText(localWallTime(new Date(exportedAt)))}. Every photo is intact.`}
+      detail={`Made ${dateTimeText(localWallTime(new Date(exportedAt)))}. ${state}`}
     />
   );
 }

@@ -36,7 +36,12 @@ export function replaceText({
 }
 
 const noRoomText = (count: number): string | false =>
-  count > 0 && `The free plan has no room for ${count} of them: see Memories.`;
+  count > 0 &&
+  `The free plan has no room for ${counted(count, 'project')}: see Memories.`;
+
+export function leftOutText(count: number): string {
+  return `Left out ${counted(count, 'photo')} that the backup could not give.`;
+}
 
 export function restoredText(
   result: RestoreResult & {rebuilt?: boolean},
@@ -46,8 +51,7 @@ export function restoredText(
     `Restored ${counted(projects, 'project')}`,
     noRoomText(result.toMemories),
     mended > 0 && `Mended ${counted(mended, 'photo')}.`,
-    leftOut > 0 &&
-      `Left out ${counted(leftOut, 'photo')} that the backup could not give.`,
+    leftOut > 0 && leftOutText(leftOut),
     result.rebuilt
       ? 'The photos that were on this device are in the journal too.'
       : projects > 0 &&
@@ -66,8 +70,7 @@ export function rebuiltText({
     `Rebuilt your journal: ${counted(projects, 'project')}, ${counted(photos, 'photo')}`,
     guessed > 0 &&
       `${counted(guessed, 'photo')} had no record, and took the date in the file.`,
-    toMemories > 0 &&
-      `The free plan has no room for ${counted(toMemories, 'project')}: see Memories.`,
+    noRoomText(toMemories),
   );
 }
 
