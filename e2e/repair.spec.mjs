@@ -65,6 +65,31 @@ for (const [fault, change] of Object.entries({
   });
 }
 
+for (const viewport of [
+  {width: 320, height: 568},
+  {width: 844, height: 390},
+]) {
+  test(`at ${viewport.width} points the repair screen opens on its reason, and brings Save into view`, async ({
+    device,
+  }) => {
+    let page = await device.start();
+    await seed(page, [{photos: 1}]);
+    await copied(page, 1);
+    await device.kill();
+    device.changeDatabase(noise);
+    page = await device.start();
+    await page.setViewportSize(viewport);
+    await page.goto('/');
+    await button(page, 'Rebuild my journal').waitFor();
+    // Long enough for a scroll to have carried them away.
+    await page.waitForTimeout(600);
+    for (const role of ['heading', 'alert'])
+      await expect(page.getByRole(role)).toBeInViewport({ratio: 1});
+    await press(page, 'Save my photos');
+    await expect(button(page, 'Save')).toBeInViewport({ratio: 1});
+  });
+}
+
 test('Restore from the repair screen keeps newer photos, and a kill after Keep loses none', async ({
   device,
 }) => {

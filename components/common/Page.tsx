@@ -31,7 +31,8 @@ export default function Page({
   const {reveal, content, scrollProps} = useRevealing(attempt);
 
   // On its side, a phone has no room for the large title.
-  const low = useLowScreen() && onBack;
+  const lowScreen = useLowScreen();
+  const low = lowScreen && onBack;
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1">
       <Ground>
@@ -44,7 +45,7 @@ export default function Page({
             )}
           </TopBar>
         ) : (
-          <View className="h-[52px]" />
+          <View className={lowScreen ? 'h-3' : 'h-[52px]'} />
         )}
         <ScrollView
           keyboardShouldPersistTaps="handled"

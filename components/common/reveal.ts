@@ -1,12 +1,15 @@
 import {
   createContext,
   type RefObject,
+  useCallback,
   useContext,
   useEffect,
   useMemo,
   useRef,
 } from 'react';
 import {ScrollView, type ScrollViewProps, View} from 'react-native';
+
+import {clamp} from '@/utils/numbers';
 
 type Reveal = (view: View) => void;
 
@@ -38,25 +41,28 @@ export function useRevealing(attempt?: number): Revealing {
   const sight = useRef({top: 0, height: 0});
   const wanted = useRef<View>(null);
 
+  const scrollToWanted = useCallback((): void => {
+    const view = wanted.current;
+    const {top, height: room} = sight.current;
+    // A page that opens with a message has no height until its first layout.
+    if (!view || !content.current || room === 0) return;
+    wanted.current = null;
+    view.measureLayout(content.current, (_x, y, _width, height) => {
+      if (y >= top && y + height <= top + room) return;
+      scroll.current?.scrollTo({
+        y: Math.max(0, y - clamp(room - height, 0, MARGIN_PT)),
+      });
+    });
+  }, []);
+
   const reveal = useMemo((): Reveal => {
     void attempt;
     return view => {
       // Of several messages at once, the first is the highest.
-      if (wanted.current) return;
-      wanted.current = view;
-      requestAnimationFrame(() => {
-        wanted.current = null;
-        if (!content.current) return;
-        view.measureLayout(content.current, (_x, y, _width, height) => {
-          const {top, height: room} = sight.current;
-          if (y >= top && y + height <= top + room) return;
-          scroll.current?.scrollTo({
-            y: Math.max(0, y - Math.min(MARGIN_PT, room - height)),
-          });
-        });
-      });
+      wanted.current ??= view;
+      requestAnimationFrame(scrollToWanted);
     };
-  }, [attempt]);
+  }, [attempt, scrollToWanted]);
 
   return {
     reveal,
@@ -66,8 +72,10 @@ export function useRevealing(attempt?: number): Revealing {
       scrollEventThrottle: 100,
       onScroll: ({nativeEvent}) =>
         (sight.current.top = nativeEvent.contentOffset.y),
-      onLayout: ({nativeEvent}) =>
-        (sight.current.height = nativeEvent.layout.height),
+      onLayout({nativeEvent}) {
+        sight.current.height = nativeEvent.layout.height;
+        requestAnimationFrame(scrollToWanted);
+      },
     },
   };
 }
