@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
 import {colourGap, solidJpeg} from './support/pictures.mjs';
-import {seed, subscribe} from './support/seed.mjs';
+import {listFiles, seed, subscribe} from './support/seed.mjs';
 import {
   card,
   choice,
@@ -77,6 +77,26 @@ for (const options of [
       );
   });
 }
+
+test('a photo that was turned upright coincides with the rest in a timelapse', async ({
+  page,
+}) => {
+  const upright = await subject(900, 1200, 240, -120, -180);
+  const onItsSide = await sharp(upright).rotate(-90).toBuffer();
+  const [{id, photos}] = await seed(
+    page,
+    [{photos: [{jpeg: upright}, {jpeg: onItsSide}]}],
+    {copies: true},
+  );
+  await page.goto(`/project/${id}/photo/${photos[1].id}`);
+  await press(page, 'Rotate');
+  await expect.poll(() => listFiles(page, 'copies/turned')).not.toEqual([]);
+  await page.goto(`/project/${id}/timelapse`);
+  const {path} = await render(page);
+  expect(
+    colourGap(await subjectAt(path, 0.1), await subjectAt(path, 0.6)),
+  ).toBeLessThan(0.01);
+});
 
 test('Fill leaves black beside a lined-up photo, not the colour chosen for Fit', async ({
   page,
