@@ -56,7 +56,7 @@ test('check 7: the free timelapse has photos 1–5 and 10–14, at 720p with a w
 }) => {
   await openProject(page, 14);
   await press(page, 'Timelapse');
-  await expect(page.getByText(/photos 1–5 and 10–14/)).toBeVisible();
+  await expect(page.getByText(/photos 1 to 5 and 10 to 14/)).toBeVisible();
   await expect(page.getByText('10 photos, 0:05, 720p')).toBeVisible();
   await expectAccessible(page);
   const {name, path} = await render(page);

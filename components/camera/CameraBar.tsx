@@ -37,7 +37,7 @@ export default function CameraBar({camera, sideways}: Props): ReactElement {
       {ghost.photo ? (
         <Toggle
           label="Flip ghost"
-          icon={flipped ? 'repeat' : 'contrast-outline'}
+          icon={flipped ? 'repeat' : 'swap-horizontal'}
           on={flipped}
           onChange={on =>
             camera.change({

@@ -29,6 +29,8 @@ export default function Toast(): ReactElement | null {
         aria-live="polite"
         kind="label"
         tone="on-toast"
+        // Any larger, and a long one would push a small phone's controls off the screen.
+        maxFontSizeMultiplier={1.5}
         className="shrink grow py-3"
       >
         {toast.text}

@@ -12,7 +12,8 @@ export default function FreeNotice({runs}: Props): ReactElement {
   const gate = usePremiumGate();
   const which = runs
     .map(
-      ([offset, count]) => `${grouped(offset + 1)}–${grouped(offset + count)}`,
+      ([offset, count]) =>
+        `${grouped(offset + 1)} to ${grouped(offset + count)}`,
     )
     .join(' and ');
   const [text, offer] =
