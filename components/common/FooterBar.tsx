@@ -15,7 +15,7 @@ export default function FooterBar({
   return (
     <>
       <ToastSlot />
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-5 py-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 px-5 py-3">
         <View accessible className="shrink">
           <Txt kind="hint" tone="quiet">
             {label}

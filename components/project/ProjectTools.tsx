@@ -22,7 +22,7 @@ export default function ProjectTools({
           Compare and Timelapse need two photos.
         </Txt>
       )}
-      <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+      <View className="flex-row flex-wrap items-center justify-end gap-2">
         <View className="grow flex-row">
           <IconButton
             label="Import"

@@ -6,6 +6,9 @@ import Tap from '@/components/common/Tap';
 import Txt from '@/components/common/Txt';
 import {useToastStore} from '@/store/toastStore';
 
+/** Any larger, and a long toast would push a small phone's controls off the screen. */
+const MAX_TEXT_SCALE = 1.5;
+
 /** Drawn by each screen's `ToastSlot`, in that screen's colours. */
 export default function Toast(): ReactElement | null {
   const pathname = usePathname();
@@ -29,8 +32,7 @@ export default function Toast(): ReactElement | null {
         aria-live="polite"
         kind="label"
         tone="on-toast"
-        // Any larger, and a long one would push a small phone's controls off the screen.
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         className="shrink grow py-3"
       >
         {toast.text}
@@ -43,7 +45,12 @@ export default function Toast(): ReactElement | null {
           className="items-center justify-center"
           onPress={run}
         >
-          <Txt kind="action" tone="on-toast" className="underline">
+          <Txt
+            kind="action"
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            tone="on-toast"
+            className="underline"
+          >
             {label}
           </Txt>
         </Tap>
