@@ -95,6 +95,8 @@ describe.each(LIBRARIES)('with %s', (_, library) => {
     const output = flag => String(execFileSync('unzip', [flag, path]));
     expect(output('-t')).toMatch('No errors');
     expect(output('-v').match(/Stored/g)).toHaveLength(3);
+    // Tools that read a ZIP as a stream need each size before its photo.
+    expect(output('-Zv').match(/extended local header: +no/g)).toHaveLength(3);
     rmSync(folder, {recursive: true});
   });
 
